@@ -1,0 +1,31 @@
+import type { TripEvent } from "../records/event";
+import { hasTime, type Instant, type ZonedTime } from "../time/dates";
+import { endOfDay, instantOf } from "../time/zones";
+
+export type Timed = Pick<TripEvent, "startAt" | "startTimeZone" | "endAt" | "endTimeZone">;
+
+export const startOf = (event: Timed): ZonedTime => ({ at: event.startAt, zone: event.startTimeZone });
+
+export const endOf = (event: Timed): ZonedTime | undefined =>
+  event.endAt ? { at: event.endAt, zone: event.endTimeZone ?? event.startTimeZone } : undefined;
+
+export const startInstant = (event: Timed): Instant => instantOf(startOf(event));
+
+/** A bare date lasts its local day. A timed event with no end ends as it starts. */
+export function endInstant(event: Timed): Instant {
+  const last = endOf(event) ?? startOf(event);
+  return hasTime(last.at) ? instantOf(last) : endOfDay(last.at, last.zone);
+}
+
+/** Known only when both ends have a time. */
+export const durationMs = (event: Timed): number | undefined =>
+  hasTime(event.startAt) && event.endAt && hasTime(event.endAt)
+    ? endInstant(event) - startInstant(event)
+    : undefined;
+
+/** By instant: across the date line, local order puts a train before the flight that brings you to it. */
+export const inTimeOrder = <T extends Timed>(events: readonly T[]): T[] =>
+  events
+    .map((event) => ({ event, start: startInstant(event) }))
+    .sort((a, b) => a.start - b.start)
+    .map(({ event }) => event);

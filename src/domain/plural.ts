@@ -1,0 +1,3 @@
+/** "1 trip", "3 trips". */
+export const plural = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;
