@@ -1,0 +1,14 @@
+import { isCurrency } from "../domain/money/currencies";
+import { defaultSettings } from "../domain/records/settings";
+import type { Services } from "../ports/services";
+import { Store } from "../store/store";
+import type { AppContext } from "./app-context";
+
+export async function openApp(services: Services): Promise<AppContext> {
+  const { currency } = services.device.region();
+  const store = await Store.open({
+    ...services,
+    firstSettings: defaultSettings(currency && isCurrency(currency) ? currency : undefined),
+  });
+  return { ...services, store };
+}

@@ -1,0 +1,51 @@
+import { derivedFolderOf } from "../domain/documents/paths";
+import type { Library } from "../domain/records/library";
+import { seal } from "./envelope";
+import { filesOf, nameOfKey, type Part, parsePart, partKey, splitLibrary } from "./parts";
+
+export interface CommitPlan {
+  /** Every readable part after the commit, by key. */
+  parts: Map<string, Part>;
+  writes: [key: string, text: string][];
+  doomedKeys: string[];
+  doomedFiles: string[];
+}
+
+export const withDerived = (path: string): string[] => [path, derivedFolderOf(path)];
+
+/** What must be written and deleted to get from the stored parts to `library`. */
+export function planCommit(
+  stored: ReadonlyMap<string, Part>,
+  library: Library,
+  revision: number,
+  stagedFiles: string[] = [],
+): CommitPlan {
+  const keyByName = new Map([...stored.keys()].map((key) => [nameOfKey(key), key]));
+  const parts = new Map<string, Part>();
+  const writes: CommitPlan["writes"] = [];
+  const keptFiles = new Set<string>();
+  for (const [name, part] of splitLibrary(library)) {
+    const storedKey = keyByName.get(name);
+    if (storedKey && stored.get(storedKey) === part) {
+      parts.set(storedKey, part);
+      continue;
+    }
+    const text = seal(part);
+    // What would not load must not be saved.
+    parsePart(name, text);
+    const key = partKey(name, revision);
+    parts.set(key, part);
+    writes.push([key, text]);
+    for (const path of filesOf(part)) keptFiles.add(path);
+  }
+  const replaced = [...stored].filter(([key]) => !parts.has(key));
+  const droppedFiles = [...stagedFiles, ...replaced.flatMap(([, part]) => filesOf(part))].filter(
+    (path) => !keptFiles.has(path),
+  );
+  return {
+    parts,
+    writes,
+    doomedKeys: replaced.map(([key]) => key),
+    doomedFiles: droppedFiles.flatMap(withDerived),
+  };
+}
