@@ -1,0 +1,22 @@
+import { formatSize } from "../domain/documents/limits";
+import { Refusal } from "../domain/refusal";
+
+const MEGABYTE = 1024 * 1024;
+
+/** What one file may ask of the readers. docs/reading.md lists these for the traveler. */
+export const LIMITS = {
+  /** Of everything unpacked from one file. */
+  unpackedBytes: 100 * MEGABYTE,
+  /** Of one page of HTML, calendar or JSON document. */
+  markupBytes: 2 * MEGABYTE,
+  /** Files within files: a zip of e-mails that hold bundles of passes is 3 deep. */
+  nesting: 5,
+  parts: 100,
+  htmlDepth: 500,
+  pdfPages: 40,
+  findings: 500,
+  seconds: 90,
+};
+
+export const tooLarge = (what: string, maxBytes: number): Refusal =>
+  new Refusal(`${what} is larger than the ${formatSize(maxBytes)} that can be read`);

@@ -1,0 +1,47 @@
+import { jsonrepair } from "jsonrepair";
+
+// Passes and markup follow their schemas only loosely, and one odd value must not cost the others.
+// So values are picked out one at a time rather than validated as a whole.
+
+export type JsonObject = Record<string, unknown>;
+
+// Repair slows with the square of the number of faults.
+const MAX_REPAIRED_LENGTH = 100_000;
+
+/** The result of a parser that throws on bad input, or nothing. */
+export function attempt<T>(parse: () => T): T | undefined {
+  try {
+    return parse();
+  } catch {
+    return undefined;
+  }
+}
+
+const withoutDoubledCommas = (text: string) =>
+  text.replace(/"(?:[^"\\]|\\[\s\S])*"?|,(?:\s*,)+/g, (match) => (match.startsWith(",") ? "," : match));
+
+/** Also takes stray commas, comments and raw line breaks in strings. Nothing when it is beyond repair. */
+export const parseLooseJson = (text: string): unknown =>
+  attempt(() => JSON.parse(text)) ??
+  (text.length > MAX_REPAIRED_LENGTH
+    ? undefined
+    : attempt(() => JSON.parse(jsonrepair(withoutDoubledCommas(text)))));
+
+export const isObject = (value: unknown): value is JsonObject =>
+  typeof value === "object" && value !== null && !Array.isArray(value);
+
+/** A single value counts as a list of one. */
+export const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : [value]);
+
+export const objectsOf = (value: unknown): JsonObject[] => listOf(value).filter(isObject);
+
+export const objectOf = (value: unknown): JsonObject => objectsOf(value)[0] ?? {};
+
+/** The first string or number that is not blank, trimmed. */
+export function textOf(...values: unknown[]): string | undefined {
+  for (const value of values.flat()) {
+    const text = typeof value === "string" || typeof value === "number" ? String(value).trim() : "";
+    if (text) return text;
+  }
+  return undefined;
+}

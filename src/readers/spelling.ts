@@ -1,0 +1,28 @@
+// One spelling for what every source writes in its own way, so that findings can be compared.
+
+const TITLES = /( (MR|MRS|MS|MISS|MSTR|DR|PROF|CHD|INF))+$/i;
+const FLIGHT = /^([A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?0*([1-9]\d{0,3}[A-Z]?)$/;
+
+export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+export const withoutLeadingZeros = (text: string): string => text.replace(/^0+(?=\d)/, "");
+
+const capitalized = (name: string) =>
+  name === name.toUpperCase()
+    ? name.toLowerCase().replace(/(^|[ '-])./g, (start) => start.toUpperCase())
+    : name;
+
+/** "Ana Silva" for `SILVA/ANA MRS` and for `Silva, Ana`. */
+export function personName(written: string): string | undefined {
+  const [family = "", given = ""] = singleSpaced(written).replace(TITLES, "").split(/[/,]/);
+  return capitalized(singleSpaced(`${given} ${family}`)) || undefined;
+}
+
+/** `LH717` for `LH 0717`, and for `717` with its carrier. Nothing when it is no flight number. */
+export function flightNumber(written = "", carrier = ""): string | undefined {
+  const number = singleSpaced(written).toUpperCase();
+  const match = FLIGHT.exec(
+    /^\d+[A-Z]?$/.test(number) ? `${carrier.trim().toUpperCase()} ${number}` : number,
+  );
+  return match ? `${match[1]}${match[2]}` : undefined;
+}
