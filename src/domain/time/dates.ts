@@ -55,3 +55,6 @@ export const daysBetween = (from: IsoDate, to: IsoDate): number =>
 
 /** 0 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => new Date(wallMs(date)).getUTCDay();
+
+/** `HH:mm`. */
+export const isClockTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
