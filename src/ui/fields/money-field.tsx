@@ -1,0 +1,54 @@
+import { lazy } from "../../domain/lazy";
+import { CURRENCIES } from "../../domain/money/currencies";
+import { formatMoney } from "../../domain/money/format-money";
+import { type MoneyInput, readMoneyInput } from "../../domain/money/money-input";
+import { nameSearch } from "../../domain/places/name-search";
+import { pickBySearch } from "../sheets/search-sheet";
+import { useFormat } from "../surroundings";
+import { type FieldProps, FieldRow } from "./field-frame";
+import { SelectField } from "./select-field";
+import { TextField } from "./text-field";
+
+const COMMON_CURRENCIES = ["EUR", "USD", "GBP", "JPY", "CHF", "CAD", "AUD"];
+
+const searchCurrencies = lazy(() =>
+  nameSearch(CURRENCIES, {
+    names: ({ code, name }) => [code, name],
+    weight: ({ code }) => Number(COMMON_CURRENCIES.includes(code)),
+  }),
+);
+
+export const pickCurrency = (title: string): Promise<string | undefined> =>
+  pickBySearch({
+    title,
+    label: "Code or name",
+    find: searchCurrencies(),
+    describe: ({ code, name }) => ({ key: code, title: name, value: code }),
+  }).then((currency) => currency?.code);
+
+/** An amount with its currency. A currency typed with the amount, as in `€12`, wins over the chosen one. */
+export function MoneyField({ value, onChange, ...field }: FieldProps<MoneyInput> & { autoFocus?: boolean }) {
+  const { locale } = useFormat();
+  const reading = readMoneyInput(value);
+  const money = reading && "amount" in reading ? reading : undefined;
+  const withoutUnit = value.text.replace(/[^\d.,\s'’−-]/g, "").trim();
+  return (
+    <FieldRow>
+      <TextField
+        {...field}
+        hint={money?.byLocale ? `Read as ${formatMoney(money, locale)}` : field.hint}
+        value={value.text}
+        onChange={(text) => onChange({ ...value, text })}
+        // iOS's decimal pad has no minus for a refund, and only one of the two decimal marks.
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+      <SelectField
+        label="Currency"
+        shown={money?.currency ?? value.currency}
+        pick={() => pickCurrency("Currency")}
+        onChange={(currency) => onChange({ ...value, text: withoutUnit, currency })}
+      />
+    </FieldRow>
+  );
+}

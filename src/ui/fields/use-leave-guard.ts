@@ -1,0 +1,28 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useRef } from "react";
+import { confirm } from "../sheets/dialogs";
+import { useSurroundings } from "../surroundings";
+
+/** Asks before a screen with unsaved edits is left. Call the returned function once they are saved. */
+export function useLeaveGuard(hasEdits: boolean): () => void {
+  const navigation = useNavigation();
+  const { warnBeforeClosing } = useSurroundings();
+  const isSaved = useRef(false);
+  usePreventRemove(hasEdits, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        title: "Discard changes?",
+        message: "What you entered here has not been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        destructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  useEffect(() => (hasEdits ? warnBeforeClosing?.() : undefined), [hasEdits, warnBeforeClosing]);
+  return () => {
+    isSaved.current = true;
+  };
+}

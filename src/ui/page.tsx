@@ -1,0 +1,79 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./button";
+import { Column, Inline } from "./layout";
+import { goBack } from "./navigation";
+import { Heading } from "./text";
+import { column, makeStyles, space } from "./theme";
+
+interface PageProps {
+  title: string;
+  /** Where Back goes when the page was opened directly. */
+  parent?: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The main action. */
+  footer?: ReactNode;
+  /** Off for a page that brings its own list. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A screen with a title bar, clear of the notch, the home bar and the keyboard. */
+export function Page({ title, parent, actions, footer, scroll = true, children }: PageProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = footer ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+      <Inline gap="xs" style={styles.header}>
+        <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(parent)} />
+        <Heading level={1} variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
+          {title}
+        </Heading>
+        {actions}
+      </Inline>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column grow style={[column, { paddingBottom: bottom }]}>
+          {children}
+        </Column>
+      )}
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Holds a screen's main buttons at the bottom, within the thumb's reach. */
+export function ActionBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(useSafeAreaInsets().bottom, space.md) }]}>
+      <Inline wrap gap="sm" style={styles.buttons}>
+        {children}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.ground },
+  header: { ...column, minHeight: 56, paddingHorizontal: space.xs },
+  title: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: 20, paddingHorizontal: space.lg, paddingTop: space.sm },
+  bar: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  buttons: { ...column, paddingHorizontal: space.lg },
+}));

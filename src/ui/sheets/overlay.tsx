@@ -1,0 +1,41 @@
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, Modal, Platform, StyleSheet, View } from "react-native";
+
+interface OverlayProps {
+  label: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** Modal brings the focus trap and the Escape key. */
+function BrowserOverlay({ label, onDismiss, children }: OverlayProps) {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+}
+
+/** Not a Modal: iOS drops a picker or share sheet that is asked for while one is closing. */
+function PhoneOverlay({ label, onDismiss, children }: OverlayProps) {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+export const Overlay = Platform.OS === "web" ? BrowserOverlay : PhoneOverlay;

@@ -1,0 +1,92 @@
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../button";
+import { Column, Inline, useIsWide } from "../layout";
+import { Heading } from "../text";
+import { makeStyles, radius, space } from "../theme";
+import { Overlay } from "./overlay";
+import { type OpenSheet, useOpenSheets } from "./present";
+
+const RISE = { points: 40, duration: 160 };
+
+function Sheet({ sheet }: { sheet: OpenSheet }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const drop = useSharedValue(RISE.points);
+  // Reanimated skips this when the system asks for reduced motion.
+  useEffect(() => drop.set(withTiming(0, { duration: RISE.duration })), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  return (
+    <Overlay label={sheet.title} onDismiss={sheet.dismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => !sheet.sticky}
+          onResponderRelease={sheet.dismiss}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            sheet.tall && styles.tall,
+            isWide && styles.wideSheet,
+            { paddingBottom: insets.bottom },
+            rising,
+          ]}
+        >
+          <Inline spread style={styles.header}>
+            <Heading variant="title" numberOfLines={4} maxFontSizeMultiplier={1.5}>
+              {sheet.title}
+            </Heading>
+            <IconButton icon={X} label="Close" color="muted" onPress={sheet.dismiss} />
+          </Inline>
+          {sheet.tall ? (
+            sheet.content
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {sheet.content}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+/** Draws the sheets of `presentSheet` over the app. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const sheets = useOpenSheets();
+  return (
+    <>
+      <Column grow aria-hidden={sheets.length > 0}>
+        {children}
+      </Column>
+      {sheets.map((sheet) => (
+        <Sheet key={sheet.id} sheet={sheet} />
+      ))}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", backgroundColor: colors.scrim },
+  wideStage: { justifyContent: "center" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 520,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.ground,
+  },
+  wideSheet: { borderRadius: radius.sheet, maxHeight: 720, marginBottom: space.xl },
+  tall: { flex: 1 },
+  header: { padding: space.sm, paddingLeft: space.lg },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+}));

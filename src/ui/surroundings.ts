@@ -1,0 +1,34 @@
+import { type ComponentType, createContext, type ReactNode, use } from "react";
+import type { Format } from "../domain/format";
+import type { IsoDate } from "../domain/time/dates";
+
+export interface PickerButtonProps {
+  mode: "date" | "time";
+  label: string;
+  /** Where the picker opens: `2027-05-10` or `08:00`. */
+  value: string;
+  onPick(value: string): void;
+  /** The icon. */
+  children: ReactNode;
+}
+
+/** What fields and screens need to know of the device. It is read again on every return to the foreground. */
+export interface Surroundings {
+  format: Format;
+  timeZone: string;
+  today: IsoDate;
+  /** A 44-point button that opens the platform's own date or time picker. */
+  PickerButton: ComponentType<PickerButtonProps>;
+  /** Asks before a browser tab closes, until the returned function is called. */
+  warnBeforeClosing?(): () => void;
+}
+
+export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);
+
+export function useSurroundings(): Surroundings {
+  const surroundings = use(SurroundingsContext);
+  if (!surroundings) throw new Error("No SurroundingsContext above this component");
+  return surroundings;
+}
+
+export const useFormat = (): Format => useSurroundings().format;

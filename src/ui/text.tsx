@@ -1,0 +1,50 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { type ColorName, typeScale, useColors } from "./theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  strong?: boolean;
+  /** Figures of equal width, for times and amounts. */
+  tabular?: boolean;
+  align?: "center" | "right";
+}
+
+export function Text({
+  variant = "body",
+  color = "ink",
+  strong,
+  tabular,
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        { color: colors[color] },
+        strong && styles.strong,
+        tabular && styles.tabular,
+        align && styles[align],
+        style,
+      ]}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text variant="heading" role="heading" aria-level={level} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  base: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  strong: { fontWeight: "600" },
+  tabular: { fontVariant: ["tabular-nums"] },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
