@@ -1,0 +1,5 @@
+import { Missing } from "../features/shell/missing";
+
+export default function NotFoundRoute() {
+  return <Missing what="page" />;
+}
