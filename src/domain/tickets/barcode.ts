@@ -11,3 +11,8 @@ export type CodeDrawing =
   /** `path` is SVG path data for the dark modules, in a box of `width` by `height` modules. */
   | { kind: "vector"; width: number; height: number; path: string }
   | { kind: "crop"; width: number; height: number; pngBase64: string };
+
+export const isSameBarcode = (a: Barcode, b: Barcode): boolean =>
+  a.format === b.format &&
+  a.bytes.length === b.bytes.length &&
+  a.bytes.every((byte, at) => byte === b.bytes[at]);
