@@ -33,6 +33,7 @@ function TypedOrPicked({ mode, parse, shown, opensAt, value, onChange, ...field 
       value={typed?.value === value ? typed.text : (shown ?? value)}
       onChange={type}
       onBlur={() => setTyped(undefined)}
+      placeholder={field.placeholder ?? "Type or pick"}
       selectTextOnFocus
       autoCorrect={false}
       keyboardType="numbers-and-punctuation"
@@ -56,7 +57,6 @@ export function DateField({ near, ...field }: TypedProps & { near?: IsoDate }) {
   const anchor = near && isIsoDate(near) ? near : today;
   return (
     <TypedOrPicked
-      placeholder="Type or pick"
       {...field}
       mode="date"
       parse={(text) => parseTypedDate(text, format.dateHabits(), anchor)}
@@ -70,14 +70,5 @@ export function DateField({ near, ...field }: TypedProps & { near?: IsoDate }) {
 export function TimeField(field: TypedProps) {
   const { format, today } = useSurroundings();
   const shown = isClockTime(field.value) ? format.time(`${today}T${field.value}`) : undefined;
-  return (
-    <TypedOrPicked
-      placeholder="Type or pick"
-      {...field}
-      mode="time"
-      parse={parseTypedTime}
-      shown={shown}
-      opensAt="12:00"
-    />
-  );
+  return <TypedOrPicked {...field} mode="time" parse={parseTypedTime} shown={shown} opensAt="12:00" />;
 }
