@@ -1,0 +1,139 @@
+import { type } from "arktype";
+import { filled, formRules, tooLong } from "../form-rules";
+import { MoneyInput, moneyInput, moneyOf, moneyProblem } from "../money/money-input";
+import { airportByCode } from "../places/airports";
+import { EVENT_TYPES, OTHER_KINDS, type Place, type TripEvent } from "../records/event";
+import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from "../records/fields";
+import { hasTime } from "../time/dates";
+import { MomentInput, momentInput, momentOf, momentProblem } from "../time/moment-input";
+import { defaultTitle, isJourney } from "./category";
+import { endInstant, startInstant, startOf, type Timed } from "./span";
+
+const LINES = [
+  "title",
+  "number",
+  "terminal",
+  "gate",
+  "seat",
+  "locationText",
+  "address",
+  "bookingRef",
+] as const;
+type LineName = (typeof LINES)[number];
+
+const eachLine = <Value>(valueOfLine: (name: LineName) => Value) =>
+  Object.fromEntries(LINES.map((name) => [name, valueOfLine(name)])) as Record<LineName, Value>;
+
+const PlaceInput = type({ name: "string", code: "string" });
+export type PlaceInput = typeof PlaceInput.infer;
+
+const Fields = type({
+  ...eachLine(() => "string" as const),
+  type: type.enumerated(...EVENT_TYPES),
+  kind: type.enumerated("", ...OTHER_KINDS),
+  start: MomentInput,
+  end: MomentInput,
+  origin: PlaceInput,
+  destination: PlaceInput,
+  notes: "string",
+  cost: MoneyInput,
+  ticketIds: "string[]",
+  ticketElsewhere: "boolean",
+});
+export type EventForm = typeof Fields.infer;
+
+/** What the editor decides of an event. */
+export type EventDetails = Omit<
+  TripEvent,
+  "id" | "tripId" | "boardingAt" | "settled" | "editedFields" | "createdAt" | "updatedAt"
+>;
+
+/** An end with only a time is on the start's day. */
+const endInput = ({ start, end }: EventForm): MomentInput | undefined =>
+  end.date || end.time ? { ...end, date: end.date || start.date } : undefined;
+
+/** The form's times, as far as they can be read. */
+export function formTimes(form: EventForm): Timed | undefined {
+  const start = momentOf(form.start);
+  const typedEnd = endInput(form);
+  const end = typedEnd && momentOf(typedEnd);
+  // A journey with no arrival time still tells which zone it ends in.
+  const endTimeZone = end || form.end.zone !== form.start.zone ? form.end.zone : undefined;
+  return start && { startAt: start.at, startTimeZone: start.zone, endAt: end?.at, endTimeZone };
+}
+
+function endProblem(form: EventForm): string | false | undefined {
+  const end = endInput(form);
+  const times = formTimes(form);
+  if (!times?.endAt) return end && (times || form.end.date) ? momentProblem(end) : undefined;
+  const length = endInstant(times) - startInstant(times);
+  // A bare date ends as the next day begins, which is not part of it.
+  const endsBefore = hasTime(times.endAt) ? length < 0 : length <= 0;
+  return endsBefore && "The end must be on or after the start. Check its date and time zone";
+}
+
+export const EventForm = Fields.narrow(
+  formRules((form) => ({
+    ...eachLine((name) => tooLong(form[name], MAX_LINE_LENGTH)),
+    ...(!isJourney({ type: form.type, kind: form.kind || undefined }) &&
+      !filled(form.title) &&
+      !filled(form.locationText) && { title: "Enter a title" }),
+    origin: tooLong(form.origin.name, MAX_LINE_LENGTH),
+    destination: tooLong(form.destination.name, MAX_LINE_LENGTH),
+    start: momentProblem(form.start),
+    end: endProblem(form),
+    notes: tooLong(form.notes, MAX_NOTE_LENGTH),
+    cost: moneyProblem(form.cost),
+  })),
+);
+
+const placeInput = (place?: Place): PlaceInput => ({ name: place?.name ?? "", code: place?.code ?? "" });
+
+const placeOf = ({ name, code }: PlaceInput): Place | undefined =>
+  filled(name) || code ? { name: name.trim(), ...(code && { code }) } : undefined;
+
+export function eventForm(
+  event: Partial<EventDetails> & Pick<EventDetails, "type"> & Timed,
+  money: Omit<MoneyInput, "text">,
+): EventForm {
+  return {
+    ...eachLine((name) => event[name] ?? ""),
+    // A title that nobody typed goes on following the route.
+    ...(isJourney(event) && event.title === defaultTitle(event) && { title: "" }),
+    type: event.type,
+    kind: event.kind ?? "",
+    start: momentInput(startOf(event)),
+    end: momentInput({ at: event.endAt ?? "", zone: event.endTimeZone ?? event.startTimeZone }),
+    origin: placeInput(event.origin),
+    destination: placeInput(event.destination),
+    notes: event.notes ?? "",
+    cost: moneyInput(
+      { amount: event.costAmount, currency: event.costCurrency ?? money.currency },
+      money.decimalMark,
+    ),
+    ticketIds: event.ticketIds ?? [],
+    ticketElsewhere: event.ticketElsewhere ?? false,
+  };
+}
+
+export function eventDetails(form: EventForm): EventDetails {
+  const times = formTimes(form);
+  if (!times) throw new Error("The form has no valid start");
+  const cost = moneyOf(form.cost);
+  const details = {
+    ...eachLine((name) => filled(form[name])),
+    ...times,
+    type: form.type,
+    kind: (form.type === "other" && form.kind) || undefined,
+    number: filled(form.type === "flight" ? form.number.toUpperCase().replace(/\s/g, "") : form.number),
+    origin: placeOf(form.origin),
+    destination: placeOf(form.destination),
+    airportIdent: form.origin.code ? airportByCode(form.origin.code)?.ident : undefined,
+    notes: filled(form.notes),
+    costAmount: cost?.amount,
+    costCurrency: cost?.currency,
+    ticketIds: form.ticketIds,
+    ticketElsewhere: form.ticketElsewhere || undefined,
+  };
+  return { ...details, title: details.title ?? defaultTitle(details).slice(0, MAX_LINE_LENGTH) };
+}

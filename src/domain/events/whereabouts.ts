@@ -1,0 +1,29 @@
+import { fold } from "../fold";
+import { searchZones } from "../places/zone-search";
+import type { TripRecord } from "../records/library";
+import type { Trip } from "../records/trip";
+import { dateOf, wallOf } from "../time/dates";
+import { isJourney } from "./category";
+import { endOf, inTimeOrder, startOf, type Timed } from "./span";
+
+function destinationZone({ destination }: Trip): string | undefined {
+  const [match] = searchZones(destination, 1);
+  return match && fold(destination).startsWith(fold(match.city)) ? match.zone : undefined;
+}
+
+/** The zone where the trip has the traveler at a wall time, or at the end of a bare date. */
+export function zoneOnTrip({ trip, events }: Pick<TripRecord, "trip" | "events">, wall: string): string {
+  const ordered = inTimeOrder(events);
+  const reached = ordered
+    .map((event) =>
+      isJourney(event)
+        ? { at: event.endAt ?? event.startAt, zone: event.endTimeZone ?? event.startTimeZone }
+        : startOf(event),
+    )
+    .filter(({ at }) => wallOf(at).slice(0, wall.length) <= wall);
+  return reached.pop()?.zone ?? ordered[0]?.startTimeZone ?? destinationZone(trip) ?? trip.homeTimeZone;
+}
+
+export const isOutsideTrip = (event: Timed, trip: Trip): boolean =>
+  dateOf(event.startAt) < trip.startDate ||
+  [startOf(event), endOf(event)].some((time) => time && dateOf(time.at) > trip.endDate);
