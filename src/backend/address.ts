@@ -16,5 +16,6 @@ export function serverAddress(typed: string | undefined): string {
   if (!WEB_ADDRESS.test(address)) {
     throw new Refusal("The server's address is not valid", "It should look like https://trips.example.com.");
   }
-  return address.replace(/\/+$/, "");
+  // Phone keyboards capitalize the first letter.
+  return address.replace(/^https?/i, (scheme) => scheme.toLowerCase()).replace(/\/+$/, "");
 }
