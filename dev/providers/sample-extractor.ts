@@ -38,7 +38,8 @@ export const sampleExtractor = (clock: Clock): ItineraryExtractor => ({
     const days = findings.flatMap(({ start, end = start }) => [dateOf(start), dateOf(end)]).sort();
     return {
       trip: { destination: farthestPlace(findings), startDate: days[0], endDate: days.at(-1) },
-      events: findings.map(draftEvent),
+      // An AiDraft leaves unknown fields out, as JSON does.
+      events: JSON.parse(JSON.stringify(findings.map(draftEvent))),
       sample: true,
     };
   },

@@ -11,7 +11,7 @@ export interface ChatReply {
 
 const Choice = type({
   "finish_reason?": "string | null",
-  message: { "content?": "string | null", "refusal?": "string | null" },
+  "message?": { "content?": "string | null", "refusal?": "string | null" },
 });
 const Completion = type({ choices: [Choice, "...", "unknown[]"] });
 
@@ -22,10 +22,10 @@ export function contentOf({ text }: ChatReply): string {
     throw new Problem("bad-draft", { note: "the reply is not a chat completion" });
   }
   const [{ message, finish_reason: finishReason }] = completion.choices;
-  // Gemini appends its own reason, as in "content_filter: SAFETY".
-  if (message.refusal || finishReason?.startsWith("content_filter")) throw new Problem("model-refused");
+  // Gemini adds its own reason, as in "content_filter: RECITATION", and may send no message.
+  if (message?.refusal || finishReason?.startsWith("content_filter")) throw new Problem("model-refused");
   if (finishReason === "length") throw new Problem("cut-off", { note: "the model ran out of tokens" });
-  return message.content ?? "";
+  return message?.content ?? "";
 }
 
 /** The header holds either seconds or a date. */

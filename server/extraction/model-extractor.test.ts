@@ -95,6 +95,12 @@ describe("a model that fails", () => {
     ["a refusal", completion(null, { refusal: `I can't help with ${ITINERARY}` }), 422, "model-refused"],
     ["a content filter", completion(null, { finishReason: "content_filter" }), 422, "model-refused"],
     ["a cut-off answer, even one that parses", completion(DRAFT, { finishReason: "length" }), 502, "cut-off"],
+    [
+      "Gemini's filter",
+      { body: { choices: [{ finish_reason: "content_filter: RECITATION" }] } },
+      422,
+      "model-refused",
+    ],
     ["prose", completion(`Enjoy {${ITINERARY}}`), 502, "bad-draft"],
     ["no content", completion(null), 502, "bad-draft"],
     ["no choices", { body: { choices: [] } }, 502, "bad-draft"],

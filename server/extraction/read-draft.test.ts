@@ -86,7 +86,8 @@ test("whatever the details hold, the app accepts the draft", () => {
   );
   fc.assert(
     fc.property(fc.dictionary(fc.constantFrom(...Object.keys(details)), detail), (changes) => {
-      expect(AiDraft.allows(readDraft(answerWith(changes)))).toBe(true);
+      const sent = JSON.stringify(readDraft(answerWith(changes)));
+      expect(AiDraft.allows(JSON.parse(sent))).toBe(true);
     }),
   );
 });

@@ -19,7 +19,7 @@ type Fields = typeof Fields.infer;
 
 const Answer = type({
   trip: Fields,
-  events: Fields.and({ type: "string", title: "string", startAt: "string | null" })
+  events: Fields.and({ type: "string", title: "string | null", startAt: "string | null" })
     .array()
     .atMostLength(MAX_DRAFT_EVENTS),
 });

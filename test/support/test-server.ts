@@ -2,6 +2,7 @@ import { onTestFinished } from "vitest";
 import { realProviders } from "../../server/providers";
 import { readSettings } from "../../server/settings";
 import { startServer } from "../../server/start-server";
+import { fakeClock } from "./fake-device";
 import { completion, DRAFT, frankfurterRows, ITINERARY, mockProvider } from "./mock-providers";
 
 /** The real server with its real provider clients, each aimed at a mock. It stops when the test ends. */
@@ -18,8 +19,8 @@ export async function testServer(env = {}, staticDir = undefined) {
     ...env,
   });
   const logged = [];
-  let now = Date.parse("2027-01-07T09:00:00Z");
-  const runtime = { now: () => now, log: (line) => logged.push(line) };
+  const clock = fakeClock();
+  const runtime = { now: clock.now, log: (line) => logged.push(line) };
   const providers = realProviders(settings, runtime);
   const server = await startServer({ settings, providers, runtime, staticDir });
   onTestFinished(async () => {
@@ -48,9 +49,7 @@ export async function testServer(env = {}, staticDir = undefined) {
     model,
     providers,
     logged,
-    pass: (ms) => {
-      now += ms;
-    },
+    pass: clock.advance,
     request,
     post,
     rates: () => request("/api/rates"),
