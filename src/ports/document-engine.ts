@@ -33,3 +33,6 @@ export interface DocumentEngine {
   /** Makes a symbol for a payload that came without one, as a Wallet pass's does. */
   drawCode(barcode: Barcode): Promise<CodeDrawing | undefined>;
 }
+
+/** The engine could not be started. It says nothing about the file, which is worth trying again later. */
+export class EngineUnavailable extends Error {}

@@ -1,0 +1,112 @@
+import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import { pagePath, preparedPath, textPath, thumbnailPath } from "../../domain/documents/paths";
+import type { Prepared } from "../../domain/documents/prepared";
+import type { AttachmentKind, TicketLabel } from "../../domain/records/attachment";
+import { Refusal, reasonOf } from "../../domain/refusal";
+import { Cancelled } from "../../domain/task";
+import { EngineUnavailable } from "../../ports/document-engine";
+import { visibleText } from "../../readers/visible-text";
+import { openWalletPasses } from "../../readers/wallet-pass/open-wallet-passes";
+import type { Needs } from "../app-context";
+import type { Examination, ExamineOptions } from "./examination";
+import { examinePdf } from "./examine-pdf";
+import { labelCodes, type PlacedCode } from "./label-codes";
+
+type Examiner = Needs<"engine" | "device" | "files">;
+
+/** Large enough to be a trip's cover. */
+const PICTURE_THUMBNAIL_SIDE = 1024;
+
+async function examinePicture({ engine }: Examiner, bytes: Uint8Array): Promise<Examination> {
+  const { size, codes } = await engine.scanImage(bytes);
+  return {
+    pages: [size],
+    codes: codes.map((code) => ({ ...code, at: 0 })),
+    thumbnail: await engine.toJpeg(bytes, PICTURE_THUMBNAIL_SIDE),
+  };
+}
+
+async function examinePasses({ engine, device }: Examiner, bytes: Uint8Array): Promise<Examination> {
+  const opened = await openWalletPasses(bytes, device.region().locale);
+  const codes: PlacedCode[] = [];
+  for (const [at, { barcode }] of opened.entries()) {
+    if (barcode) codes.push({ ...barcode, at, drawing: await engine.drawCode(barcode) });
+  }
+  const passes = opened.map(({ pass }) => pass);
+  const lines = passes.flatMap(({ organization, description, fields }) => [
+    organization,
+    description,
+    ...Object.values(fields)
+      .flat()
+      .map(({ label, value }) => (label ? `${label}: ${value}` : value)),
+  ]);
+  return { passes, codes, text: lines.join("\n") };
+}
+
+async function examineKind(
+  app: Examiner,
+  kind: AttachmentKind,
+  bytes: Uint8Array,
+  options: ExamineOptions,
+): Promise<Examination> {
+  switch (kind) {
+    case "pdf":
+      return examinePdf(app.engine, bytes, options);
+    case "image":
+      return examinePicture(app, bytes);
+    case "pass":
+      return examinePasses(app, bytes);
+    case "office":
+    case "zip":
+    case "url":
+      return {};
+    default:
+      return { text: await visibleText(kind, bytes) };
+  }
+}
+
+export interface Examined {
+  prepared: Prepared;
+  labels: TicketLabel[];
+  password?: string;
+  /** Why `prepared` has a problem. */
+  failure?: unknown;
+  /** Writes all that was derived for the original at this path. */
+  save(localPath: string): Promise<void>;
+}
+
+function problemOf(failure: unknown): string {
+  const reason = reasonOf(failure).replace(/\.?$/, ".");
+  return failure instanceof Refusal && failure.detail ? `${reason} ${failure.detail}` : reason;
+}
+
+/** Does the heavy work on a file. One that cannot be read gives a `problem`, since it is kept all the same. */
+export async function examine(
+  app: Examiner,
+  kind: AttachmentKind,
+  bytes: Uint8Array,
+  options: ExamineOptions,
+): Promise<Examined> {
+  let failure: unknown;
+  const found = await examineKind(app, kind, bytes, options).catch((error: unknown): Examination => {
+    if (error instanceof EngineUnavailable || error instanceof Cancelled) throw error;
+    failure = error;
+    return { problem: problemOf(error) };
+  });
+  const { pages = [], passes = [], problem, text, thumbnail, pageImages = [], password } = found;
+  const { codes, labels } = labelCodes(found.codes ?? []);
+  const prepared = { pages, codes, passes, problem };
+  return {
+    prepared,
+    labels,
+    password,
+    failure,
+    async save(localPath) {
+      for (const [page, image] of pageImages) await app.files.write(pagePath(localPath, page), image);
+      if (thumbnail) await app.files.write(thumbnailPath(localPath), thumbnail);
+      if (text) await app.files.write(textPath(localPath), utf8fromStringLoose(text));
+      // Last, so that whoever finds it finds the rest.
+      await app.files.write(preparedPath(localPath), utf8fromStringLoose(JSON.stringify(prepared)));
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { Attachment } from "../records/attachment";
+import { findTrip, type Library, type TripRecord, VAULT_ID, type Vault } from "../records/library";
+import { Refusal } from "../refusal";
+import { thumbnailPath } from "./paths";
+
+export type AttachmentRef = Pick<Attachment, "id" | "tripId">;
+
+export const findAttachment = (library: Library, { id, tripId }: AttachmentRef): Attachment | undefined =>
+  (tripId === VAULT_ID ? library.vault : findTrip(library, tripId))?.attachments.find(
+    (other) => other.id === id,
+  );
+
+export function requireAttachment(library: Library, ref: AttachmentRef): Attachment {
+  const attachment = findAttachment(library, ref);
+  if (!attachment) throw new Refusal("This document no longer exists");
+  return attachment;
+}
+
+/** Takes an attachment, and every mention of it, out of a draft. The commit then deletes its files. */
+export function removeAttachment(holder: TripRecord | Vault, attachmentId: string): void {
+  const drop = (ids: string[]) => {
+    while (ids.includes(attachmentId)) ids.splice(ids.indexOf(attachmentId), 1);
+  };
+  holder.attachments = holder.attachments.filter(({ id }) => id !== attachmentId);
+  if ("documents" in holder) {
+    for (const { scanIds } of holder.documents) drop(scanIds);
+    return;
+  }
+  for (const { ticketIds } of holder.events) drop(ticketIds);
+  for (const expense of holder.expenses) if (expense.receiptId === attachmentId) delete expense.receiptId;
+  if (holder.trip.coverAttachmentId === attachmentId) delete holder.trip.coverAttachmentId;
+}
+
+/** The path of a small picture for lists and covers. A file that could not be rendered has nothing there. */
+export const thumbnailOf = ({ kind, localPath, prepared }: Attachment): string | undefined =>
+  prepared && localPath && (kind === "pdf" || kind === "image") ? thumbnailPath(localPath) : undefined;
