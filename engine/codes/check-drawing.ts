@@ -1,5 +1,5 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
-import { type Barcode, type CodeDrawing, isSameBarcode } from "../../src/domain/tickets/barcode";
+import { type Barcode, type CodeDrawing, isSameBarcode, pathOf } from "../../src/domain/tickets/barcode";
 import { createPaper, takePixels } from "../canvas";
 import type { Platform } from "../platform";
 import { readSymbols, type Sighting } from "./read-symbols";
@@ -16,7 +16,7 @@ export async function readBack(
   const scale = SCREEN_WIDTH / drawing.width;
   const screen = createPaper(platform, SCREEN_WIDTH, drawing.height * scale);
   screen.scale(scale, scale);
-  if (drawing.kind === "vector") screen.fill(new Path2D(drawing.path));
+  if (drawing.kind === "vector") screen.fill(new Path2D(pathOf(drawing)));
   else screen.drawImage(await platform.decodeImage(fromBase64(drawing.pngBase64)), 0, 0);
   const sightings = await readSymbols(platform, takePixels(screen));
   return sightings.find(({ barcode }) => barcode && isSameBarcode(barcode, expected));

@@ -1,4 +1,4 @@
-import type { CodeDrawing, CodeFormat } from "../../src/domain/tickets/barcode";
+import type { CodeFormat, VectorDrawing } from "../../src/domain/tickets/barcode";
 
 /** Rows of modules or pixels, 1 for dark and 0 for light. */
 export type Grid = Uint8Array[];
@@ -30,21 +30,18 @@ function rowHeightOf(format: CodeFormat, modules: Grid): number {
   return format === "pdf417" ? PDF417_ROW_HEIGHT : 1;
 }
 
-export function vectorDrawing(format: CodeFormat, modules: Grid): CodeDrawing {
+const toHex = (row: Uint8Array): string =>
+  row.join("").replace(/.{1,4}/g, (four) => Number.parseInt(four.padEnd(4, "0"), 2).toString(16));
+
+export function vectorDrawing(format: CodeFormat, modules: Grid): VectorDrawing {
   const margin = QUIET_ZONE[format];
   const rowHeight = rowHeightOf(format, modules);
-  let path = "";
-  modules.forEach((row, index) => {
-    const edges = edgesOf(row);
-    while (edges.length > 0) {
-      const [start = 0, end = 0] = edges.splice(0, 2);
-      path += `M${margin + start} ${margin + index * rowHeight}h${end - start}v${rowHeight}h${start - end}z`;
-    }
-  });
   return {
     kind: "vector",
     width: widthOf(modules) + 2 * margin,
     height: modules.length * rowHeight + 2 * margin,
-    path,
+    margin,
+    rowHeight,
+    rows: modules.map(toHex),
   };
 }
