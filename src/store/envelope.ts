@@ -20,3 +20,13 @@ export function unseal(text: string): unknown {
   if (version !== STORE_VERSION) throw new Error("It carries no version");
   return data;
 }
+
+/** What `parse` makes of a stored text, or nothing when that is missing or damaged. */
+export function unlessDamaged<T>(text: string | undefined, parse: (text: string) => T): T | undefined {
+  try {
+    return text === undefined ? undefined : parse(text);
+  } catch (error) {
+    if (error instanceof NewerVersion) throw error;
+    return undefined;
+  }
+}

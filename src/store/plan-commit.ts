@@ -23,7 +23,6 @@ export function planCommit(
   const keyByName = new Map([...stored.keys()].map((key) => [nameOfKey(key), key]));
   const parts = new Map<string, Part>();
   const writes: CommitPlan["writes"] = [];
-  const keptFiles = new Set<string>();
   for (const [name, part] of splitLibrary(library)) {
     const storedKey = keyByName.get(name);
     if (storedKey && stored.get(storedKey) === part) {
@@ -36,16 +35,15 @@ export function planCommit(
     const key = partKey(name, revision);
     parts.set(key, part);
     writes.push([key, text]);
-    for (const path of filesOf(part)) keptFiles.add(path);
   }
   const replaced = [...stored].filter(([key]) => !parts.has(key));
-  const droppedFiles = [...stagedFiles, ...replaced.flatMap(([, part]) => filesOf(part))].filter(
-    (path) => !keptFiles.has(path),
-  );
+  const droppedFiles = new Set([...stagedFiles, ...replaced.flatMap(([, part]) => filesOf(part))]);
+  // Unchanged parts count too, since two trips may point to one file.
+  for (const part of parts.values()) for (const path of filesOf(part)) droppedFiles.delete(path);
   return {
     parts,
     writes,
     doomedKeys: replaced.map(([key]) => key),
-    doomedFiles: droppedFiles.flatMap(withDerived),
+    doomedFiles: [...droppedFiles].flatMap(withDerived),
   };
 }

@@ -1,6 +1,11 @@
 import { type } from "arktype";
+import { unlessDamaged, unseal } from "./envelope";
 
 export const ROOT_KEY = "root";
+
+/** Holds a Recovery until the traveler has been told of it. */
+export const RECOVERY_KEY = "recovery";
+export type Recovery = "from-snapshot" | "root-rebuilt";
 
 /** The one small record whose write is the commit. */
 export const Root = type({
@@ -17,3 +22,6 @@ export const Root = type({
 export type Root = typeof Root.infer;
 
 export const EMPTY_ROOT: Root = { revision: 0, parts: [], stagings: [], doomedFiles: [], doomedKeys: [] };
+
+export const parseRoot = (stored: string | undefined): Root | undefined =>
+  unlessDamaged(stored, (text) => Root.assert(unseal(text)));
