@@ -25,8 +25,3 @@ export const deleteAlert = ({ store }: Needs<"store">, tripId: string, alertId: 
     const record = requireTrip(library, tripId);
     record.alerts = record.alerts.filter(({ id }) => id !== alertId);
   });
-
-export const setDefaultOffset = ({ store }: Needs<"store">, offsetMinutes: number): Promise<void> =>
-  store.commit(({ settings }) => {
-    settings.defaultOffsetMinutes = offsetMinutes;
-  });

@@ -1,6 +1,6 @@
 import Bell from "lucide-react-native/icons/bell";
 import { useState } from "react";
-import { setDefaultOffset } from "../../actions/alerts/edit-alerts";
+import { changeSettings } from "../../actions/change-settings";
 import { describeOffset } from "../../domain/alerts/offset";
 import { offsetInput, readOffset } from "../../domain/alerts/offset-input";
 import { Button } from "../../ui/button";
@@ -43,7 +43,7 @@ export function DefaultOffsetSetting() {
     const chosen = await presentSheet<number>({ title: TITLE, sticky: true }, (close) => (
       <OffsetPrompt initial={current} onDone={close} />
     ));
-    if (chosen !== undefined) await attempt(() => setDefaultOffset(app, chosen));
+    if (chosen !== undefined) await attempt(() => changeSettings(app, { defaultOffsetMinutes: chosen }));
   }
   return <Row title={TITLE} icon={Bell} value={describeOffset(current)} onPress={choose} />;
 }
