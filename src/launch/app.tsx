@@ -1,8 +1,13 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { createFormat } from "../domain/format";
+import { cardAtGlance } from "../domain/gate/glance";
+import { type OpenRoute, RelieveFirstPaint } from "../features/gate/first-paint-context";
 import type { Clock } from "../ports/clock";
 import type { Device } from "../ports/device";
 import { useColors } from "../ui/theme";
+import { FirstPaint } from "./first-paint";
 import { LaunchFailure } from "./launch-failure";
 import type { AppServices } from "./routed-app";
 
@@ -20,19 +25,86 @@ interface AppProps {
   services(): Promise<AppServices>;
 }
 
+/** How long the first paint waits for the app's own card, which never comes when the app opens elsewhere. */
+const LONGEST_COVER_MS = 1000;
+
+async function readFirstCard({ clock, device, readGlance }: LaunchServices) {
+  const reading = readGlance();
+  // Locale data is slow to load, and does so while the storage opens.
+  const format = createFormat(device.region());
+  const text = await reading;
+  const now = clock.now();
+  const shown = text ? cardAtGlance(text, now) : undefined;
+  return shown ? { ...shown, now, format } : null;
+}
+
+/** Undefined while it is being read, and null when there is none. */
+function useFirstCard(launch: LaunchServices) {
+  const [card, setCard] = useState<Awaited<ReturnType<typeof readFirstCard>>>();
+  useEffect(() => {
+    readFirstCard(launch).then(setCard, () => setCard(null));
+  }, [launch]);
+  return card;
+}
+
 async function loadApp(services: AppProps["services"]): Promise<ReactNode> {
   const [{ openRoutedApp }, loaded] = await Promise.all([import("./routed-app"), services()]);
   return openRoutedApp(loaded);
 }
 
-export function App({ services }: AppProps) {
+function useLoadedApp(services: AppProps["services"], mayLoad: boolean): ReactNode {
   const [content, setContent] = useState<ReactNode>();
   useEffect(() => {
     const load = () =>
       loadApp(services).then(setContent, (error) =>
         setContent(<LaunchFailure error={error} onRetry={load} />),
       );
-    void load();
-  }, [services]);
-  return <View style={{ flex: 1, backgroundColor: useColors().ground }}>{content}</View>;
+    if (mayLoad) void load();
+  }, [services, mayLoad]);
+  return content;
+}
+
+/** Paints the Next card at once, loads the app beneath it, and uncovers the app when both look the same. */
+export function App({ launch, services }: AppProps) {
+  const ground = { flex: 1, backgroundColor: useColors().ground };
+  const first = useFirstCard(launch);
+  const content = useLoadedApp(services, first !== undefined);
+  const [relief, setRelief] = useState<{ open?: OpenRoute }>();
+  const relieve = useCallback(
+    (open?: OpenRoute) => setRelief((given) => (given?.open ? given : { open })),
+    [],
+  );
+  const [isPressed, setPressed] = useState(false);
+  const [tappedRoute, setTappedRoute] = useState<string>();
+
+  useEffect(() => {
+    const timer = content ? setTimeout(() => relieve(), LONGEST_COVER_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [content, relieve]);
+
+  useEffect(() => {
+    if (tappedRoute) relief?.open?.(tappedRoute);
+  }, [tappedRoute, relief]);
+
+  const isCovered = first !== null && (!relief || isPressed);
+  return (
+    <View style={ground}>
+      <View style={ground} aria-hidden={isCovered}>
+        <RelieveFirstPaint value={relieve}>{content}</RelieveFirstPaint>
+      </View>
+      {isCovered && (
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={[StyleSheet.absoluteFill, ground]}>
+          {first && (
+            <FirstPaint
+              {...first}
+              onPressIn={() => setPressed(true)}
+              // A browser reports the press only after the release.
+              onPressOut={() => setTimeout(() => setPressed(false))}
+              onPress={() => setTappedRoute(first.card.route)}
+            />
+          )}
+        </SafeAreaProvider>
+      )}
+    </View>
+  );
 }

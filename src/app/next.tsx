@@ -1,0 +1,1 @@
+export { NextTicketRedirect as default } from "../features/gate/next-ticket-redirect";

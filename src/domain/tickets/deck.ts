@@ -1,0 +1,35 @@
+import { inTimeOrder } from "../events/span";
+import type { TripRecord } from "../records/library";
+import { type Ticket, ticketsFor, ticketsIn } from "./ticket";
+
+export interface Opening {
+  attachmentId: string;
+  eventId?: string;
+}
+
+/** What swiping goes through: this event's tickets, those of the events after it and before it, then the rest. */
+export function tripDeck(record: TripRecord, { attachmentId, eventId }: Opening): Ticket[] {
+  const events = inTimeOrder(record.events.filter(({ ticketIds }) => ticketIds.length > 0));
+  const first = Math.max(
+    events.findIndex(({ id }) => id === eventId),
+    0,
+  );
+  const linked = [...events.slice(first), ...events.slice(0, first)].flatMap((event) =>
+    ticketsFor(record, event),
+  );
+  const documents = record.attachments.filter(
+    ({ id }) => id !== record.trip.coverAttachmentId || id === attachmentId,
+  );
+  const deck = new Map<string, Ticket>();
+  for (const ticket of [...linked, ...documents.flatMap(ticketsIn)]) {
+    if (!deck.has(ticket.key)) deck.set(ticket.key, ticket);
+  }
+  return [...deck.values()];
+}
+
+/** "2 of 4 · Ana Silva · 14C". It counts within the event, so that a family's four passes read as four. */
+export function captionOf(deck: readonly Ticket[], ticket: Ticket): string {
+  const group = deck.filter(({ event }) => event === ticket.event);
+  const position = group.length > 1 && `${group.indexOf(ticket) + 1} of ${group.length}`;
+  return [position, ticket.traveler ?? ticket.attachment.fileName, ticket.seat].filter(Boolean).join(" · ");
+}

@@ -1,0 +1,24 @@
+import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HomeHeader } from "../features/gate/home-header";
+import { NextCardView } from "../features/gate/next-card-view";
+import { useIsWide } from "../ui/layout";
+import { column, LIST_PANE_WIDTH, space } from "../ui/theme";
+
+/** The top of the home screen, exactly where the app will draw it. */
+export function FirstPaint(card: ComponentProps<typeof NextCardView>) {
+  return (
+    <View role="main" style={[useIsWide() && styles.pane, { paddingTop: useSafeAreaInsets().top }]}>
+      <HomeHeader />
+      <View style={styles.list}>
+        <NextCardView {...card} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: LIST_PANE_WIDTH },
+  list: { ...column, paddingHorizontal: space.lg },
+});
