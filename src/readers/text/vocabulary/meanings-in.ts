@@ -1,38 +1,14 @@
-import { fold } from "../../../domain/fold";
+import { wordsOf } from "../words";
+import { LANGUAGES } from "./all-languages";
+import type { Meaning } from "./language";
+import { labelsIn } from "./lexicon";
 
-const MEANINGS = [
-  "departure",
-  "arrival",
-  "from",
-  "to",
-  "boarding",
-  "closing",
-  "date",
-  "time",
-  "flight",
-  "train",
-  "bus",
-  "ferry",
-  "gate",
-  "platform",
-  "terminal",
-  "seat",
-  "coach",
-  "reference",
-  "traveler",
-  "checkIn",
-  "checkOut",
-  "hotel",
-  "venue",
-  "address",
-  "total",
-  "cancelled",
-] as const;
-export type Meaning = (typeof MEANINGS)[number];
+export type { Meaning };
 
-/** What the words of a label mean. */
-export const meaningsIn = (label: string): Meaning[] =>
-  fold(label)
-    .replace(/-/g, "")
-    .split(/\W+/)
-    .flatMap((word) => MEANINGS.filter((meaning) => meaning.toLowerCase() === word));
+const GRAMMAR: Meaning[] = ["filler", "clock", "conditional"];
+
+/** What the words of a label mean, in any language, from left to right. */
+export const meaningsIn = (text: string): Meaning[] =>
+  labelsIn({ text, words: wordsOf(text) }, LANGUAGES)
+    .flatMap((label) => label.meanings)
+    .filter((meaning) => !GRAMMAR.includes(meaning));

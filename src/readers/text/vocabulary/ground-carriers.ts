@@ -1,0 +1,12 @@
+/** Kinds of train, as they are printed before a number. */
+export const TRAIN_KINDS =
+  "ICE, IC, EC, ECE, EN, NJ, RJ, RJX, RE, RB, IRE, IR, REX, MEX, FLX, WB, ICD, ICL, TGV, TGV INOUI, INOUI, OUIGO, TER, Lyria, Intercités, Intercity, Eurocity, Railjet, Nightjet, Eurostar, ES, EST, Thalys, AVE, Avlo, Alvia, Avant, Euromed, MD, Iryo, FR, Frecciarossa, Frecciargento, Frecciabianca, Italo, Regionale, Regionale Veloce, RV, AP, Alfa Pendular, Pendolino, SC, Ex, Os, Sp, R, S, EIP, EIC, TLK, Acela, Regional, Nozomi, Hikari, Kodama, Sakura, Mizuho, Hayabusa, Kagayaki, のぞみ, ひかり, こだま, さくら, みずほ, はやぶさ, やまびこ, かがやき, はくたか, こまち, つばさ, とき, あずさ";
+
+/** Tickets often name the carrier and never say "train" or "bus". */
+export const GROUND_CARRIERS = {
+  train:
+    "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, PKP, Polregio, Shinkansen, JR, IRCTC",
+  bus: "FlixBus, Greyhound, Megabus, National Express, BlaBlaCar Bus, Eurolines, ALSA, Rede Expressos, Itabus, Lux Express, OnniBus, Citylink, Peter Pan, Ecolines",
+  ferry:
+    "DFDS, Stena Line, Tallink, Silja, Viking Line, Color Line, Fjord Line, Finnlines, Scandlines, TT-Line, Eckerö Line, Baleària, Grimaldi, Moby, Tirrenia, GNV, Jadrolinija, Seajets",
+};

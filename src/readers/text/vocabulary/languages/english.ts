@@ -1,0 +1,84 @@
+import type { Language } from "../language";
+
+export const english: Language = {
+  months:
+    "january jan, february feb, march mar, april apr, may, june jun, july jul, august aug, september sep sept, october oct, november nov, december dec",
+  weekdays:
+    "sunday sun, monday mon, tuesday tue tues, wednesday wed, thursday thu thur thurs, friday fri, saturday sat",
+  phrases: {
+    departure:
+      "departure, departures, depart, departs, departing, dep, leaves, leave, leaving, lv, take-off, takeoff, std, etd, sails",
+    arrival: "arrival, arrivals, arrive, arrives, arriving, arr, ar, landing, lands, eta",
+    from: "from, origin",
+    to: "to, destination",
+    boarding: "boarding, boards, board at, gate opens, be at the gate, at gate",
+    closing:
+      "gate closes, gate closure, gate closing, gate close, closes, boarding ends, boarding closes, latest check-in, last check-in, check-in closes, check-in opens, check-in deadline, check-in by, bag drop, baggage drop, arrive by, be at the airport, arrive at the airport, arrive at the station",
+    checkIn: "check-in, checkin, checking in",
+    checkOut: "check-out, checkout, checking out",
+    pickUp: "pick-up, pickup, collection, collect",
+    dropOff: "drop-off, dropoff",
+    doors: "doors, doors open, gates open, entry from",
+    start: "start, starts, begins, show time, showtime, kick-off, kickoff",
+    date: "date, dates, travel date, date of travel, date of journey, valid on",
+    time: "time, times",
+    duration:
+      "duration, travel time, flight time, flying time, journey time, total time, layover, stopover, connection time, transfer time, elapsed",
+    issued:
+      "issued, issue date, date of issue, booking date, date of booking, booked on, reservation date, order date, ordered on, order placed, purchase date, date of purchase, purchased, invoice date, payment date, transaction date, paid on, printed, sent, created, generated",
+    aside:
+      "valid, validity, expires, expiry, birth, born, dob, cancellation, cancel, refund, refundable, due, charged, opening hours, open from, open daily, office hours, customer service, call centre, call center, reception, breakfast, time limit, deadline",
+    previous:
+      "previous, previously, original, originally, old, instead of, was scheduled, changed from, moved from",
+    replacement: "new, updated, revised, rebooked, alternative, rescheduled",
+    outbound: "outbound, outward, going out, onward",
+    inbound: "return, inbound, homebound, returning, coming back",
+    flight: "flight, flights, flt",
+    aviation:
+      "airline, airlines, airways, airport, aircraft, boarding pass, boarding card, airbus, boeing, nonstop, non-stop, frequent flyer, fly",
+    train: "train, trains",
+    railway: "rail, railway, railways, railcard, off-peak",
+    bus: "bus, coach service, coach ticket, coach station, by coach, your coach, bus station, bus stop, bus terminal",
+    ferry: "ferry, ferries, sailing, vessel, ship, crossing, ferry terminal, foot passenger",
+    hotel:
+      "hotel, hotels, hostel, inn, resort, suites, apartment, apartments, guesthouse, guest house, lodge, motel, villa, ryokan, property, accommodation, campsite",
+    lodging: "room, rooms, night, nights, stay, host, hosted by",
+    car: "car rental, rental car, car hire, hire car, rent a car, rental, or similar, vehicle, car",
+    restaurant: "restaurant, table, table for, party of, party size, diners, dinner reservation, covers",
+    event: "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour",
+    admission:
+      "ticket, tickets, admission, admit, section, standing, theatre, theater, arena, stadium, museum, cinema, attendee",
+    gate: "gate",
+    platform: "platform, track, plat, bay",
+    terminal: "terminal, departure terminal",
+    arrivalTerminal: "arrival terminal",
+    seat: "seat, seats",
+    coach: "coach, carriage, car",
+    row: "row",
+    carrierReference:
+      "airline reference, airline booking reference, airline booking ref, airline confirmation, airline record locator, airline locator, airline pnr, airline ref, airline reservation code, airline booking code, flight booking ref, check-in reference, check-in code",
+    reference:
+      "booking reference, booking ref, booking code, booking number, booking no, booking id, confirmation number, confirmation code, confirmation no, reservation number, reservation code, reservation no, reservation id, reservation reference, record locator, locator, pnr, transaction code",
+    order: "confirmation, conf, reference, ref, booking, reservation, order, itinerary, trip id, trip number",
+    otherNumber:
+      "ticket number, ticket no, customer reference, customer number, payment reference, invoice number, membership number, pin",
+    traveler:
+      "passenger, passengers, passenger name, traveler, travelers, traveller, travellers, guest name, lead guest, guest, main driver, driver, name, ticket holder, prepared for",
+    venue: "venue, location, where",
+    address: "address",
+    total:
+      "total, grand total, total price, total cost, total paid, total amount, amount paid, total fare, total charged, total due",
+    price: "price, fare, amount, cost",
+    operatedBy: "operated by, operated as, codeshare, sold as",
+    subject: "subject",
+    cancelled: "cancelled, canceled, cancellation confirmation, cancellation confirmed, cancellation number",
+    conditional: "if, can, cannot, may, will, would, should, must, not, unless, in case, in the event, when",
+    booking: "booking, booked, reservation, reserved, confirmation, confirmed, order",
+    station:
+      "station, central, airport, international, intl, parkway, street, st, cross, port, harbour, harbor, pier, coach station, bus station, bus terminal, bus stop, ferry terminal",
+    honorific: "mr, mrs, ms, miss, mstr, dr",
+    clock: "at, hrs, o'clock",
+    filler:
+      "the, your, our, is, on, in, of, for, and, by, with, via, no, nr, number, code, id, details, information, info, summary, local, scheduled, estimated, status, class, economy, business, first class, standard, premium, adult, adults, child, direct, stop, stops, change, changes, route, journey, trip, baggage, cabin, carrier, service, operator, window, aisle, single, one way, dear, thank you, thanks, please, after, before, until",
+  },
+};
