@@ -25,26 +25,22 @@ export interface Claim {
 const leadsTo = ({ destination }: TripEvent, { origin }: TripEvent): boolean =>
   Boolean(destination && origin && placeLabel(destination) === placeLabel(origin));
 
-/** A boarding pass tells no time, so the connections of one day are put in order by where they meet. */
-function untimedDeparture(event: TripEvent, earlier: readonly TripEvent[]): Instant {
-  const place = earlier.indexOf(event);
-  const feeder = earlier.find(
-    (other, index) =>
-      other !== event &&
-      isJourney(other) &&
-      dateOf(other.startAt) === event.startAt &&
-      leadsTo(other, event) &&
-      // On a day trip each leg leads to the other, and the one entered first goes first.
-      (index < place ||
-        !earlier.some((onward) => dateOf(onward.startAt) === event.startAt && leadsTo(event, onward))),
-  );
-  const midnight = startInstant(event);
-  if (!feeder) return midnight;
-  const rest = earlier.filter((other) => other !== event);
-  return Math.max(
-    midnight,
-    1 + (hasTime(feeder.startAt) ? startInstant(feeder) : untimedDeparture(feeder, rest)),
-  );
+/** The journeys of one day that lead up to `event`, in travelling order. */
+function feedersOf(event: TripEvent, tripEvents: readonly TripEvent[]): TripEvent[] {
+  const journeys = tripEvents.filter((other) => dateOf(other.startAt) === event.startAt && isJourney(other));
+  const feederOf = (leg: TripEvent) => journeys.find((other) => leadsTo(other, leg));
+  const chain = [event];
+  let feeder = feederOf(event);
+  for (; feeder && !chain.includes(feeder); feeder = feederOf(feeder)) chain.unshift(feeder);
+  // A day trip goes round in a circle, which begins with the leg that was entered first.
+  const first = feeder && journeys.find((journey) => chain.includes(journey));
+  return chain.slice(first ? chain.indexOf(first) : 0, -1);
+}
+
+/** A boarding pass tells no time, so a connection is placed just after the legs that lead to it. */
+function untimedDeparture(event: TripEvent, tripEvents: readonly TripEvent[]): Instant {
+  const feeders = feedersOf(event, tripEvents);
+  return Math.max(...[event, ...feeders].map(startInstant)) + feeders.length;
 }
 
 export function claimOf(record: TripRecord, event: TripEvent): Claim {
