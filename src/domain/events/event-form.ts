@@ -33,6 +33,8 @@ const Fields = type({
   kind: type.enumerated("", ...OTHER_KINDS),
   start: MomentInput,
   end: MomentInput,
+  /** The start's zone came from the rest of the trip, and follows the date. */
+  zoneIsGuessed: "boolean",
   origin: PlaceInput,
   destination: PlaceInput,
   notes: "string",
@@ -47,6 +49,11 @@ export type EventDetails = Omit<
   TripEvent,
   "id" | "tripId" | "boardingAt" | "settled" | "editedFields" | "createdAt" | "updatedAt"
 >;
+
+export const formType = ({ type, kind }: EventForm) => ({
+  type,
+  kind: (type === "other" && kind) || undefined,
+});
 
 /** An end with only a time is on the start's day. */
 const endInput = ({ start, end }: EventForm): MomentInput | undefined =>
@@ -75,7 +82,7 @@ function endProblem(form: EventForm): string | false | undefined {
 export const EventForm = Fields.narrow(
   formRules((form) => ({
     ...eachLine((name) => tooLong(form[name], MAX_LINE_LENGTH)),
-    ...(!isJourney({ type: form.type, kind: form.kind || undefined }) &&
+    ...(!isJourney(formType(form)) &&
       !filled(form.title) &&
       !filled(form.locationText) && { title: "Enter a title" }),
     origin: tooLong(form.origin.name, MAX_LINE_LENGTH),
@@ -104,6 +111,7 @@ export function eventForm(
     kind: event.kind ?? "",
     start: momentInput(startOf(event)),
     end: momentInput({ at: event.endAt ?? "", zone: event.endTimeZone ?? event.startTimeZone }),
+    zoneIsGuessed: false,
     origin: placeInput(event.origin),
     destination: placeInput(event.destination),
     notes: event.notes ?? "",
@@ -123,8 +131,7 @@ export function eventDetails(form: EventForm): EventDetails {
   const details = {
     ...eachLine((name) => filled(form[name])),
     ...times,
-    type: form.type,
-    kind: (form.type === "other" && form.kind) || undefined,
+    ...formType(form),
     number: filled(form.type === "flight" ? form.number.toUpperCase().replace(/\s/g, "") : form.number),
     origin: placeOf(form.origin),
     destination: placeOf(form.destination),

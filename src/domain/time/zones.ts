@@ -68,3 +68,9 @@ export const endOfDay = (date: IsoDate, zone: string): Instant => instantOf({ at
 
 /** "New York" for `America/New_York`. */
 export const zoneCity = (zone: string): string => zone.slice(zone.lastIndexOf("/") + 1).replace(/_/g, " ");
+
+/** Whether another zone's clocks agree with a time's own at that moment. */
+export function showSameTime(time: ZonedTime, otherZone: string): boolean {
+  const instant = instantOf(time);
+  return offsetAt(instant, time.zone) === offsetAt(instant, otherZone);
+}

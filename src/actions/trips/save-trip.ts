@@ -1,0 +1,53 @@
+import { removeAttachment } from "../../domain/documents/attachments";
+import type { Attachment } from "../../domain/records/attachment";
+import { freshRecord } from "../../domain/records/fresh-record";
+import { emptyTripRecord, type Library, requireTrip, type TripRecord } from "../../domain/records/library";
+import { isoInstant } from "../../domain/time/dates";
+import type { TripDetails } from "../../domain/trips/trip-form";
+import { bytesSource } from "../../ports/file-store";
+import { type Attacher, refuseUnsaved, stageAttachment } from "../documents/stage-attachment";
+
+/** A JPEG for a new cover, or "none" to remove the old one. */
+export type CoverChange = Uint8Array | "none";
+
+function replaceCover(record: TripRecord, cover?: Attachment): void {
+  const oldId = record.trip.coverAttachmentId;
+  const isAlsoTicket = record.events.some(({ ticketIds }) => oldId && ticketIds.includes(oldId));
+  if (oldId && !isAlsoTicket) removeAttachment(record, oldId);
+  if (cover) record.attachments.push(cover);
+  record.trip.coverAttachmentId = cover?.id;
+}
+
+function commitWithCover(
+  app: Attacher,
+  tripId: string,
+  cover: CoverChange | undefined,
+  recipe: (library: Library) => void,
+): Promise<void> {
+  const withCover = (attachment?: Attachment) => (library: Library) => {
+    recipe(library);
+    if (cover) replaceCover(requireTrip(library, tripId), attachment);
+  };
+  if (!cover || cover === "none") return app.store.commit(withCover());
+  const file = { name: "Cover.jpg", ...bytesSource(cover) };
+  return app.store
+    .stage(async (staging) => staging.commit(withCover(await stageAttachment(app, staging, tripId, file))))
+    .catch(refuseUnsaved);
+}
+
+/** Resolves to the id of the new trip, which goes to the top of the list. */
+export async function createTrip(app: Attacher, details: TripDetails, cover?: CoverChange): Promise<string> {
+  const trip = { ...freshRecord(app.clock.now()), ...details, isFavorite: false };
+  await commitWithCover(app, trip.id, cover, ({ trips }) => trips.unshift(emptyTripRecord(trip)));
+  return trip.id;
+}
+
+export const updateTrip = (
+  app: Attacher,
+  tripId: string,
+  changes: Partial<TripDetails>,
+  cover?: CoverChange,
+): Promise<void> =>
+  commitWithCover(app, tripId, cover, (library) =>
+    Object.assign(requireTrip(library, tripId).trip, changes, { updatedAt: isoInstant(app.clock.now()) }),
+  );

@@ -1,0 +1,18 @@
+import type { TripEvent } from "../records/event";
+import { categoryOf } from "./category";
+import { gateName } from "./wording";
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+/** Where to go and where to sit, as far as it is known. */
+export const boardingFacts = (
+  event: Pick<TripEvent, "type" | "kind" | "terminal" | "gate" | "seat">,
+): Fact[] =>
+  [
+    { label: "Terminal", value: event.terminal ?? "" },
+    { label: gateName(categoryOf(event)), value: event.gate ?? "" },
+    { label: "Seat", value: event.seat ?? "" },
+  ].filter(({ value }) => value);
