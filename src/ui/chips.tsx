@@ -27,15 +27,19 @@ export function Badge({ label, tone = "neutral", icon }: { label: string; tone?:
   );
 }
 
-export function Chip({
-  label,
-  icon,
-  selected,
-  ...props
-}: TappableProps & { label: string; icon?: Glyph; selected?: boolean }) {
+interface ChipProps extends TappableProps {
+  label: string;
+  icon?: Glyph;
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, style, ...props }: ChipProps) {
   const ink = selected ? "surface" : "ink";
   return (
-    <Tappable {...props} style={[styles.chip, { backgroundColor: useColors()[selected ? "ink" : "fill"] }]}>
+    <Tappable
+      {...props}
+      style={[styles.chip, { backgroundColor: useColors()[selected ? "ink" : "fill"] }, style]}
+    >
       {icon && <Icon glyph={icon} color={ink} size={18} />}
       <Text variant="small" color={ink} strong>
         {label}
@@ -50,9 +54,11 @@ interface ChoiceChipsProps<Value> {
   options: readonly { value: Value; label: string; icon?: Glyph }[];
   value: Value | undefined;
   onChange(value: Value): void;
+  /** Puts each icon above its label, and fills the row. */
+  tiles?: boolean;
 }
 
-export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceChipsProps<Value>) {
+export function ChoiceChips<Value>({ label, options, value, onChange, tiles }: ChoiceChipsProps<Value>) {
   return (
     <Inline wrap gap="sm" role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -63,6 +69,7 @@ export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceCh
           selected={option.value === value}
           label={option.label}
           icon={option.icon}
+          style={tiles && styles.tile}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -79,6 +86,13 @@ const pill = {
 
 const styles = StyleSheet.create({
   badge: { ...pill, gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: 6 },
+  tile: {
+    flexDirection: "column",
+    flexGrow: 1,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: 10,
+  },
   chip: {
     ...pill,
     gap: 6,

@@ -41,9 +41,7 @@ export async function confirm({
   return answer === true;
 }
 
-export async function showError(error: unknown): Promise<void> {
-  const { message: title, detail } =
-    error instanceof Refusal ? error : { message: "That did not work", detail: reasonOf(error) };
+export async function showMessage(title: string, detail?: string): Promise<void> {
   await presentSheet({ title }, (close) => (
     <>
       {detail ? <Text selectable>{detail}</Text> : null}
@@ -51,6 +49,11 @@ export async function showError(error: unknown): Promise<void> {
     </>
   ));
 }
+
+export const showError = (error: unknown): Promise<void> =>
+  error instanceof Refusal
+    ? showMessage(error.message, error.detail)
+    : showMessage("That did not work", reasonOf(error));
 
 /** Runs what a press asked for, and shows its failure. Resolves to nothing when it failed. */
 export async function attempt<Result>(work: () => Result | Promise<Result>): Promise<Result | undefined> {

@@ -1,0 +1,90 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { durationMs, endOf, startOf, type Timed } from "../../domain/events/span";
+import { formatDuration } from "../../domain/format";
+import type { Place, TripEvent } from "../../domain/records/event";
+import { daysBetween, type ZonedTime } from "../../domain/time/dates";
+import { showSameTime, zoneCity } from "../../domain/time/zones";
+import { Icon } from "../../ui/icon";
+import { Column, Inline } from "../../ui/layout";
+import { useSurroundings } from "../../ui/surroundings";
+import { Text } from "../../ui/text";
+
+// Already large, and two must fit side by side.
+const LARGEST_TEXT_SCALE = 1.3;
+
+interface EndProps {
+  place?: Place;
+  time?: ZonedTime;
+  showsZone: boolean;
+  daysLater?: number;
+  align?: "right";
+}
+
+function End({ place, time, showsZone, daysLater, align }: EndProps) {
+  const { format } = useSurroundings();
+  const clock = time && format.time(time.at);
+  const text = { align, maxFontSizeMultiplier: LARGEST_TEXT_SCALE };
+  return (
+    <Column grow style={{ justifyContent: "space-between" }}>
+      {place && (
+        <Column>
+          <Text {...text} variant={place.code ? "display" : "heading"} numberOfLines={3}>
+            {place.code ?? place.name}
+          </Text>
+          {place.code && place.code !== place.name ? (
+            <Text {...text} variant="small" color="muted" numberOfLines={1}>
+              {place.name}
+            </Text>
+          ) : null}
+        </Column>
+      )}
+      {clock ? (
+        <Column>
+          <Text {...text} variant="title" tabular>
+            {clock}
+            {daysLater ? (
+              <Text variant="small" color="accent" strong>
+                {daysLater > 0 ? ` +${daysLater}` : ` −${-daysLater}`}
+              </Text>
+            ) : null}
+          </Text>
+          {showsZone && (
+            <Text {...text} variant="small" color="muted" numberOfLines={1}>
+              {zoneCity(time.zone)} time
+            </Text>
+          )}
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+/** A journey as a boarding pass prints it. */
+export function JourneyLine({ event }: { event: Timed & Pick<TripEvent, "origin" | "destination"> }) {
+  const { timeZone } = useSurroundings();
+  const [start, end] = [startOf(event), endOf(event)];
+  const duration = durationMs(event);
+  const showsZone = [start, end].some((time) => time && !showSameTime(time, timeZone));
+  return (
+    <Inline gap="sm" align="stretch">
+      <End place={event.origin} time={start} showsZone={showsZone} />
+      {(end || event.destination) && (
+        <Column align="center" style={{ alignSelf: "center" }}>
+          <Icon glyph={ArrowRight} color="muted" />
+          {duration ? (
+            <Text variant="small" color="muted" tabular maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
+              {formatDuration(duration)}
+            </Text>
+          ) : null}
+        </Column>
+      )}
+      <End
+        place={event.destination}
+        time={end}
+        showsZone={showsZone}
+        daysLater={end && daysBetween(start.at, end.at)}
+        align="right"
+      />
+    </Inline>
+  );
+}

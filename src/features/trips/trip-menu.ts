@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import type { AppContext } from "../../actions/app-context";
+import { addToCalendar } from "../../actions/calendar/add-to-calendar";
+import { deleteTrip } from "../../actions/trips/arrange-trips";
+import { plural } from "../../domain/plural";
+import type { TripRecord } from "../../domain/records/library";
+import { routes } from "../../domain/routes";
+import { confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
+
+async function deleteAfterAsking(app: AppContext, { trip, events, attachments, alerts }: TripRecord) {
+  const contents = `${plural(events.length, "event")}, ${plural(attachments.length, "document")} and ${plural(alerts.length, "alert")}`;
+  const agreed = await confirm({
+    title: `Delete ${trip.destination}?`,
+    message: `This also deletes its ${contents}. It cannot be undone.`,
+    confirmLabel: "Delete",
+    destructive: true,
+  });
+  if (!agreed) return;
+  router.dismissTo(routes.home);
+  await deleteTrip(app, trip.id);
+}
+
+export const showTripMenu = (
+  app: AppContext,
+  record: TripRecord,
+  extraItems: (MenuItem | false)[] = [],
+): Promise<void> =>
+  showMenu(record.trip.destination, [
+    { label: "Edit", icon: Pencil, run: () => router.push(routes.editTrip(record.trip.id)) },
+    { label: "Add to calendar", icon: CalendarPlus, run: () => addToCalendar(app, record) },
+    ...extraItems,
+    { label: "Delete", icon: Trash, destructive: true, run: () => deleteAfterAsking(app, record) },
+  ]);

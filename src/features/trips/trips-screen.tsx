@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import Luggage from "lucide-react-native/icons/luggage";
+import Plus from "lucide-react-native/icons/plus";
+import Settings from "lucide-react-native/icons/settings";
+import { useMemo, useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { routes } from "../../domain/routes";
+import { TRIP_STATUSES, type TripStatus, tripStatus } from "../../domain/trips/status";
+import { Button, IconButton } from "../../ui/button";
+import { ChoiceChips } from "../../ui/chips";
+import { EmptyState } from "../../ui/empty-state";
+import { Column, Inline } from "../../ui/layout";
+import { ActionBar } from "../../ui/page";
+import { useSurroundings } from "../../ui/surroundings";
+import { Heading } from "../../ui/text";
+import { useLibrary } from "../shell/app-context";
+import { TripList } from "./trip-list";
+
+const FILTERS = (["All", ...TRIP_STATUSES] as const).map((value) => ({ value, label: value }));
+
+export function TripsScreen() {
+  const trips = useLibrary((library) => library.trips);
+  const { today } = useSurroundings();
+  const [filter, setFilter] = useState<TripStatus | "All">("All");
+  const shown = useMemo(
+    () => trips.filter(({ trip }) => filter === "All" || tripStatus(trip, today) === filter),
+    [trips, filter, today],
+  );
+  const canFilter = filter !== "All" || new Set(trips.map(({ trip }) => tripStatus(trip, today))).size > 1;
+  return (
+    <Column grow style={{ paddingTop: useSafeAreaInsets().top }}>
+      <Inline spread style={{ padding: 16 }}>
+        <Heading level={1} variant="display">
+          Trips
+        </Heading>
+        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate(routes.settings)} />
+      </Inline>
+      <TripList
+        trips={shown}
+        header={
+          <Column gap="md">
+            {canFilter && (
+              <ChoiceChips label="Show trips" options={FILTERS} value={filter} onChange={setFilter} />
+            )}
+          </Column>
+        }
+        empty={
+          trips.length > 0 ? (
+            <EmptyState
+              icon={Luggage}
+              title={`No ${filter.toLowerCase()} trips`}
+              message="Choose All to see the others."
+            />
+          ) : (
+            <EmptyState
+              icon={Luggage}
+              title="No trips yet"
+              message="Add one, or import a ticket, a booking e-mail or a backup. It all stays on this device."
+            />
+          )
+        }
+      />
+      <ActionBar>
+        <Button grow icon={Plus} label="Add trip" onPress={() => router.navigate(routes.newTrip)} />
+      </ActionBar>
+    </Column>
+  );
+}

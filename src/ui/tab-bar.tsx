@@ -1,0 +1,48 @@
+import { View } from "react-native";
+import { Inline } from "./layout";
+import { Tappable } from "./tappable";
+import { Text } from "./text";
+import { column, makeStyles } from "./theme";
+
+export interface Tab {
+  label: string;
+  selected: boolean;
+  onPress(): void;
+}
+
+export function TabBar({ tabs }: { tabs: Tab[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Inline role="tablist" style={column}>
+        {tabs.map(({ label, selected, onPress }) => (
+          <Tappable
+            key={label}
+            role="tab"
+            aria-selected={selected}
+            onPress={onPress}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text strong color={selected ? "accent" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </Tappable>
+        ))}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.surface },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: 48,
+    borderBottomWidth: 3,
+    borderBottomColor: "transparent",
+  },
+  selected: { borderBottomColor: colors.accent },
+}));
