@@ -10,6 +10,7 @@ const noEngine = refuse("This test handed in no document engine");
 export const fakeBackend = (answers = {}) => ({
   connect: () => ({
     getRates: async () => ({ base: "EUR", rates: { USD: 1.08 }, fetchedAt: "2027-01-07T09:00:00Z" }),
+    extractorStatus: async () => "ready",
     extract: refuse("This test handed in no extractor"),
     ...answers,
   }),
