@@ -10,8 +10,7 @@ import { describeTime, momentName } from "../../domain/alerts/wording";
 import { startOf } from "../../domain/events/span";
 import { newId } from "../../domain/ids";
 import type { Alert } from "../../domain/records/alert";
-import type { TripEvent } from "../../domain/records/event";
-import { requireTrip, type TripRecord } from "../../domain/records/library";
+import { requireTrip } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
 import { dateOf } from "../../domain/time/dates";
 import { Button, IconButton } from "../../ui/button";
@@ -24,15 +23,16 @@ import { Page } from "../../ui/page";
 import { attempt } from "../../ui/sheets/dialogs";
 import { useFormat } from "../../ui/surroundings";
 import { Heading, Text } from "../../ui/text";
-import { useApp, useLibrary, useNow, useTrip } from "../shell/app-context";
+import { useApp, useLibrary, useNow } from "../shell/app-context";
 import { Missing } from "../shell/missing";
+import type { EventProps } from "../trips/route-trip";
 import { AlertTrouble, BrowserNote } from "./alert-notices";
 import { FirePreview } from "./fire-preview";
 import { ModeChips } from "./mode-chips";
 import { OffsetField } from "./offset-field";
 import { PresetChips } from "./preset-chips";
 
-function AlertEditor({ record, event, alert }: { record: TripRecord; event: TripEvent; alert?: Alert }) {
+function AlertEditor({ record, event, alert }: EventProps & { alert?: Alert }) {
   const app = useApp();
   const now = useNow();
   const defaultOffset = useLibrary(({ settings }) => settings.defaultOffsetMinutes);
@@ -91,20 +91,12 @@ function AlertEditor({ record, event, alert }: { record: TripRecord; event: Trip
   );
 }
 
-export function AlertEditorScreen({
-  tripId,
-  eventId,
-  alertId,
-}: {
-  tripId: string;
-  eventId: string;
-  alertId?: string;
-}) {
-  const record = useTrip(tripId);
-  const event = record?.events.find(({ id }) => id === eventId);
+export function AlertEditorScreen({ record, event, alertId }: EventProps & { alertId?: string }) {
   // Kept as it was opened, so that deleting it does not flash "not found" on the way out.
-  const [alert] = useState(() => record?.alerts.find(({ id }) => id === alertId));
-  if (!record || !event) return <Missing what="event" />;
-  if (alertId && alert?.eventId !== eventId) return <Missing what="alert" />;
-  return <AlertEditor record={record} event={event} alert={alert} />;
+  const [alert] = useState(() => alertsOf(record, event.id).find(({ id }) => id === alertId));
+  return alertId && !alert ? (
+    <Missing what="alert" />
+  ) : (
+    <AlertEditor record={record} event={event} alert={alert} />
+  );
 }

@@ -11,18 +11,17 @@ import {
   TOO_MANY_ALERTS,
 } from "../../domain/alerts/event-alerts";
 import { offeredPresets } from "../../domain/alerts/presets";
-import type { TripEvent } from "../../domain/records/event";
-import type { TripRecord } from "../../domain/records/library";
 import { RowGroup, Section } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { attempt } from "../../ui/sheets/dialogs";
 import { useApp, useNow } from "../shell/app-context";
+import type { EventProps } from "../trips/route-trip";
 import { AlertTrouble, BrowserNote } from "./alert-notices";
 import { AlertRow } from "./alert-row";
 import { PresetChips } from "./preset-chips";
 
 /** The event screen's section: its alerts, and the ways to add one. */
-export function EventAlerts({ record, event }: { record: TripRecord; event: TripEvent }) {
+export function EventAlerts({ record, event }: EventProps) {
   const app = useApp();
   const now = useNow();
   const [isAdding, startAdding] = useTransition();

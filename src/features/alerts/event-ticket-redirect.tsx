@@ -1,14 +1,11 @@
 import { Redirect } from "expo-router";
 import { routes } from "../../domain/routes";
-import { useTrip } from "../shell/app-context";
-import { Missing } from "../shell/missing";
+import { mainTicketId } from "../../domain/tickets/ticket";
+import type { EventProps } from "../trips/route-trip";
 
 /** Where a tap on an alert lands: the event's ticket as it is now, or the event when it has none. */
-export function EventTicketRedirect({ tripId, eventId }: { tripId: string; eventId: string }) {
-  const event = useTrip(tripId)?.events.find(({ id }) => id === eventId);
-  if (!event) return <Missing what="event" />;
-  const [ticketId] = event.ticketIds;
-  return (
-    <Redirect href={ticketId ? routes.ticket(tripId, ticketId, eventId) : routes.event(tripId, eventId)} />
-  );
+export function EventTicketRedirect({ record, event }: EventProps) {
+  const { id, tripId } = event;
+  const ticketId = mainTicketId(record, event);
+  return <Redirect href={ticketId ? routes.ticket(tripId, ticketId, id) : routes.event(tripId, id)} />;
 }

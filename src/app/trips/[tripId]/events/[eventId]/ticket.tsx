@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
 import { EventTicketRedirect } from "../../../../../features/alerts/event-ticket-redirect";
+import { RouteEvent } from "../../../../../features/trips/route-trip";
 
 export default function EventTicketRoute() {
-  const { tripId, eventId } = useLocalSearchParams<{ tripId: string; eventId: string }>();
-  return <EventTicketRedirect tripId={tripId} eventId={eventId} />;
+  return <RouteEvent>{(props) => <EventTicketRedirect {...props} />}</RouteEvent>;
 }

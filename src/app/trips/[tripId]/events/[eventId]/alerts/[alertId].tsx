@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { AlertEditorScreen } from "../../../../../../features/alerts/alert-editor-screen";
+import { RouteEvent } from "../../../../../../features/trips/route-trip";
 
 export default function AlertRoute() {
-  const { tripId, eventId, alertId } =
-    useLocalSearchParams<Record<"tripId" | "eventId" | "alertId", string>>();
+  const { alertId } = useLocalSearchParams<{ alertId: string }>();
   return (
-    <AlertEditorScreen tripId={tripId} eventId={eventId} alertId={alertId === "new" ? undefined : alertId} />
+    <RouteEvent>
+      {(props) => <AlertEditorScreen {...props} alertId={alertId === "new" ? undefined : alertId} />}
+    </RouteEvent>
   );
 }
