@@ -2,9 +2,7 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { App } from "../src/launch/app";
 import { browserLaunch } from "../web/launch";
-import { browserServices } from "../web/services";
+import { openBrowserApp } from "../web/services";
 
 // The real adapters and no service worker. The stand-ins are the backend's providers: see start.ts.
-const services = async () => browserServices();
-
-registerRootComponent(() => <App launch={browserLaunch} services={services} />);
+registerRootComponent(() => <App launch={browserLaunch} loadApp={openBrowserApp} />);

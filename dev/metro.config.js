@@ -1,8 +1,7 @@
-const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
 const { createProxyMiddleware } = require("http-proxy-middleware");
+const { browserMetroConfig } = require("../web/metro-base");
 
-const config = getDefaultConfig(__dirname);
+const config = browserMetroConfig(__dirname);
 
 // The browser app talks only to its own origin, as it does in production.
 const backend = createProxyMiddleware({
@@ -14,6 +13,6 @@ const enhanceMiddleware = (metro) => (request, response, next) =>
 
 module.exports = {
   ...config,
-  watchFolders: [path.dirname(__dirname)],
+
   server: { ...config.server, enhanceMiddleware },
 };

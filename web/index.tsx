@@ -2,9 +2,9 @@ import { registerRootComponent } from "expo";
 import { App } from "../src/launch/app";
 import { browserLaunch } from "./launch";
 
-const services = () => import("./services").then(({ browserServices }) => browserServices());
+const loadApp = () => import("./services").then(({ openBrowserApp }) => openBrowserApp());
 
-registerRootComponent(() => <App launch={browserLaunch} services={services} />);
+registerRootComponent(() => <App launch={browserLaunch} loadApp={loadApp} />);
 
 // A new version waits until every tab has closed, so it never interrupts an edit.
 // Without a service worker the app still runs, though only online.

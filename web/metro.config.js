@@ -1,4 +1,1 @@
-const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
-
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = require("./metro-base").browserMetroConfig(__dirname);

@@ -1,6 +1,7 @@
+import type { ReactNode } from "react";
 import { httpBackend } from "../src/backend/http-backend";
 import { Refusal } from "../src/domain/refusal";
-import type { AppServices } from "../src/launch/routed-app";
+import { openRoutedApp } from "../src/launch/routed-app";
 import { tabCoordinator } from "./adapters/coordinator";
 import { browserDevice } from "./adapters/device";
 import { browserEngine } from "./adapters/engine";
@@ -16,13 +17,13 @@ import { wakeLockScreen } from "./adapters/screen";
 import { browserSharing } from "./adapters/sharing";
 import { browserLaunch } from "./launch";
 
-export function browserServices(): AppServices {
+export async function openBrowserApp(): Promise<ReactNode> {
   // Browsers keep locks, the clipboard and service workers from other pages.
   if (!isSecureContext)
     throw new Refusal("This app needs a secure address", "Open it through https, or on localhost.");
   // Guards against eviction when the disk runs low. The browser may refuse.
   void navigator.storage.persist();
-  return {
+  return openRoutedApp({
     clock: browserLaunch.clock,
     device: withRegionCurrency(browserDevice),
     keyValues: indexedDbKeyValues(),
@@ -39,5 +40,5 @@ export function browserServices(): AppServices {
       PickerButton,
       warnBeforeClosing: () => listen(window, ["beforeunload"], (event) => event.preventDefault()),
     },
-  };
+  });
 }

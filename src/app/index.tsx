@@ -1,1 +1,1 @@
-export { TripsScreen as default } from "../features/trips/trips-screen";
+export { HomeScreen as default } from "../features/trips/home-screen";

@@ -9,7 +9,6 @@ import type { Device } from "../ports/device";
 import { useColors } from "../ui/theme";
 import { FirstPaint } from "./first-paint";
 import { LaunchFailure } from "./launch-failure";
-import type { AppServices } from "./routed-app";
 
 /** The little that the first paint needs. */
 export interface LaunchServices {
@@ -21,8 +20,11 @@ export interface LaunchServices {
 
 interface AppProps {
   launch: LaunchServices;
-  /** Called after the first paint, so that nothing it imports can delay it. */
-  services(): Promise<AppServices>;
+  /**
+   * Imports the entry point's services, after the first paint, and hands them to `openRoutedApp`. It holds the
+   * app's only `import()`: Expo moves whatever two lazy bundles share in front of the first paint.
+   */
+  loadApp(): Promise<ReactNode>;
 }
 
 /** How long the first paint waits for the app's own card, which never comes when the app opens elsewhere. */
@@ -47,28 +49,21 @@ function useFirstCard(launch: LaunchServices) {
   return card;
 }
 
-async function loadApp(services: AppProps["services"]): Promise<ReactNode> {
-  const [{ openRoutedApp }, loaded] = await Promise.all([import("./routed-app"), services()]);
-  return openRoutedApp(loaded);
-}
-
-function useLoadedApp(services: AppProps["services"], mayLoad: boolean): ReactNode {
+function useLoadedApp(loadApp: AppProps["loadApp"], mayLoad: boolean): ReactNode {
   const [content, setContent] = useState<ReactNode>();
   useEffect(() => {
     const load = () =>
-      loadApp(services).then(setContent, (error) =>
-        setContent(<LaunchFailure error={error} onRetry={load} />),
-      );
+      loadApp().then(setContent, (error) => setContent(<LaunchFailure error={error} onRetry={load} />));
     if (mayLoad) void load();
-  }, [services, mayLoad]);
+  }, [loadApp, mayLoad]);
   return content;
 }
 
 /** Paints the Next card at once, loads the app beneath it, and uncovers the app when both look the same. */
-export function App({ launch, services }: AppProps) {
+export function App({ launch, loadApp }: AppProps) {
   const ground = { flex: 1, backgroundColor: useColors().ground };
   const first = useFirstCard(launch);
-  const content = useLoadedApp(services, first !== undefined);
+  const content = useLoadedApp(loadApp, first !== undefined);
   const [relief, setRelief] = useState<{ open?: OpenRoute }>();
   const relieve = useCallback(
     (open?: OpenRoute) => setRelief((given) => (given?.open ? given : { open })),

@@ -12,6 +12,7 @@ import type { Pickers } from "./pickers";
 import type { RateSource } from "./rate-source";
 import type { Screen } from "./screen";
 import type { Sharing } from "./sharing";
+import type { Shortcuts } from "./shortcuts";
 
 export interface Backend {
   /** The address that the phone app was built with. A browser has none: it talks only to its own origin. */
@@ -35,4 +36,5 @@ export interface Services {
   notifications: Notifications;
   backend: Backend;
   deviceLock?: DeviceLock;
+  shortcuts?: Shortcuts;
 }

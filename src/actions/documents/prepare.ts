@@ -5,6 +5,7 @@ import type { Library } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
 import { readFile } from "../../ports/file-store";
 import type { Needs } from "../app-context";
+import { examine } from "./examine";
 import { readPrepared } from "./read-prepared";
 
 export type Preparer = Needs<"store" | "files" | "engine" | "device" | "coordinator">;
@@ -39,7 +40,6 @@ export function prepare(app: Preparer, attachment: Attachment): Promise<Prepared
       stillStored(app.store.library(), attachment)?.prepared && (await readPrepared(app, attachment));
     if (doneMeanwhile) return doneMeanwhile;
     const { localPath, bytes } = await readOriginal(app, attachment);
-    const { examine } = await import("./examine");
     const { prepared, labels, save } = await examine(app, attachment.kind, bytes, {
       password: attachment.password,
     });

@@ -13,6 +13,7 @@ import type { IncomingFile } from "../../ports/pickers";
 import type { Staging } from "../../store/store";
 import type { Needs } from "../app-context";
 import { type ExamineOptions, LockedPdf } from "./examination";
+import { examine } from "./examine";
 
 export type NewDocument = IncomingFile | NewLink;
 export type Attacher = Needs<"store" | "files" | "engine" | "device" | "clock">;
@@ -54,7 +55,6 @@ async function accept({ engine }: Attacher, file: IncomingFile) {
 async function stageFile(app: Attacher, staging: Staging, file: IncomingFile, options: AttachOptions) {
   const { kind, mimeType, extension, name, bytes } = await accept(app, file);
   const localPath = await staging.add(extension, bytes);
-  const { examine } = await import("./examine");
   const examined = await examine(app, kind, bytes, {
     ...options,
     askPassword: async ({ wasWrong }) => options.askPassword?.({ fileName: name, wasWrong }),

@@ -33,13 +33,19 @@ export const shortTitle = (event: TripEvent): string =>
 
 interface EventCardProps {
   event: TripEvent;
+  ticketId?: string;
   hasAlert: boolean;
   isOutsideTrip: boolean;
 }
 
-export const EventCard = memo(function EventCard({ event, hasAlert, isOutsideTrip }: EventCardProps) {
+export const EventCard = memo(function EventCard({
+  event,
+  ticketId,
+  hasAlert,
+  isOutsideTrip,
+}: EventCardProps) {
   const words = useTimeWords();
-  const [ticketId] = event.ticketIds;
+
   const place = event.locationText === event.title ? event.address : (event.locationText ?? event.address);
   const details = [place, ...boardingFacts(event).map(({ label, value }) => `${label} ${value}`)]
     .filter(Boolean)

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import QrCode from "lucide-react-native/icons/qr-code";
@@ -8,6 +9,7 @@ import { addToCalendar } from "../../actions/calendar/add-to-calendar";
 import { deleteEvent } from "../../actions/events/delete-event";
 import { isOutsideTrip } from "../../domain/events/whereabouts";
 import { routes } from "../../domain/routes";
+import { mainTicketId } from "../../domain/tickets/ticket";
 import { Button, IconButton } from "../../ui/button";
 import { Card, Section } from "../../ui/card";
 import { goBack } from "../../ui/navigation";
@@ -15,6 +17,7 @@ import { Page } from "../../ui/page";
 import { confirm, showMenu } from "../../ui/sheets/dialogs";
 import { Text } from "../../ui/text";
 import { EventAlerts } from "../alerts/event-alerts";
+import { showToDriver } from "../gate/show-to-driver";
 import { useApp } from "../shell/app-context";
 import type { EventProps } from "../trips/route-trip";
 import { shortTitle } from "./event-card";
@@ -24,7 +27,7 @@ import { OutsideTripWarning } from "./outside-trip-warning";
 export function EventScreen({ record, event }: EventProps) {
   const app = useApp();
   const parent = routes.trip(event.tripId);
-  const [ticketId] = event.ticketIds;
+  const ticketId = mainTicketId(record, event);
 
   async function deleteAfterAsking() {
     const message = "Its alerts are cancelled. Its tickets stay among the trip's documents.";
@@ -74,6 +77,12 @@ export function EventScreen({ record, event }: EventProps) {
     >
       {isOutsideTrip(event, record.trip) && <OutsideTripWarning trip={record.trip} />}
       <EventSummary event={event} />
+      <Button
+        kind="secondary"
+        icon={CarTaxiFront}
+        label="Show to driver"
+        onPress={() => showToDriver(event)}
+      />
       <EventAlerts record={record} event={event} />
       {event.notes ? (
         <Section title="Notes">

@@ -9,6 +9,7 @@ import { type TimelineItem, timeline } from "../../domain/events/timeline";
 import { isOutsideTrip } from "../../domain/events/whereabouts";
 import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
+import { mainTicketId } from "../../domain/tickets/ticket";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { ActionBar } from "../../ui/page";
@@ -36,6 +37,7 @@ function Item({ item, record }: { item: TimelineItem; record: TripRecord }) {
       return (
         <EventCard
           event={item.event}
+          ticketId={mainTicketId(record, item.event)}
           hasAlert={hasAlert}
           isOutsideTrip={isOutsideTrip(item.event, record.trip)}
         />

@@ -1,31 +1,51 @@
-import { Stack } from "expo-router";
+import { Stack, useSegments } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { keepDocumentsPrepared } from "../../actions/documents/keep-prepared";
-import { Column } from "../../ui/layout";
+import { Column, Inline, useIsWide } from "../../ui/layout";
 import { SheetHost } from "../../ui/sheets/sheet-host";
-import { makeStyles } from "../../ui/theme";
+import { LIST_PANE_WIDTH, makeStyles } from "../../ui/theme";
 import { ToastHost } from "../../ui/toast";
-import { useAlertKeeper } from "../alerts/use-alert-keeper";
-import { useApp } from "./app-context";
+import { TripsScreen } from "../trips/trips-screen";
+import { useHousekeeping } from "./use-housekeeping";
+
+const VIEWER = "trips/[tripId]/tickets/[attachmentId]";
+
+/** On a wide window the list stays beside every screen but the full-screen ticket. */
+function ListPane() {
+  const styles = useStyles();
+  const isViewing = useSegments().join("/") === VIEWER;
+  return (
+    <View role="navigation" aria-label="Trips" style={[styles.listPane, isViewing && styles.hidden]}>
+      <TripsScreen />
+    </View>
+  );
+}
 
 export function RootLayout() {
   const styles = useStyles();
-  const app = useApp();
-  useEffect(() => keepDocumentsPrepared(app), [app]);
-  useAlertKeeper();
+  useHousekeeping();
   return (
     <GestureHandlerRootView style={styles.ground}>
       <StatusBar style="auto" />
       <SheetHost>
-        <Column grow role="main">
-          <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
-        </Column>
+        <Inline grow align="stretch">
+          {useIsWide() && <ListPane />}
+          <Column grow role="main">
+            <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }}>
+              <Stack.Screen name="index" />
+              <Stack.Screen name={VIEWER} options={{ animation: "none" }} />
+            </Stack>
+          </Column>
+        </Inline>
       </SheetHost>
       <ToastHost />
     </GestureHandlerRootView>
   );
 }
 
-const useStyles = makeStyles((colors) => ({ ground: { flex: 1, backgroundColor: colors.ground } }));
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  listPane: { width: LIST_PANE_WIDTH + 1, borderRightWidth: 1, borderRightColor: colors.line },
+  hidden: { display: "none" },
+}));

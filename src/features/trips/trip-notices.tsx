@@ -7,6 +7,7 @@ import { Column } from "../../ui/layout";
 import { presentSheet } from "../../ui/sheets/present";
 import { Tappable } from "../../ui/tappable";
 import { Text } from "../../ui/text";
+import { OfflineReadiness } from "../gate/offline-readiness";
 
 function TripNote({ note }: { note: string }) {
   return (
@@ -23,6 +24,7 @@ function TripNote({ note }: { note: string }) {
 export function TripNotices({ record, style }: { record: TripRecord } & Pick<ViewProps, "style">) {
   return (
     <Column gap="sm" style={style}>
+      <OfflineReadiness record={record} />
       {record.trip.note ? <TripNote note={record.trip.note} /> : null}
     </Column>
   );

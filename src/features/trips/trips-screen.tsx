@@ -9,10 +9,12 @@ import { TRIP_STATUSES, type TripStatus, tripStatus } from "../../domain/trips/s
 import { Button, IconButton } from "../../ui/button";
 import { ChoiceChips } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
-import { Column, Inline } from "../../ui/layout";
+import { Column } from "../../ui/layout";
 import { ActionBar } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
-import { Heading } from "../../ui/text";
+import { HomeHeader } from "../gate/home-header";
+import { NextCard } from "../gate/next-card";
+
 import { useLibrary } from "../shell/app-context";
 import { TripList } from "./trip-list";
 
@@ -29,16 +31,18 @@ export function TripsScreen() {
   const canFilter = filter !== "All" || new Set(trips.map(({ trip }) => tripStatus(trip, today))).size > 1;
   return (
     <Column grow style={{ paddingTop: useSafeAreaInsets().top }}>
-      <Inline spread style={{ padding: 16 }}>
-        <Heading level={1} variant="display">
-          Trips
-        </Heading>
-        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate(routes.settings)} />
-      </Inline>
+      <HomeHeader
+        actions={
+          <>
+            <IconButton icon={Settings} label="Settings" onPress={() => router.navigate(routes.settings)} />
+          </>
+        }
+      />
       <TripList
         trips={shown}
         header={
           <Column gap="md">
+            <NextCard />
             {canFilter && (
               <ChoiceChips label="Show trips" options={FILTERS} value={filter} onChange={setFilter} />
             )}

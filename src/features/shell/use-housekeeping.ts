@@ -1,0 +1,17 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { keepDocumentsPrepared } from "../../actions/documents/keep-prepared";
+import { useAlertKeeper } from "../alerts/use-alert-keeper";
+import { useApp } from "./app-context";
+
+/** What runs for as long as the app does, whichever screen is open. */
+export function useHousekeeping(): void {
+  const app = useApp();
+  useEffect(() => {
+    // What it could not finish stays recorded for the next launch.
+    app.store.tidy().catch(() => {});
+  }, [app]);
+  useEffect(() => keepDocumentsPrepared(app), [app]);
+  useEffect(() => app.shortcuts?.onOpen((route) => router.push(route)), [app]);
+  useAlertKeeper();
+}

@@ -1,0 +1,16 @@
+import MapPinned from "lucide-react-native/icons/map-pinned";
+import { EmptyState } from "../../ui/empty-state";
+import { useIsWide } from "../../ui/layout";
+import { TripsScreen } from "./trips-screen";
+
+/** On a wide window the list already stands in its own pane. */
+export function HomeScreen() {
+  if (!useIsWide()) return <TripsScreen />;
+  return (
+    <EmptyState
+      icon={MapPinned}
+      title="Where to next?"
+      message="Open a trip from the list, or drop a booking anywhere on this window."
+    />
+  );
+}
