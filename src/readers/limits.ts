@@ -9,6 +9,8 @@ export const LIMITS = {
   unpackedBytes: 100 * MEGABYTE,
   /** Of one page of HTML, calendar or JSON document. */
   markupBytes: 2 * MEGABYTE,
+  /** More than any barcode can hold. */
+  codeBytes: 4096,
   /** Files within files: a zip of e-mails that hold bundles of passes is 3 deep. */
   nesting: 5,
   parts: 100,

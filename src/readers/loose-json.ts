@@ -1,4 +1,5 @@
 import { jsonrepair } from "jsonrepair";
+import { attempt } from "./attempt";
 
 // Passes and markup follow their schemas only loosely, and one odd value must not cost the others.
 // So values are picked out one at a time rather than validated as a whole.
@@ -7,15 +8,6 @@ export type JsonObject = Record<string, unknown>;
 
 // Repair slows with the square of the number of faults.
 const MAX_REPAIRED_LENGTH = 100_000;
-
-/** The result of a parser that throws on bad input, or nothing. */
-export function attempt<T>(parse: () => T): T | undefined {
-  try {
-    return parse();
-  } catch {
-    return undefined;
-  }
-}
 
 const withoutDoubledCommas = (text: string) =>
   text.replace(/"(?:[^"\\]|\\[\s\S])*"?|,(?:\s*,)+/g, (match) => (match.startsWith(",") ? "," : match));

@@ -1,4 +1,7 @@
 // One spelling for what every source writes in its own way, so that findings can be compared.
+import { isCurrency } from "../domain/money/currencies";
+import { parseAmount } from "../domain/money/parse-amount";
+import type { Money } from "../domain/records/fields";
 
 const TITLES = /( (MR|MRS|MS|MISS|MSTR|DR|PROF|CHD|INF))+$/i;
 const FLIGHT = /^([A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?0*([1-9]\d{0,3}[A-Z]?)$/;
@@ -25,4 +28,17 @@ export function flightNumber(written = "", carrier = ""): string | undefined {
     /^\d+[A-Z]?$/.test(number) ? `${carrier.trim().toUpperCase()} ${number}` : number,
   );
   return match ? `${match[1]}${match[2]}` : undefined;
+}
+
+/** "Coach 7, seat 45", or the seat alone. */
+export const seatInCoach = (seat: string | undefined, coach: string | undefined): string | undefined =>
+  seat && coach
+    ? `Coach ${withoutLeadingZeros(coach)}, seat ${withoutLeadingZeros(seat)}`
+    : seat || undefined;
+
+/** Nothing for a price that is zero, has no known currency, or could be read in two ways. */
+export function moneyOf(price = "", currency = ""): Money | undefined {
+  const reading = parseAmount(price, { currency: currency.toUpperCase(), decimalMark: "." });
+  if ("problem" in reading || reading.byLocale) return undefined;
+  return isCurrency(reading.currency) && Number(reading.amount) > 0 ? reading : undefined;
 }

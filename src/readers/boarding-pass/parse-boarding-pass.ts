@@ -1,4 +1,6 @@
 import { latin1toString } from "@exodus/bytes/single-byte.js";
+import type { ShortIssueDate } from "../infer-year";
+import { LIMITS } from "../limits";
 import { flightNumber, personName, withoutLeadingZeros } from "../spelling";
 
 export interface BoardingLeg {
@@ -15,13 +17,12 @@ export interface BoardingLeg {
 export interface BoardingPass {
   traveler?: string;
   legs: BoardingLeg[];
-  issued?: { lastDigitOfYear: number; dayOfYear: number };
+  issued?: ShortIssueDate;
 }
 
 // The layout of IATA Resolution 792: a header, then for each leg a fixed part and a tail of stated size.
 const HEADER_LENGTH = 23;
 const LEG_LENGTH = 37;
-const MAX_CODE_LENGTH = 2048;
 const HEADER = /^M([1-9])(.{20})./;
 const LEG = /^(.{7})([A-Z]{3})([A-Z]{3})([A-Z\d]{2}[A-Z\d ])([\d ]{4}[A-Z\d ])([\d ]{3}).(.{4}).{6}(..)/;
 const ISSUE_DATE = /^>.([\dA-F]{2})...(\d)(\d{3})/i;
@@ -37,7 +38,7 @@ const asDayOfYear = (digits: string) => {
 const asSeat = (field: string) =>
   /^0*[1-9]\d*[A-Z]$/.test(field.trim()) ? withoutLeadingZeros(field.trim()) : undefined;
 
-function issueDateIn(tail: string): BoardingPass["issued"] {
+function issueDateIn(tail: string): ShortIssueDate | undefined {
   const [, size = "0", yearDigit, day = ""] = ISSUE_DATE.exec(tail) ?? [];
   const dayOfYear = asDayOfYear(day);
   if (!dayOfYear || Number.parseInt(size, 16) < ISSUE_DATE_END) return undefined;
@@ -46,7 +47,7 @@ function issueDateIn(tail: string): BoardingPass["issued"] {
 
 /** Nothing when the bytes are no IATA bar-coded boarding pass. */
 export function parseBoardingPass(bytes: Uint8Array): BoardingPass | undefined {
-  if (bytes.length > MAX_CODE_LENGTH) return undefined;
+  if (bytes.length > LIMITS.codeBytes) return undefined;
   const code = latin1toString(bytes);
   const [, legCount = "0", name = ""] = HEADER.exec(code) ?? [];
   const pass: BoardingPass = { traveler: personName(name), legs: [] };

@@ -1,5 +1,6 @@
 import ICAL from "ical.js";
-import { attempt, type JsonObject } from "../loose-json";
+import { attempt } from "../attempt";
+import type { JsonObject } from "../loose-json";
 
 export interface CalendarProperty {
   parameters: JsonObject;

@@ -2,7 +2,8 @@ import ICAL from "ical.js";
 import { findIana } from "windows-iana";
 import { hasTime, isoInstant, wallMs, wallOf } from "../../domain/time/dates";
 import { instantOf, knownZone, stampAt } from "../../domain/time/zones";
-import { attempt, textOf } from "../loose-json";
+import { attempt } from "../attempt";
+import { textOf } from "../loose-json";
 import { parseWrittenTime, type WrittenTime } from "../written-time";
 import type { CalendarComponent, CalendarProperty } from "./calendar-components";
 

@@ -4,7 +4,8 @@ import { createSinglebyteEncoder, latin1fromString } from "@exodus/bytes/single-
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { utf16fromStringLoose } from "@exodus/bytes/utf16.js";
 import type { Barcode, CodeFormat } from "../../domain/tickets/barcode";
-import { attempt, type JsonObject, objectsOf, textOf } from "../loose-json";
+import { attempt } from "../attempt";
+import { type JsonObject, objectsOf, textOf } from "../loose-json";
 
 const FORMATS = new Map<unknown, CodeFormat>([
   ["PKBarcodeFormatQR", "qr"],
