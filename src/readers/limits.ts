@@ -15,10 +15,15 @@ export const LIMITS = {
   nesting: 5,
   parts: 100,
   htmlDepth: 500,
-  pdfPages: 40,
-  findings: 500,
+  pdfPages: 30,
+  bookings: 500,
   seconds: 90,
 };
 
 export const tooLarge = (what: string, maxBytes: number): Refusal =>
   new Refusal(`${what} is larger than the ${formatSize(maxBytes)} that can be read`);
+
+export function checkBookingCount(count: number): void {
+  if (count > LIMITS.bookings)
+    throw new Refusal(`This file lists more than the ${LIMITS.bookings} bookings that can be read`);
+}

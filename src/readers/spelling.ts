@@ -42,3 +42,13 @@ export function moneyOf(price = "", currency = ""): Money | undefined {
   if ("problem" in reading || reading.byLocale) return undefined;
   return isCurrency(reading.currency) && Number(reading.amount) > 0 ? reading : undefined;
 }
+
+/** "Stalls, row F, seat 12", or an aircraft's "12F". */
+export function seatInHall(seat?: string, row?: string, section?: string): string | undefined {
+  if (!row && !section) return seat;
+  if (row && seat && /^\d*[A-Z]$/.test(seat)) return /\d/.test(seat) ? seat : `${row}${seat}`;
+  return [section, row && `row ${row}`, seat && `seat ${seat}`]
+    .filter(Boolean)
+    .join(", ")
+    .replace(/^row/, "Row");
+}

@@ -1,5 +1,6 @@
-import JSZip from "jszip";
 import { Refusal, reasonOf } from "../domain/refusal";
+import { isFinderLitter } from "../domain/zip/finder-litter";
+import { JSZip } from "../domain/zip/jszip";
 import { LIMITS, tooLarge } from "./limits";
 
 export interface OpenZip {
@@ -16,8 +17,6 @@ export interface UnpackBudget {
 type Streamable = JSZip.JSZipObject & {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
 };
-
-const isFinderLitter = (path: string) => /(^|\/)(__MACOSX\/|\._|\.DS_Store$)/.test(path);
 
 const damaged = (cause: unknown) => new Refusal("The file is damaged", reasonOf(cause), { cause });
 

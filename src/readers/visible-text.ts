@@ -1,6 +1,6 @@
 import { decodeText } from "../domain/decode-text";
 import type { AttachmentKind } from "../domain/records/attachment";
-import { calendarEntries, calendarText } from "./calendar/calendar-entries";
+import { calendarEntries, entriesText } from "./calendar/calendar-entries";
 import { openEmail } from "./email/open-email";
 import { htmlText } from "./html/html-text";
 import { parseHtmlFile } from "./html/parse-html";
@@ -13,10 +13,10 @@ export async function visibleText(kind: TextKind, bytes: Uint8Array): Promise<st
     case "txt":
       return decodeText(bytes);
     case "email":
-      return (await openEmail(bytes)).text;
+      return (await openEmail(bytes)).texts[0] ?? "";
     case "html":
       return htmlText(parseHtmlFile(bytes));
     case "calendar":
-      return calendarText(calendarEntries(bytes));
+      return entriesText(calendarEntries(bytes));
   }
 }

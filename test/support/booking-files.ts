@@ -27,3 +27,19 @@ export function bcbpOf({ name = "OKAFOR/NGOZI", issued = "", legs = [{}] } = {})
   });
   return `M${legs.length}${name.padEnd(20)}E${written.join("")}`;
 }
+
+/** `files` maps each attachment's name to its contents. */
+export function emailOf({ subject = "Your booking", html = "<p>Have a good trip.</p>", files = {} } = {}) {
+  const attachments = Object.entries(files).map(([name, content]) =>
+    [
+      `Content-Type: application/octet-stream\nContent-Disposition: attachment; filename="${name}"`,
+      "Content-Transfer-Encoding: base64\n",
+      Buffer.from(bytesOf(content)).toString("base64").replace(/.{76}/g, "$&\n"),
+    ].join("\n"),
+  );
+  const headers = `From: tickets@example.com\nSubject: ${subject}\nDate: Sat, 1 May 2027 09:00:00 +0000\nMIME-Version: 1.0`;
+  const parts = [`Content-Type: text/html; charset=utf-8\n\n${html}`, ...attachments];
+  return bytesOf(
+    `${headers}\nContent-Type: multipart/mixed; boundary=part\n\n--part\n${parts.join("\n--part\n")}\n--part--\n`,
+  );
+}

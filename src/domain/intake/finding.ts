@@ -36,7 +36,16 @@ export interface Finding {
 }
 
 export interface Doubt {
-  about: "year" | "day-month-order" | "zone" | "time" | "place" | "number" | "reference" | "reading";
+  about:
+    | "year"
+    | "day-month-order"
+    | "zone"
+    | "time"
+    | "place"
+    | "number"
+    | "reference"
+    | "reading"
+    | "conflict";
   reason: string;
 }
 
@@ -47,3 +56,6 @@ export const withDoubt = (finding: Finding, doubt: Doubt): Finding => ({
   confidence: Math.min(finding.confidence, 0.4),
   doubts: [...(finding.doubts ?? []), doubt],
 });
+
+export const hasDoubt = ({ doubts }: Pick<Finding, "doubts">, about: Doubt["about"]): boolean =>
+  doubts?.some((doubt) => doubt.about === about) ?? false;

@@ -4,6 +4,8 @@ export interface PassField {
   value: string;
   /** Set when `value` is an ISO date and time, to be shown in the device's locale as the wall time written. */
   shows?: "date" | "time" | "date-time";
+  /** Set when that time is written in UTC, and so must first be moved to the event's zone, or else the device's. */
+  isUtc?: boolean;
   /** Set when `value` is an amount in this currency. */
   currency?: string;
 }

@@ -3,7 +3,7 @@ import { Refusal } from "../../domain/refusal";
 import { addDays, hasTime } from "../../domain/time/dates";
 import { offsetText } from "../../domain/time/zones";
 import { withoutMarkup } from "../html/html-text";
-import { LIMITS, tooLarge } from "../limits";
+import { checkBookingCount, LIMITS, tooLarge } from "../limits";
 import type { WrittenTime } from "../written-time";
 import { calendarComponents } from "./calendar-components";
 import { afterDuration, calendarTimeReader } from "./calendar-time";
@@ -38,8 +38,7 @@ export function calendarEntries(bytes: Uint8Array): CalendarEntry[] {
     /^cancel/i.test(properties.get("method")?.value ?? ""),
   );
   const events = components.filter(({ name }) => name === "vevent");
-  if (events.length > LIMITS.findings)
-    throw new Refusal(`This calendar has more than ${LIMITS.findings} entries`);
+  checkBookingCount(events.length);
   const entries = events.flatMap(({ properties }) => {
     const text = (name: string) => properties.get(name)?.value.trim() ?? "";
     const start = timeOf(properties.get("dtstart"));
@@ -65,7 +64,7 @@ function timeText({ wall, zone, offset, isUtc }: WrittenTime): string {
   return `${wall.replace("T", " ")} ${clock}`.trim();
 }
 
-export const calendarText = (entries: CalendarEntry[]): string =>
+export const entriesText = (entries: CalendarEntry[]): string =>
   entries
     .map(({ summary, start, end, location, description, cancelled }) =>
       [

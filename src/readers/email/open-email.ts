@@ -3,16 +3,14 @@ import { Refusal, reasonOf } from "../../domain/refusal";
 import { dateOf, type IsoDate, isIsoDate } from "../../domain/time/dates";
 import { htmlText } from "../html/html-text";
 import { type HtmlDocument, parseHtml } from "../html/parse-html";
+import type { NamedFile } from "../layer";
 
 export interface OpenedEmail {
-  subject: string;
   sentOn?: IsoDate;
   page?: HtmlDocument;
-  /** The text of its HTML, and its plain alternative, where it has them. */
-  bodies: string[];
-  /** Sender, subject and body, as they are shown. */
-  text: string;
-  attachments: { name?: string; bytes: Uint8Array }[];
+  /** Sender, subject and body: first as it is shown, then with its plain alternative if it has one. */
+  texts: string[];
+  attachments: NamedFile[];
 }
 
 export async function openEmail(bytes: Uint8Array): Promise<OpenedEmail> {
@@ -21,17 +19,15 @@ export async function openEmail(bytes: Uint8Array): Promise<OpenedEmail> {
   });
   const { subject = "", from, date = "" } = email;
   const page = email.html ? parseHtml(email.html) : undefined;
-  const bodies = [page ? htmlText(page) : "", email.text?.trim() ?? ""].filter(Boolean);
+  const [shown = "", ...others] = [page ? htmlText(page) : "", email.text?.trim() ?? ""].filter(Boolean);
   const sender = from?.name || from?.address;
   const heading = [sender && `From: ${sender}`, subject && `Subject: ${subject}`].filter(Boolean).join("\n");
   return {
-    subject,
     sentOn: isIsoDate(dateOf(date)) ? dateOf(date) : undefined,
     page,
-    bodies,
-    text: `${heading}\n\n${bodies[0] ?? ""}`.trim(),
+    texts: [shown, ...others].map((body) => `${heading}\n\n${body}`.trim()),
     attachments: email.attachments.flatMap(({ filename, content }) =>
-      typeof content === "string" ? [] : { name: filename || undefined, bytes: new Uint8Array(content) },
+      typeof content === "string" ? [] : { name: filename || "Attachment", bytes: new Uint8Array(content) },
     ),
   };
 }

@@ -40,6 +40,7 @@ import {
   list,
   octets,
   range,
+  unknownRecord,
   unread,
   utf8,
 } from "./packed-encoding";

@@ -31,11 +31,13 @@ const fieldsOf = (entries: unknown, translate: Translate): PassField[] =>
   objectsOf(entries)
     .map((entry) => {
       const value = withoutMarkup(translate(entry.value, entry.attributedValue) ?? "");
+      const shows = partsShown(entry, value);
       return {
         key: textOf(entry.key) ?? "",
         label: translate(entry.label),
         value,
-        shows: partsShown(entry, value),
+        shows,
+        isUtc: (shows && value.endsWith("Z") && entry.ignoresTimeZone !== true) || undefined,
         currency: /^-?\d+(\.\d+)?$/.test(value) ? textOf(entry.currencyCode) : undefined,
       };
     })

@@ -1,0 +1,99 @@
+import { type Finding, hasDoubt, withDoubt } from "../domain/intake/finding";
+import { withoutBlanks } from "../domain/intake/merge-pair";
+import { airportByCode, airportPlace } from "../domain/places/airports";
+import type { Place } from "../domain/records/event";
+import { MAX_LINE_LENGTH } from "../domain/records/fields";
+import { addDays, DAY_MS, dateOf, hasTime, timeOf } from "../domain/time/dates";
+import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
+import { zonesOf } from "./place-zones";
+
+const TEXT_FIELDS = [
+  "title",
+  "number",
+  "terminal",
+  "gate",
+  "seat",
+  "locationText",
+  "address",
+  "bookingRef",
+] as const;
+
+const clipped = (text: string) => text.slice(0, MAX_LINE_LENGTH);
+
+function named(place: Place | undefined): Place | undefined {
+  const airport = airportByCode(place?.code ?? "");
+  return airport ? airportPlace(airport) : place && { ...place, name: clipped(place.name) };
+}
+
+/** Gives airports their cities and zones, and other places the zone of the town that they name. */
+export const withPlaces = (finding: Finding): Finding =>
+  withoutBlanks({
+    ...finding,
+    ...zonesOf(finding),
+    origin: named(finding.origin),
+    destination: named(finding.destination),
+  });
+
+function withEndAfterStart(finding: Finding): Finding {
+  const { start, end, startZone = finding.endZone ?? "UTC", endZone = startZone } = finding;
+  if (!end) return finding;
+  const isTimed = hasTime(start) && hasTime(end);
+  const lengthMs = instantOf({ at: end, zone: endZone }) - instantOf({ at: start, zone: startZone });
+  // Calendars give an entry with no known length the same start and end.
+  if (lengthMs === 0) return { ...finding, end: undefined };
+  if (isTimed ? lengthMs > 0 : dateOf(end) >= dateOf(start)) return finding;
+  if (isTimed && dateOf(end) === dateOf(start) && lengthMs > -DAY_MS) {
+    const reason = `It would end at ${timeOf(end)}, before it starts, so that was taken for the next day.`;
+    return withDoubt(
+      { ...finding, end: `${addDays(dateOf(end), 1)}T${timeOf(end)}` },
+      { about: "time", reason },
+    );
+  }
+  return withDoubt(
+    { ...finding, end: undefined },
+    { about: "time", reason: "It would end before it starts, so its end was left out." },
+  );
+}
+
+function withClockChangeChecked(finding: Finding): Finding {
+  for (const [wall, zone] of [
+    [finding.start, finding.startZone],
+    [finding.end, finding.endZone],
+  ]) {
+    const passes = wall && zone && hasTime(wall) ? stampsOf(wall, zone).length : 1;
+    if (!wall || !zone || passes === 1) continue;
+    const reason = `The clocks in ${zoneCity(zone)} change that night, and ${passes === 0 ? "skip" : "repeat"} ${timeOf(wall)}.`;
+    return withDoubt(finding, { about: "time", reason });
+  }
+  return finding;
+}
+
+function withZoneChecked(finding: Finding): Finding {
+  const { start, end, startZone, endZone } = finding;
+  const lacksZone = (hasTime(start) && !startZone) || (end && hasTime(end) && !endZone);
+  if (!lacksZone || hasDoubt(finding, "zone")) return finding;
+  const known = startZone ?? endZone;
+  const reason = known
+    ? `Only one end names a known place, so ${zoneCity(known)} time was taken for both.`
+    : "The file does not say which time zone this is in.";
+  return withDoubt(
+    { ...finding, startZone: known, endZone: end && (endZone ?? known) },
+    { about: "zone", reason },
+  );
+}
+
+function withStorableText(finding: Finding): Finding {
+  const texts = TEXT_FIELDS.map((field) => [field, finding[field] && clipped(finding[field])]);
+  return { ...finding, ...Object.fromEntries(texts), travelers: finding.travelers?.map(clipped) };
+}
+
+/** The last step for findings from any source: places and zones, then a flag on whatever is implausible. */
+export function finishFindings(findings: readonly Finding[]): Finding[] {
+  return findings
+    .map(withStorableText)
+    .map(withPlaces)
+    .map(withZoneChecked)
+    .map(withEndAfterStart)
+    .map(withClockChangeChecked)
+    .map(withoutBlanks);
+}

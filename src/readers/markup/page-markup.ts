@@ -1,0 +1,39 @@
+import { DomUtils } from "htmlparser2";
+import { type HtmlDocument, type HtmlElement, type HtmlNode, isElement } from "../html/parse-html";
+import { type JsonObject, parseLooseJson } from "../loose-json";
+
+type MicrodataItem = Map<string, unknown[]>;
+
+// What mailers wrap around a script's contents.
+const SCRIPT_WRAPPING = /^\s*(\/\/\s*)?(<!--|<!\[CDATA\[)|(-->|\]\]>)\s*$/g;
+
+const propertyValue = (element: HtmlElement): string => {
+  const { content, datetime, href } = element.attribs;
+  return content ?? datetime ?? (element.name === "link" ? href : undefined) ?? DomUtils.textContent(element);
+};
+
+/** Everything that a page says in JSON-LD, and in microdata brought into the same shape. */
+export function pageMarkup(page: HtmlDocument): unknown[] {
+  const found: unknown[] = [];
+  const visit = (nodes: HtmlNode[], owner: MicrodataItem | undefined) => {
+    for (const element of nodes.filter(isElement)) {
+      const { type, itemprop, itemscope, itemtype } = element.attribs;
+      if (/ld\+json/i.test(type ?? "")) {
+        found.push(parseLooseJson(DomUtils.textContent(element).replace(SCRIPT_WRAPPING, "")));
+      }
+      const own: MicrodataItem | undefined = (itemscope ?? itemtype) === undefined ? undefined : new Map();
+      visit(element.children, own ?? owner);
+      const item: JsonObject | undefined = own && { ...Object.fromEntries(own), "@type": itemtype };
+      if (!itemprop || !owner) {
+        if (item) found.push(item);
+        continue;
+      }
+      for (const name of itemprop.trim().split(/\s+/)) {
+        if (!owner.has(name)) owner.set(name, []);
+        owner.get(name)?.push(item ?? propertyValue(element));
+      }
+    }
+  };
+  visit(page.children, undefined);
+  return found;
+}

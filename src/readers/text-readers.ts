@@ -1,0 +1,76 @@
+import { fromBase64 } from "@exodus/bytes/base64.js";
+import { DomUtils } from "htmlparser2";
+import { decodeText } from "../domain/decode-text";
+import { type Finding, isFlagged } from "../domain/intake/finding";
+import { lazy } from "../domain/lazy";
+import { attempt } from "./attempt";
+import { codeFindings } from "./describe-code";
+import { openEmail } from "./email/open-email";
+import { htmlText } from "./html/html-text";
+import { type HtmlDocument, parseHtmlFile } from "./html/parse-html";
+import type { Layer, NamedFile, Reader } from "./layer";
+import { LIMITS, tooLarge } from "./limits";
+import { parseLooseJson } from "./loose-json";
+import { markupFindings } from "./markup/markup-findings";
+import { pageMarkup } from "./markup/page-markup";
+import { timesIn } from "./short-values";
+import { readText } from "./text/read-text";
+
+const JSON_LD = /^\s*[[{][\s\S]*"@type"/;
+const MARKED_UP_FRAGMENT = /<script[^<>]*ld\+json|\sitemscope[\s=>]/i;
+const CODE_LINE = /^(M\d|i[01]CV|e[A-Z]{3}).{50,}/gm;
+
+/** Pictures that are written into the page itself, as a ticket's code often is. */
+const embeddedPictures = (page: HtmlDocument): NamedFile[] =>
+  DomUtils.getElementsByTagName("img", page).flatMap(({ attribs }) => {
+    const [, extension, base64 = ""] =
+      /^data:image\/(png|jpeg|webp);base64,([\s\S]+)/.exec(attribs.src ?? "") ?? [];
+    const bytes = extension && attempt(() => fromBase64(base64.replace(/\s/g, "")));
+    return bytes ? { name: `Picture.${extension}`, bytes } : [];
+  });
+
+const markupLayer = (page: HtmlDocument, text: string): Layer => ({
+  stated: markupFindings(
+    pageMarkup(page),
+    lazy(() => timesIn(text)),
+  ),
+  children: embeddedPictures(page),
+});
+
+export const readHtml: Reader = (bytes, context) => {
+  const page = parseHtmlFile(bytes);
+  const text = htmlText(page);
+  return { ...markupLayer(page, text), printed: readText(text, context), text };
+};
+
+/** Text may also be pasted markup, or the contents of a code as a scanner app gives them. */
+export const readPlainText: Reader = (bytes, context) => {
+  if (bytes.length > LIMITS.markupBytes) throw tooLarge("This text", LIMITS.markupBytes);
+  const text = decodeText(bytes);
+  if (JSON_LD.test(text)) return { stated: markupFindings(parseLooseJson(text)), text };
+  if (MARKED_UP_FRAGMENT.test(text)) return readHtml(bytes, context);
+  const stated: Finding[] = [];
+  const prose = text.replace(CODE_LINE, (line) => {
+    const legs = codeFindings(
+      Uint8Array.from(line, (letter) => letter.charCodeAt(0)),
+      context.today,
+    );
+    stated.push(...legs);
+    return legs.length > 0 ? "" : line;
+  });
+  return { stated, printed: readText(prose, context), text };
+};
+
+const sureCount = (findings: Finding[]) => findings.filter((finding) => !isFlagged(finding)).length;
+
+export const readEmail: Reader = async (bytes, context) => {
+  const { texts, page, attachments, sentOn } = await openEmail(bytes);
+  const [text = "", plainAlternative] = texts;
+  let printed = readText(text, { ...context, sentOn });
+  if (plainAlternative && sureCount(printed) === 0 && (await context.mayGoOn())) {
+    const other = readText(plainAlternative, { ...context, sentOn });
+    if (printed.length === 0 || sureCount(other) > 0) printed = other;
+  }
+  const { stated, children = [] } = page ? markupLayer(page, text) : {};
+  return { stated, printed, text, sentOn, children: [...attachments, ...children] };
+};
