@@ -1,4 +1,9 @@
-import { type ConfigPlugin, withAndroidManifest, withEntitlementsPlist } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from "expo/config-plugins";
 
 const android = (name: string) => `android.permission.${name}`;
 
@@ -18,6 +23,20 @@ export const PERMISSIONS = [
   "DETECT_SCREEN_CAPTURE",
 ].map(android);
 
+/** The app shows no count on its icon, which ShortcutBadger (in expo-notifications) asks each launcher for. */
+const BADGE_PERMISSIONS = Object.entries({
+  android: ["READ_APP_BADGE"],
+  "com.anddoes.launcher": ["UPDATE_COUNT"],
+  "com.htc.launcher": ["READ_SETTINGS", "UPDATE_SHORTCUT"],
+  "com.huawei.android.launcher": ["CHANGE_BADGE", "READ_SETTINGS", "WRITE_SETTINGS"],
+  "com.majeur.launcher": ["UPDATE_BADGE"],
+  "com.oppo.launcher": ["READ_SETTINGS", "WRITE_SETTINGS"],
+  "com.sec.android.provider.badge": ["READ", "WRITE"],
+  "com.sonyericsson.home": ["BROADCAST_BADGE"],
+  "com.sonymobile.home": ["PROVIDER_INSERT_BADGE"],
+  "me.everything.badger": ["BADGE_COUNT_READ", "BADGE_COUNT_WRITE"],
+}).flatMap(([owner, names]) => names.map((name) => `${owner}.permission.${name}`));
+
 /** What the template and our libraries would add unasked. */
 export const BLOCKED_PERMISSIONS = [
   ...[
@@ -29,6 +48,7 @@ export const BLOCKED_PERMISSIONS = [
   ].map(android),
   "com.google.android.c2dm.permission.RECEIVE",
   "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  ...BADGE_PERMISSIONS,
 ];
 
 const LAST_API_LEVEL = {
@@ -58,8 +78,18 @@ export const withNarrowPermissions: ConfigPlugin = (config) =>
   });
 
 /** Alerts are local, but expo-notifications asks for push all the same. */
-export const withoutPush: ConfigPlugin = (config) =>
-  withEntitlementsPlist(config, (mod) => {
+export const withoutPush: ConfigPlugin = (config) => {
+  const withoutEntitlement = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults["aps-environment"];
     return mod;
   });
+  return withAndroidManifest(withoutEntitlement, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      "firebase_messaging_auto_init_enabled",
+      "false",
+    );
+    return mod;
+  });
+};
