@@ -1,5 +1,9 @@
-import { type AttachmentRef, removeAttachment, requireAttachment } from "../../domain/documents/attachments";
-import { MAX_LINE_LENGTH } from "../../domain/records/fields";
+import {
+  type AttachmentRef,
+  nameProblem,
+  removeAttachment,
+  requireAttachment,
+} from "../../domain/documents/attachments";
 import { requireHolder, requireTrip } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
 import { isoInstant } from "../../domain/time/dates";
@@ -10,12 +14,10 @@ export async function renameDocument(
   ref: AttachmentRef,
   typed: string,
 ): Promise<void> {
-  const name = typed.trim();
-  if (name === "") throw new Refusal("Enter a name");
-  if (name.length > MAX_LINE_LENGTH)
-    throw new Refusal(`A name can have at most ${MAX_LINE_LENGTH} characters`);
+  const problem = nameProblem(typed);
+  if (problem) throw new Refusal(problem);
   await store.commit((library) => {
-    requireAttachment(library, ref).fileName = name;
+    requireAttachment(library, ref).fileName = typed.trim();
   });
 }
 

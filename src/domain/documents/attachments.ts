@@ -1,4 +1,5 @@
 import type { Attachment } from "../records/attachment";
+import { MAX_LINE_LENGTH } from "../records/fields";
 import { findTrip, type Library, type TripRecord, VAULT_ID, type Vault } from "../records/library";
 import { Refusal } from "../refusal";
 import { thumbnailPath } from "./paths";
@@ -14,6 +15,12 @@ export function requireAttachment(library: Library, ref: AttachmentRef): Attachm
   const attachment = findAttachment(library, ref);
   if (!attachment) throw new Refusal("This document no longer exists");
   return attachment;
+}
+
+export function nameProblem(typed: string): string | undefined {
+  const { length } = typed.trim();
+  if (length === 0) return "Enter a name";
+  return length > MAX_LINE_LENGTH ? `A name can have at most ${MAX_LINE_LENGTH} characters` : undefined;
 }
 
 /** Takes an attachment, and every mention of it, out of a draft. The commit then deletes its files. */

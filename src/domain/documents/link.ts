@@ -14,13 +14,25 @@ export const hostOf = (url: string): string | undefined =>
     ?.toLowerCase()
     .replace(/^www\./, "");
 
+function tidy(typed: string): string {
+  const text = typed.trim();
+  // Android opens a scheme only in lower case, and keyboards capitalise the first letter.
+  return WITHOUT_SCHEME.test(text)
+    ? `https://${text}`
+    : text.replace(/^https?/i, (scheme) => scheme.toLowerCase());
+}
+
+export function linkProblem(typed: string): string | undefined {
+  const url = tidy(typed);
+  if (url.length > MAX_URL_LENGTH) return `A link can have at most ${MAX_URL_LENGTH} characters`;
+  return hostOf(url)
+    ? undefined
+    : "A link needs an http or https address, such as https://example.com/ticket";
+}
+
 /** The http or https address that was typed or pasted. Throws a Refusal for anything else. */
 export function parseLink(typed: string): string {
-  const text = typed.trim();
-  const url = WITHOUT_SCHEME.test(text) ? `https://${text}` : text;
-  if (url.length > MAX_URL_LENGTH) throw new Refusal(`A link can have at most ${MAX_URL_LENGTH} characters`);
-  if (!hostOf(url))
-    throw new Refusal("A link needs an http or https address, such as https://example.com/ticket");
-  // Android opens a scheme only in lower case, and keyboards capitalise the first letter.
-  return url.replace(/^https?/i, (scheme) => scheme.toLowerCase());
+  const problem = linkProblem(typed);
+  if (problem) throw new Refusal(problem);
+  return tidy(typed);
 }

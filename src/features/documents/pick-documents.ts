@@ -1,0 +1,48 @@
+import Camera from "lucide-react-native/icons/camera";
+import FileGlyph from "lucide-react-native/icons/file";
+import ImageGlyph from "lucide-react-native/icons/image";
+import Link from "lucide-react-native/icons/link";
+import type { Needs } from "../../actions/app-context";
+import type { NewDocument } from "../../actions/documents/stage-attachment";
+import { linkProblem } from "../../domain/documents/link";
+import { askText, showMenu } from "../../ui/sheets/dialogs";
+
+async function askLink(): Promise<NewDocument[]> {
+  const url = await askText({
+    title: "Add a link",
+    confirmLabel: "Add link",
+    field: {
+      label: "Web address",
+      placeholder: "https://",
+      inputMode: "url",
+      autoCapitalize: "none",
+      autoCorrect: false,
+    },
+    check: linkProblem,
+  });
+  return url ? [{ url }] : [];
+}
+
+export interface PickerOptions {
+  title?: string;
+  several?: boolean;
+  links?: boolean;
+}
+
+/** The attachment picker. Resolves to nothing when it is cancelled, or fails and says why. */
+export async function pickDocuments(
+  { pickers }: Needs<"pickers">,
+  { title = "Attach", several = true, links = true }: PickerOptions = {},
+): Promise<NewDocument[]> {
+  let picked: NewDocument[] = [];
+  const from = (source: () => Promise<NewDocument[]>) => async () => {
+    picked = await source();
+  };
+  await showMenu(title, [
+    { label: "Photo", icon: ImageGlyph, run: from(() => pickers.pickPhotos({ several })) },
+    { label: "Camera", icon: Camera, run: from(() => pickers.takePhoto()) },
+    { label: "File", icon: FileGlyph, run: from(() => pickers.pickFiles()) },
+    links && { label: "Link", icon: Link, run: from(askLink) },
+  ]);
+  return several ? picked : picked.slice(0, 1);
+}
