@@ -1,6 +1,9 @@
+import "react-native-get-random-values";
+import "./polyfills";
+import type { ReactNode } from "react";
 import { httpBackend } from "../src/backend/http-backend";
-import type { AppServices } from "../src/launch/routed-app";
-import type { Shortcuts } from "../src/ports/shortcuts";
+import { lazy } from "../src/domain/lazy";
+import { type AppServices, openRoutedApp } from "../src/launch/routed-app";
 import { withSnapshots } from "../src/store/with-snapshots";
 import { singleProcessCoordinator } from "./adapters/coordinator";
 import { phoneDevice } from "./adapters/device";
@@ -17,7 +20,7 @@ import { phoneSharing } from "./adapters/sharing";
 import { iconShortcuts } from "./adapters/shortcuts";
 import { phoneLaunch } from "./launch";
 
-export const phoneServices = (): AppServices & { shortcuts: Shortcuts } => ({
+export const phoneServices = (): AppServices => ({
   clock: phoneLaunch.clock,
   device: phoneDevice,
   keyValues: withSnapshots(mmkvKeyValues, phoneFiles),
@@ -35,3 +38,12 @@ export const phoneServices = (): AppServices & { shortcuts: Shortcuts } => ({
   ui: { PickerButton },
   backstage: <EngineHost />,
 });
+
+// Once for each process, in which Android mounts the app again whenever it recreates the activity.
+const startServices = lazy(async () => {
+  // What cannot be removed now is tried again at the next launch.
+  await phoneFiles.clearCaches().catch(console.warn);
+  return phoneServices();
+});
+
+export const openPhoneApp = async (): Promise<ReactNode> => openRoutedApp(await startServices());

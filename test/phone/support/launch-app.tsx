@@ -4,7 +4,7 @@ import { phoneLaunch } from "../../../phone/launch";
 import { phoneServices } from "../../../phone/services";
 import { openApp } from "../../../src/actions/open-app";
 import { App } from "../../../src/launch/app";
-import "../../../src/launch/routed-app";
+import { openRoutedApp } from "../../../src/launch/routed-app";
 import { useOpenSheets } from "../../../src/ui/sheets/present";
 import { SheetHost } from "../../../src/ui/sheets/sheet-host";
 import { fakeClock } from "../../support/fake-device";
@@ -65,7 +65,7 @@ export async function launchApp({ path, trips = [], prepare, ...overrides } = {}
 
   useOpenSheets.setState([], true);
   if (path) phone.url = `traveldocs://${path}`;
-  render(<App launch={{ ...phoneLaunch, clock: services.clock }} services={async () => services} />);
+  render(<App launch={{ ...phoneLaunch, clock: services.clock }} loadApp={() => openRoutedApp(services)} />);
   await waitFor(() => screen.UNSAFE_getByType(SheetHost), { timeout: 200_000 });
   return { ...services, stored: async () => (await openApp(services)).store.library() };
 }
