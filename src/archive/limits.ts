@@ -1,0 +1,37 @@
+import { formatSize } from "../domain/documents/limits";
+
+const MEGABYTE = 1024 * 1024;
+
+/** The same for writing and reading, so that every backup can be restored. */
+export const LIMITS = {
+  /** JSZip writes no Zip64, so with its headers an archive must stay below 4,096 MB and 65,535 entries. */
+  unpackedBytes: 4000 * MEGABYTE,
+  files: 20_000,
+  /** Zipping again on macOS adds an entry for each file. */
+  entries: 50_000,
+  manifestBytes: 32 * MEGABYTE,
+  trips: 10_000,
+};
+
+export const CHUNK_BYTES = 256 * 1024;
+
+type Extent = Partial<typeof LIMITS>;
+
+const WORDING: Record<keyof Extent, (amount: number) => string> = {
+  unpackedBytes: (bytes) => `${formatSize(bytes)} of files`,
+  files: (count) => `${count} files`,
+  entries: (count) => `${count} zip entries`,
+  manifestBytes: (bytes) => `${formatSize(bytes)} of records`,
+  trips: (count) => `${count} trips`,
+};
+
+/** Names the first limit that is passed, if any. */
+export function limitPassed(extent: Extent): string | undefined {
+  const name = (Object.keys(extent) as (keyof Extent)[]).find((name) => (extent[name] ?? 0) > LIMITS[name]);
+  return (
+    name && `It has ${WORDING[name](extent[name] ?? 0)}, and the limit is ${WORDING[name](LIMITS[name])}.`
+  );
+}
+
+export const totalSize = (files: { size: number }[]): number =>
+  files.reduce((sum, { size }) => sum + size, 0);
