@@ -2,10 +2,10 @@ import { type Finding, hasDoubt, withDoubt } from "../domain/intake/finding";
 import { withoutBlanks } from "../domain/intake/merge-pair";
 import { airportByCode, airportPlace } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
-import { MAX_LINE_LENGTH } from "../domain/records/fields";
 import { addDays, DAY_MS, dateOf, hasTime, timeOf } from "../domain/time/dates";
 import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
 import { zonesOf } from "./place-zones";
+import { asLine } from "./spelling";
 
 const TEXT_FIELDS = [
   "title",
@@ -18,11 +18,9 @@ const TEXT_FIELDS = [
   "bookingRef",
 ] as const;
 
-const clipped = (text: string) => text.slice(0, MAX_LINE_LENGTH);
-
 function named(place: Place | undefined): Place | undefined {
   const airport = airportByCode(place?.code ?? "");
-  return airport ? airportPlace(airport) : place && { ...place, name: clipped(place.name) };
+  return airport ? airportPlace(airport) : place && { ...place, name: asLine(place.name) };
 }
 
 /** Gives airports their cities and zones, and other places the zone of the town that they name. */
@@ -83,8 +81,8 @@ function withZoneChecked(finding: Finding): Finding {
 }
 
 function withStorableText(finding: Finding): Finding {
-  const texts = TEXT_FIELDS.map((field) => [field, finding[field] && clipped(finding[field])]);
-  return { ...finding, ...Object.fromEntries(texts), travelers: finding.travelers?.map(clipped) };
+  const texts = TEXT_FIELDS.map((field) => [field, finding[field] && asLine(finding[field])]);
+  return { ...finding, ...Object.fromEntries(texts), travelers: finding.travelers?.map(asLine) };
 }
 
 /** The last step for findings from any source: places and zones, then a flag on whatever is implausible. */

@@ -29,7 +29,8 @@ export interface ReadingContext {
   today: IsoDate;
   sentOn?: IsoDate;
   password?: string;
-  budget: UnpackBudget;
+  /** What the whole file has used of its limits so far. */
+  budget: UnpackBudget & { bookings: number };
   /** Lets the screen draw. False once reading has been cancelled or has run out of time. */
   mayGoOn(): Promise<boolean>;
 }

@@ -86,7 +86,7 @@ export async function readDocument(
   const parts: Part[] = [];
   const { mayGoOn, completes } = startPace(signal);
   const isComplete = await completes(
-    walk(file, { ...options, mayGoOn, budget: { spentBytes: 0 } }, 0, parts),
+    walk(file, { ...options, mayGoOn, budget: { spentBytes: 0, bookings: 0 } }, 0, parts),
   );
   stopIfCancelled({ signal });
 

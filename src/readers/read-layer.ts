@@ -63,7 +63,10 @@ export async function readLayer(
     const legs = type ? [] : codeFindings(bytes, context.today);
     if (legs.length > 0) return { stated: legs };
     const layer = await READERS[(type ?? sniffFile(name, bytes)).kind](bytes, context);
-    checkBookingCount(Math.max(layer.stated?.length ?? 0, layer.printed?.length ?? 0));
+    const bookings =
+      context.budget.bookings + Math.max(layer.stated?.length ?? 0, layer.printed?.length ?? 0);
+    checkBookingCount(bookings);
+    context.budget.bookings = bookings;
     return { ...layer, type };
   } catch (error) {
     return {

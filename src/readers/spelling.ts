@@ -1,12 +1,15 @@
 // One spelling for what every source writes in its own way, so that findings can be compared.
 import { isCurrency } from "../domain/money/currencies";
 import { parseAmount } from "../domain/money/parse-amount";
-import type { Money } from "../domain/records/fields";
+import { MAX_LINE_LENGTH, type Money } from "../domain/records/fields";
 
 const TITLES = /( (MR|MRS|MS|MISS|MSTR|DR|PROF|CHD|INF))+$/i;
 const FLIGHT = /^([A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?0*([1-9]\d{0,3}[A-Z]?)$/;
 
 export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+/** One line that a record can hold. It also keeps absurd values away from the searches for places and labels. */
+export const asLine = (text: string): string => singleSpaced(text).slice(0, MAX_LINE_LENGTH);
 
 export const withoutLeadingZeros = (text: string): string => text.replace(/^0+(?=\d)/, "");
 

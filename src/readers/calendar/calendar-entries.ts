@@ -4,6 +4,7 @@ import { addDays, hasTime } from "../../domain/time/dates";
 import { offsetText } from "../../domain/time/zones";
 import { withoutMarkup } from "../html/html-text";
 import { checkBookingCount, LIMITS, tooLarge } from "../limits";
+import { asLine } from "../spelling";
 import type { WrittenTime } from "../written-time";
 import { calendarComponents } from "./calendar-components";
 import { afterDuration, calendarTimeReader } from "./calendar-time";
@@ -44,8 +45,8 @@ export function calendarEntries(bytes: Uint8Array): CalendarEntry[] {
     const start = timeOf(properties.get("dtstart"));
     if (!start) return [];
     return {
-      summary: text("summary"),
-      location: text("location"),
+      summary: asLine(text("summary")),
+      location: asLine(text("location")),
       description: withoutMarkup(text("description") || text("x-alt-desc")),
       start,
       end: lastMoment(start, timeOf(properties.get("dtend")) ?? afterDuration(start, text("duration"))),

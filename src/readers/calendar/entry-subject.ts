@@ -14,7 +14,6 @@ const VEHICLES = ["flight", "train", "bus", "ferry"] as const;
 const ARROW = /-{1,2}>|=>|[→➔➞➡⟶>]| [-–—] /;
 const FLIGHT_NUMBER = /\b([A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/g;
 const LABELLED_LINE = /^([^\s:]{1,20}(?: [^\s:]{1,3})?): +(\S.*)/gm;
-const MAX_HEADLINE_LENGTH = 300;
 
 const airportsIn = (text: string) =>
   [...new Set(text.match(/\b[A-Z]{3}\b/g))].flatMap((code) => airportByCode(code) ?? []);
@@ -79,7 +78,7 @@ function route(
   headline: string,
   isFlight: boolean,
 ): Partial<Subject> {
-  const [named, located] = [headline, location.slice(0, MAX_HEADLINE_LENGTH)].map(endsIn);
+  const [named, located] = [headline, location].map(endsIn);
   const ends = (["from", "to"] as const).map(
     (end, at) => labelledIn(description, end) || named?.[at] || located?.[at] || "",
   );
@@ -99,7 +98,7 @@ function route(
 
 /** What an entry is, going by its headline and by what the text reader made of its description. */
 export function entrySubject(entry: CalendarEntry, reading: Finding | undefined): Subject {
-  const headline = entry.summary.slice(0, MAX_HEADLINE_LENGTH);
+  const headline = entry.summary;
   const type = typeOf(guessCategory(entry, headline, reading));
   const { cancelled, location } = entry;
   const booking = { ...type, cancelled, bookingRef: referenceIn(`${headline}\n${entry.description}`) };

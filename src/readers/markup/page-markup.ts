@@ -28,9 +28,10 @@ export function pageMarkup(page: HtmlDocument): unknown[] {
         if (item) found.push(item);
         continue;
       }
+      const value = item ?? propertyValue(element);
       for (const name of itemprop.trim().split(/\s+/)) {
         if (!owner.has(name)) owner.set(name, []);
-        owner.get(name)?.push(item ?? propertyValue(element));
+        owner.get(name)?.push(value);
       }
     }
   };

@@ -2,7 +2,7 @@ import { knownZone } from "../../domain/time/zones";
 import { htmlText } from "../html/html-text";
 import { parseHtml } from "../html/parse-html";
 import { isObject, type JsonObject, listOf, textOf } from "../loose-json";
-import { singleSpaced } from "../spelling";
+import { asLine } from "../spelling";
 import { parseWrittenTime, type WrittenTime } from "../written-time";
 
 /** A schema.org item. Each getter takes the first of its names that has a value, in any letter case. */
@@ -23,7 +23,7 @@ const PLACEHOLDER = /^(null|undefined|n\/a|-+|[$#]?\{.*\})$/i;
 function cleanText(value: unknown): string | undefined {
   const text = isObject(value) ? textOf(value["@value"], value.name, value["@id"]) : textOf(value);
   if (!text || PLACEHOLDER.test(text)) return undefined;
-  return singleSpaced(/&#?\w+;/.test(text) ? htmlText(parseHtml(text)) : text);
+  return asLine(/&#?\w+;/.test(text) ? htmlText(parseHtml(text)) : text);
 }
 
 export function schemaItem(json: JsonObject): SchemaItem {

@@ -7,6 +7,8 @@ type Translate = (...values: unknown[]) => string | undefined;
 const STYLES = ["boardingPass", "eventTicket", "coupon", "storeCard"] as const;
 const TRANSITS = ["air", "train", "bus", "boat"] as const;
 const MAX_CHANNEL = 255;
+// Wallet shows up to five in a row on the front, and the longest backs have a few dozen.
+const MAX_FIELDS_IN_ROW = 200;
 
 /** `#rrggbb` for the `rgb(…)` that Wallet asks for, and for the `rgba(…)` and hex that issuers also write. */
 function colourOf(value: unknown): string | undefined {
@@ -29,6 +31,7 @@ function partsShown({ dateStyle, timeStyle }: JsonObject, value: string): PassFi
 
 const fieldsOf = (entries: unknown, translate: Translate): PassField[] =>
   objectsOf(entries)
+    .slice(0, MAX_FIELDS_IN_ROW)
     .map((entry) => {
       const value = withoutMarkup(translate(entry.value, entry.attributedValue) ?? "");
       const shows = partsShown(entry, value);

@@ -3,7 +3,7 @@ import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { dateOf, type IsoDate, timeOf } from "../../domain/time/dates";
 import { localTime } from "../local-time";
 import { datesIn, timesIn } from "../short-values";
-import { singleSpaced } from "../spelling";
+import { asLine } from "../spelling";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { parseWrittenTime } from "../written-time";
 
@@ -47,7 +47,7 @@ export const fieldsMeaning = (
     .filter(({ meanings }) => !unwanted.some((meaning) => meanings.includes(meaning)));
 
 export const firstValue = (fields: PassField[], shape = /./): string | undefined =>
-  fields.map(({ value }) => singleSpaced(value)).find((value) => shape.test(value));
+  fields.map(({ value }) => asLine(value)).find((value) => shape.test(value));
 
 function momentOf({ value, shows, isUtc }: PassField, near: IsoDate, zone: string | undefined): Moment {
   const written = shows && parseWrittenTime(value);
