@@ -21,10 +21,13 @@ const PROPERTY_LINE = /^[A-Z][A-Z\d-]{2,}[;:]|^(?:x-|dtstart|dtend|summary|locat
 // Outlook's zone names hold colons, and not everyone who copies them adds the quotes.
 const UNQUOTED_ZONE = /^(DT\w+;TZID=)([^";]+)(:\d{8}[\dTZ]*)$/;
 
+// ical.js slows with the square of their number.
+const MAX_PARAMETERS_LENGTH = 2000;
+
 const unescaped = (value: string): string => ICAL.design.icalendar.value.text.fromICAL(value);
 
 function parseProperty(line: string): [name: string, CalendarProperty] | undefined {
-  if (!PROPERTY_LINE.test(line)) return undefined;
+  if (!PROPERTY_LINE.test(line) || line.indexOf(":") > MAX_PARAMETERS_LENGTH) return undefined;
   return attempt(() => {
     const [name, parameters, , value] = ICAL.parse.property(
       line.replace(UNQUOTED_ZONE, '$1"$2"$3'),

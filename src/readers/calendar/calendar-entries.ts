@@ -24,6 +24,12 @@ export interface CalendarEntry {
   extensions: string[];
 }
 
+const OPENING_LINE_COUNT = 60;
+
+/** A description gives its facts first, and any length of small print after them. */
+export const openingLines = (description: string): string[] =>
+  description.split("\n", OPENING_LINE_COUNT).map(asLine);
+
 function lastMoment(start: WrittenTime, end: WrittenTime | undefined): WrittenTime | undefined {
   if (!end || hasTime(end.wall)) return end;
   // An all-day entry ends on the day after its last.

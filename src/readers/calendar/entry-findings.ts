@@ -11,7 +11,7 @@ import { type Subject, statedFinding } from "../stated-finding";
 import { zoneOfPlace } from "../text/places/zone-of-place";
 import { readText } from "../text/read-text";
 import type { WrittenTime } from "../written-time";
-import type { CalendarEntry } from "./calendar-entries";
+import { type CalendarEntry, openingLines } from "./calendar-entries";
 import { entrySubject } from "./entry-subject";
 
 /** What the text reader finds in an entry, whose own date settles any doubt about the year or the month. */
@@ -26,7 +26,7 @@ function describedIn({ summary, description, start, end = start }: CalendarEntry
 
 /** The zone of a line such as "Starts at 21:00 Lisbon time", when its clocks do show that at the instant. */
 function zoneBesideTime(written: WrittenTime, description: string): string | undefined {
-  return description.split("\n").flatMap((line) => {
+  return openingLines(description).flatMap((line) => {
     const times = timesIn(line);
     const zone = times.length > 0 ? zoneOfPlace(line) : undefined;
     return zone && times.includes(timeOf(localTime(written, zone, { trustsInstant: true }).wall) ?? "")

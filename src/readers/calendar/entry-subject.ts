@@ -8,12 +8,12 @@ import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
 import { AIRLINES } from "../text/vocabulary/airlines";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
-import type { CalendarEntry } from "./calendar-entries";
+import { type CalendarEntry, openingLines } from "./calendar-entries";
 
 const VEHICLES = ["flight", "train", "bus", "ferry"] as const;
 const ARROW = /-{1,2}>|=>|[→➔➞➡⟶>]| [-–—] /;
 const FLIGHT_NUMBER = /\b([A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/g;
-const LABELLED_LINE = /^([^\s:]{1,20}(?: [^\s:]{1,3})?): +(\S.*)/gm;
+const LABELLED_LINE = /^([^\s:]{1,20}(?: [^\s:]{1,3})?): +(\S.*)/;
 
 const airportsIn = (text: string) =>
   [...new Set(text.match(/\b[A-Z]{3}\b/g))].flatMap((code) => airportByCode(code) ?? []);
@@ -25,7 +25,9 @@ const flightIn = (text: string, mustBeKnown = true) =>
 
 /** The value of a line such as "Platform: 4". */
 const labelledIn = (description: string, meaning: Meaning) =>
-  [...description.matchAll(LABELLED_LINE)].find(([, label = ""]) => meaningsIn(label).includes(meaning))?.[2];
+  openingLines(description)
+    .map((line) => LABELLED_LINE.exec(line) ?? [])
+    .find(([, label = ""]) => meaningsIn(label).includes(meaning))?.[2];
 
 /** The two ends in "Train 9020: London → Paris", "Flight from Oslo to Rome" or "Vol pour Nice". */
 function endsIn(headline: string): [from: string, to: string] {

@@ -7,14 +7,15 @@ type MicrodataItem = Map<string, unknown[]>;
 // What mailers wrap around a script's contents.
 const SCRIPT_WRAPPING = /^\s*(\/\/\s*)?(<!--|<!\[CDATA\[)|(-->|\]\]>)\s*$/g;
 
-const propertyValue = (element: HtmlElement): string => {
+const writtenValue = (element: HtmlElement): string | undefined => {
   const { content, datetime, href } = element.attribs;
-  return content ?? datetime ?? (element.name === "link" ? href : undefined) ?? DomUtils.textContent(element);
+  return content ?? datetime ?? (element.name === "link" ? href : undefined);
 };
 
 /** Everything that a page says in JSON-LD, and in microdata brought into the same shape. */
 export function pageMarkup(page: HtmlDocument): unknown[] {
   const found: unknown[] = [];
+  let propertyCount = 0;
   const visit = (nodes: HtmlNode[], owner: MicrodataItem | undefined) => {
     for (const element of nodes.filter(isElement)) {
       const { type, itemprop, itemscope, itemtype } = element.attribs;
@@ -22,13 +23,17 @@ export function pageMarkup(page: HtmlDocument): unknown[] {
         found.push(parseLooseJson(DomUtils.textContent(element).replace(SCRIPT_WRAPPING, "")));
       }
       const own: MicrodataItem | undefined = (itemscope ?? itemtype) === undefined ? undefined : new Map();
+      const countBefore = propertyCount;
       visit(element.children, own ?? owner);
       const item: JsonObject | undefined = own && { ...Object.fromEntries(own), "@type": itemtype };
       if (!itemprop || !owner) {
         if (item) found.push(item);
         continue;
       }
-      const value = item ?? propertyValue(element);
+      // An unclosed element swallows the properties after it, and its text is then no value.
+      const value =
+        item ?? writtenValue(element) ?? (propertyCount > countBefore ? "" : DomUtils.textContent(element));
+      propertyCount++;
       for (const name of itemprop.trim().split(/\s+/)) {
         if (!owner.has(name)) owner.set(name, []);
         owner.get(name)?.push(value);
