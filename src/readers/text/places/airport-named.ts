@@ -1,9 +1,12 @@
-import { fold } from "../../../domain/fold";
-import { type Airport, airportByCode, allAirports } from "../../../domain/places/airports";
+import type { Airport } from "../../../domain/places/airports";
+import { cleanLines } from "../layout/clean-text";
+import { findAirports } from "../tokens/airports";
+import { scanValues } from "../tokens/scan-page";
+import { rivalsOf } from "./airport-index";
 
-/** The airport that a text names by its code, by its name, or by a city that has only one. */
+/** The airport that a text names by its code, by its name, or by a city that has only one of note. */
 export function airportNamed(text: string): Airport | undefined {
-  const code = /\b[A-Z]{3}\b/.exec(text)?.[0];
-  const named = allAirports().filter(({ name, city }) => [fold(name), fold(city)].includes(fold(text)));
-  return airportByCode(code ?? "") ?? (named.length === 1 ? named[0] : undefined);
+  const [token] = findAirports(scanValues(cleanLines(text)).lines).sort((a, b) => b.strength - a.strength);
+  const airport = token?.airports[0];
+  return airport && rivalsOf(airport, token.airports).length === 0 ? airport : undefined;
 }

@@ -1,0 +1,74 @@
+import { monthNamed } from "../vocabulary/calendar-names";
+import { english } from "../vocabulary/languages/english";
+
+/** Longer lines are broken, which bounds the work that any pattern can do. */
+export const MAX_LINE_LENGTH = 600;
+
+const INVISIBLE = /\u00ad|\u034f|[\u200b-\u200f]|[\u202a-\u202e]|\u2060|\ufe0f|\ufeff/g;
+const LINK = /\b(?:https?:\/\/|www\.|mailto:)\S+|\[(?:image|cid):[^\]\n]{0,200}\]/gi;
+const QUOTE_MARKS = /^(?: ?>)+ ?/;
+const EMPHASIS = /(?<![^\s(])[*_]{1,2}([^\s*_][^*_]{0,80})[*_]{1,2}(?![^\s.,:)])/g;
+// Icon fonts draw their arrows and aeroplanes with private characters.
+const ICON = /[\ue000-\uf8ff]/g;
+const ARROW = /[-=]{1,3}>|[→⇒⇨➔➜➝➞➡⟶►▶✈›»〜~]/g;
+const DIVIDER = / ?[|│┃•·]/g;
+const GLUED_DAY_AND_HOUR = /\b([A-Z][a-z]{2,8}) (\d{2,4})(:\d\d ?[AP]M)/g;
+/** Mailers wrap at about 72 characters. */
+const WRAPPED_LINE = /^(?=.{55,80}$)\S+(?: \S+){8,}$/;
+const LOWER_CASE_WORD = / [a-zà-ÿ]+(?= )/g;
+const MIN_LOWER_CASE_WORDS = 4;
+
+/** Copying a web page runs its elements together: "May 36:00 PM". A day that the line has already named decides. */
+const unglue = (line: string) =>
+  line.replace(GLUED_DAY_AND_HOUR, (glued, month: string, digits: string, minutes: string, at: number) => {
+    const before = line.slice(0, at);
+    if (!monthNamed(month, [english]) || /\d\S{0,2} $/.test(before)) return glued;
+    const splits = [1, 2]
+      .map((length) => ({ day: digits.slice(0, length), hour: digits.slice(length) }))
+      .filter(({ day, hour }) => Number(day) <= 31 && /^(0?[1-9]|1[0-2])$/.test(hour));
+    const named: string[] = before.match(/\d+/g) ?? [];
+    const split = splits.length === 1 ? splits[0] : splits.find(({ day }) => named.includes(day));
+    return split ? `${month} ${split.day} ${split.hour}${minutes}` : glued;
+  });
+
+function breakUp(line: string): string[] {
+  const pieces: string[] = [];
+  let start = 0;
+  while (line.length - start > MAX_LINE_LENGTH) {
+    const piece = line.slice(start, start + MAX_LINE_LENGTH);
+    const breaks = [piece.lastIndexOf(". ") + 1, piece.lastIndexOf(" ")];
+    const length = breaks.find((at) => at > MAX_LINE_LENGTH / 2) ?? MAX_LINE_LENGTH;
+    pieces.push(piece.slice(0, length));
+    start += length;
+  }
+  return [...pieces, line.slice(start)];
+}
+
+const runsOn = (line: string, next: string) =>
+  WRAPPED_LINE.test(line) &&
+  !/[.!?:]$/.test(line) &&
+  (line.match(LOWER_CASE_WORD)?.length ?? 0) >= MIN_LOWER_CASE_WORDS &&
+  /^[^\s*-]/.test(next) &&
+  !/^[^:\d]{0,30}:|\t| {2}/.test(next);
+
+const cleanLine = (line: string) =>
+  unglue(line.replace(QUOTE_MARKS, "").replace(EMPHASIS, "$1")).replace(DIVIDER, "  ").trimEnd();
+
+/** The lines of a text, with one spelling for each kind of dash, arrow and digit, and with sentences unwrapped. */
+export function cleanLines(text: string): string[] {
+  const lines = text
+    .replace(INVISIBLE, "")
+    .normalize("NFKC")
+    .replace(LINK, " ")
+    .replace(ICON, " ")
+    .replace(/[‐-―−]/g, "-")
+    .replace(ARROW, "→")
+    .split(/\r\n|[\n\r\f\u2028\u2029]/)
+    .flatMap(breakUp)
+    .map(cleanLine);
+  return lines
+    .map((line, index) => line + (runsOn(line, lines[index + 1] ?? "") ? " " : "\n"))
+    .join("")
+    .split("\n")
+    .flatMap(breakUp);
+}

@@ -1,0 +1,153 @@
+import type { Doubt } from "../../../domain/intake/finding";
+import { addDays, daysBetween, type IsoDate } from "../../../domain/time/dates";
+import type { Calendar, DateReading } from "../calendar";
+import type { Reading } from "../draft";
+import { cheapest } from "../lists";
+import { type DateToken, inSameColumn, linesApart, positionOf, type Token, tokensAround } from "../page";
+import { type FlightTime, flightTime } from "./flight-time";
+import type { Leg } from "./leg";
+import { mayBeOfALeg } from "./scoring";
+
+export interface DatedLeg extends Leg {
+  date: IsoDate;
+  arrivalDate: IsoDate;
+  dateDoubts: Doubt[];
+  flight?: FlightTime;
+}
+
+/** In lines of distance. */
+const COST = {
+  after: 0.1,
+  below: 0.5,
+  pastLeg: 2,
+  otherColumn: 0.4,
+  prose: 4,
+  labelled: -1.5,
+  arrivalLabel: 8,
+  perCharacter: 0.001,
+};
+const DATE_REACH = { count: 6, lines: 80 };
+/** How far past its last token a leg's date may stand, where other legs follow. */
+const TRAILING_LINES = 6;
+const MAX_DAYS_UNDER_WAY = 3;
+
+const anchorOf = (leg: Leg): Token => leg.departs ?? leg.service ?? leg.first;
+
+function distanceCost(date: DateToken, time: Token): number {
+  if (date.line === time.line) {
+    return Math.abs(time.start - date.start) * COST.perCharacter + (date.start > time.start ? COST.after : 0);
+  }
+  const lines = date.line.depth - time.line.depth;
+  return (
+    Math.abs(lines) +
+    (lines > 0 ? COST.below : 0) +
+    (inSameColumn(date, time) ? 0 : COST.otherColumn) +
+    (date.line.isProse ? COST.prose : 0)
+  );
+}
+
+function departureCost(date: DateToken, leg: Leg): number {
+  const label = date.role === "arrival" ? COST.arrivalLabel : date.role === "departure" ? COST.labelled : 0;
+  const isPastLeg = date.line.index > leg.last.line.index;
+  return distanceCost(date, anchorOf(leg)) + label + (isPastLeg ? COST.pastLeg : 0);
+}
+
+function arrivalOf(leg: Leg, date: IsoDate, printed?: IsoDate): Pick<DatedLeg, "arrivalDate" | "flight"> {
+  const { departs, arrives, from, to } = leg;
+  if (!departs || !arrives) return { arrivalDate: date };
+  if (from?.airport && to?.airport) {
+    const flight = flightTime(
+      { airport: from.airport, minutes: departs.minutes },
+      { airport: to.airport, minutes: arrives.minutes },
+      date,
+    );
+    return { flight, arrivalDate: addDays(date, flight.daysLater) };
+  }
+  if (printed && printed > date) return { arrivalDate: printed };
+  return { arrivalDate: addDays(date, arrives.daysLater ?? Number(arrives.minutes < departs.minutes)) };
+}
+
+function departureDateAmong(dates: DateToken[], leg: Leg, calendar: Calendar): DateToken | undefined {
+  const nearest = cheapest(dates, (date) => departureCost(date, leg));
+  const twin = nearest && dates[dates.indexOf(nearest) - 1];
+  if (!nearest || !twin || nearest.role === "departure") return nearest;
+  // Where both dates come before both times, the nearer one is the arrival's.
+  const anchor = anchorOf(leg);
+  const standTogether =
+    positionOf(nearest) < positionOf(anchor) &&
+    linesApart(twin, nearest) <= Number(nearest.line !== anchor.line);
+  return standTogether && arrivalOf(leg, calendar(twin).date).arrivalDate === calendar(nearest).date
+    ? twin
+    : nearest;
+}
+
+/** It is labelled so, or stands to the arrival as the departure's date stands to the departure. */
+function arrivalDateAmong(
+  dates: DateToken[],
+  own: DateToken,
+  leg: Leg,
+  calendar: Calendar,
+): DateToken | undefined {
+  const offset = own.line.index - anchorOf(leg).line.index;
+  return dates.find((date) => {
+    const days = daysBetween(calendar(own).date, calendar(date).date);
+    const isPlaced = date.role === "arrival" || date.line.index - offset === leg.arrives?.line.index;
+    return isPlaced && positionOf(date) > positionOf(own) && days >= 0 && days <= MAX_DAYS_UNDER_WAY;
+  });
+}
+
+/** A leg with no date of its own leaves on the day of its summary, or as soon as it can after the leg before. */
+function followingOn(leg: Leg, before: DatedLeg): DateReading {
+  const doubts = before.dateDoubts;
+  if (leg.departs?.minutes === before.departs?.minutes || leg.from?.name === before.from?.name)
+    return { date: before.date, doubts };
+  const isNextDay = (leg.departs?.minutes ?? Infinity) < ((before.arrives ?? before.departs)?.minutes ?? 0);
+  const date = addDays(before.arrivalDate, Number(isNextDay));
+  const isWayBack = leg.to?.name === before.from?.name;
+  return {
+    date,
+    doubts: isWayBack
+      ? [{ about: "reading", reason: "No date was found for the way back, so its day is a guess." }]
+      : doubts,
+  };
+}
+
+/** Gives each leg its days, from the top of the page down. A leg for which there is no date is left out. */
+export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedLeg[] {
+  const ofLegs = all.filter(mayBeOfALeg);
+  // A ticket may print no day but the one on which it is valid.
+  const dates = ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued");
+  const dated: DatedLeg[] = [];
+  const used = new Set<DateToken | undefined>();
+  let trailingLines = legs.length > 1 ? TRAILING_LINES : DATE_REACH.lines;
+  legs.forEach((leg, index) => {
+    const [before, next] = [dated.at(-1), legs[index + 1]];
+    const opening = before ? positionOf(before.arrives ?? anchorOf(before)) : -1;
+    const closing = next ? positionOf(anchorOf(next)) : Infinity;
+    const near = tokensAround(dates, anchorOf(leg), DATE_REACH).filter(
+      (date) =>
+        !used.has(date) &&
+        positionOf(date) > opening &&
+        positionOf(date) < closing &&
+        (date.line !== before?.last.line || date.line === leg.first.line),
+    );
+    const own = departureDateAmong(
+      near.filter((date) => date.line.index <= leg.last.line.index + trailingLines),
+      leg,
+      calendar,
+    );
+    const start = own ? calendar(own) : before && followingOn(leg, before);
+    if (!start) return;
+    // Where the first leg has its date above it, a date below a leg heads the next one.
+    if (own && !before && own.line.index < anchorOf(leg).line.index) trailingLines = 0;
+    const printed = own && arrivalDateAmong(near, own, leg, calendar);
+    used.add(own).add(printed);
+    dated.push({
+      ...leg,
+      date: start.date,
+      dateDoubts: start.doubts,
+      ...arrivalOf(leg, start.date, printed && calendar(printed).date),
+    });
+  });
+  return dated;
+}

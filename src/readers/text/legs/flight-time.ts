@@ -1,0 +1,38 @@
+import type { Airport } from "../../../domain/places/airports";
+import { type IsoDate, MINUTE_MS, wallMs } from "../../../domain/time/dates";
+import { offsetAt } from "../../../domain/time/zones";
+import { kilometresBetween } from "../places/airport-index";
+import { DAY_MINUTES } from "../tokens/times";
+
+/** Gate to gate: with a jet stream behind, and with padding, head winds and closed airspace. */
+const FASTEST = { groundMinutes: 10, kilometresAMinute: 18 };
+const SLOWEST = { groundMinutes: 80, kilometresAMinute: 10.5 };
+
+export interface FlightTime {
+  minutes: number;
+  /** From the day of departure to the day of arrival, each by its own clocks. */
+  daysLater: number;
+  isPlausible: boolean;
+}
+
+interface End {
+  airport: Airport;
+  minutes: number;
+}
+
+/** A direct flight between two airports could take this long. */
+export function isPlausibleFlight(from: Airport, to: Airport, minutes: number): boolean {
+  const kilometres = kilometresBetween(from, to);
+  const minutesAt = (pace: typeof FASTEST) => pace.groundMinutes + kilometres / pace.kilometresAMinute;
+  return minutes >= minutesAt(FASTEST) && minutes <= minutesAt(SLOWEST);
+}
+
+/** The shortest flight that leaves and lands at these local times. */
+export function flightTime(from: End, to: End, date: IsoDate): FlightTime {
+  const instant = wallMs(date) + from.minutes * MINUTE_MS;
+  const clockChange = offsetAt(instant, to.airport.zone) - offsetAt(instant, from.airport.zone);
+  const sameDay = to.minutes - from.minutes - clockChange;
+  const daysLater = Math.floor(-sameDay / DAY_MINUTES) + 1;
+  const minutes = sameDay + daysLater * DAY_MINUTES;
+  return { minutes, daysLater, isPlausible: isPlausibleFlight(from.airport, to.airport, minutes) };
+}

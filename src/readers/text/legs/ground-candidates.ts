@@ -1,0 +1,100 @@
+import type { Reading } from "../draft";
+import { textOf } from "../layout/rows";
+import { cheapest } from "../lists";
+import { MODES, type Mode, type PlaceToken, type ServiceToken, type Token, tokensAround } from "../page";
+import { DAY_MINUTES } from "../tokens/times";
+import { TOPICS } from "../topics";
+import { extentOf, type Leg } from "./leg";
+import { type PlacePair, parallelPoints, placePairs, type ScoredTimes, spreadPoints } from "./scoring";
+
+const POINTS = {
+  leg: -5,
+  number: 2.5,
+  arrow: 1.5,
+  /** For each end whose name is on the line of its time. */
+  besideTime: 0.75,
+  perLineFromTime: -0.2,
+  overlong: -2.5,
+  otherTopic: -3,
+};
+/** Past these a route's points only break ties, so that well-known stations do not pay for two half legs. */
+const ROUTE_POINTS = { withArrival: 8, withoutArrival: 5.5, shareBeyond: 0.05 };
+const NAME_REACH = { count: 7, lines: 12 };
+const NUMBER_REACH = { count: 2, lines: 8 };
+/** Few trains or buses run longer, so the times are likelier in the wrong order. */
+const LONG_RIDE_MINUTES = 17 * 60;
+const GROUND_MODES = MODES.filter((mode) => mode !== "flight");
+
+const nameOf = (token: Token) => textOf(token.line, token);
+
+const isSameName = (a: Token, b: Token) =>
+  a.end - a.start === b.end - b.start && nameOf(a).toLowerCase() === nameOf(b).toLowerCase();
+
+function closenessPoints(place: Token, time: Token): number {
+  const lines = Math.abs(place.line.depth - time.line.depth);
+  return lines === 0 ? POINTS.besideTime : lines * POINTS.perLineFromTime;
+}
+
+function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes): number {
+  const { from, to } = pair;
+  if (!from || !to) return -Infinity;
+  const hasArrow = from.line === to.line && /^\s*[→>-]\s*$/.test(from.line.text.slice(from.end, to.start));
+  const points =
+    pair.score +
+    parallelPoints(times, pair) +
+    (hasArrow ? POINTS.arrow : 0) +
+    closenessPoints(from, times.departs) +
+    closenessPoints(to, times.arrives ?? times.departs);
+  const limit = times.arrives ? ROUTE_POINTS.withArrival : ROUTE_POINTS.withoutArrival;
+  return Math.min(points, limit + (points - limit) * ROUTE_POINTS.shareBeyond);
+}
+
+function ridePoints({ departs, arrives }: ScoredTimes, mode: Mode): number {
+  if (!arrives) return 0;
+  const minutes = (arrives.minutes - departs.minutes + DAY_MINUTES) % DAY_MINUTES;
+  if (minutes === 0) return -Infinity;
+  return minutes > LONG_RIDE_MINUTES && mode !== "ferry" ? POINTS.overlong : 0;
+}
+
+const modeOf = (service?: ServiceToken) => GROUND_MODES.find((mode) => service?.numbers[mode]);
+
+/**
+ * Every likely way to make a ride of a pair of times. Its stations are no part of its extent, since a timetable
+ * prints the station of a change only once.
+ */
+export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] {
+  const numbers = reading.services.filter(
+    (service) =>
+      modeOf(service) &&
+      (!service.numbers.flight || reading.topicAt(service.line, ["train", "flight"]) === "train"),
+  );
+  return pairs.flatMap((times) => {
+    const { departs, arrives } = times;
+    const topic = reading.topicAt(departs.line, MODES);
+    const services = [
+      ...tokensAround(numbers, departs, NUMBER_REACH),
+      ...(topic && topic !== "flight" ? [undefined] : []),
+    ];
+    if (services.length === 0) return [];
+    const route = cheapest(
+      placePairs(tokensAround(reading.names, departs, NAME_REACH), isSameName),
+      (pair) => -routePoints(pair, times),
+    );
+    if (!route?.from || !route.to) return [];
+    const [from, to] = [route.from, route.to].map((token) => ({ token, name: nameOf(token) }));
+    const isOffTopic = ["hotel", "car", "restaurant"].includes(reading.topicAt(departs.line, TOPICS) ?? "");
+    return services.flatMap((service): Leg | [] => {
+      const mode = modeOf(service) ?? topic;
+      if (!mode) return [];
+      const extent = extentOf(departs, arrives, service);
+      const score =
+        POINTS.leg +
+        times.score +
+        routePoints(route, times) +
+        ridePoints(times, mode) +
+        spreadPoints(extent) +
+        (service ? POINTS.number : isOffTopic ? POINTS.otherTopic : 0);
+      return score > 0 ? { mode, departs, arrives, service, from, to, ...extent, score } : [];
+    });
+  });
+}

@@ -1,0 +1,95 @@
+import { isOfTheTrip } from "../draft";
+import { inSameColumn, linesApart, type PlaceToken, positionOf, type TimeToken, type Token } from "../page";
+import type { Role } from "../vocabulary/language";
+import type { Extent, Times } from "./leg";
+
+/** What speaks for and against a reading, whatever its mode. */
+const POINTS = {
+  bothTimes: 3,
+  labelAgrees: 1,
+  labelContradicts: -4,
+  mixedNotation: -3,
+  passedOver: -1.5,
+  parallel: 1,
+  perLine: -0.15,
+};
+const TIME_REACH = { count: 3, lines: 14 };
+const MAX_PLACES_PASSED = 4;
+const FULL_STRENGTH = 3;
+const NOT_OF_A_LEG: (Role | undefined)[] = ["boarding", "checkIn", "checkOut", "pickUp", "dropOff", "doors"];
+
+export interface ScoredTimes extends Times {
+  departs: TimeToken;
+  score: number;
+}
+
+export interface PlacePair<T> {
+  from?: T;
+  to?: T;
+  score: number;
+}
+
+export const mayBeOfALeg = (token: Token): boolean =>
+  isOfTheTrip(token) && !NOT_OF_A_LEG.includes(token.role);
+
+const isLeaving = (token?: Token) => token?.role === "departure" || token?.role === "from";
+const isReaching = (token?: Token) => token?.role === "arrival" || token?.role === "to";
+
+const directionPoints = (start: Token, end?: Token) =>
+  (Number(isLeaving(start)) + Number(isReaching(end))) * POINTS.labelAgrees +
+  (Number(isReaching(start)) + Number(isLeaving(end))) * POINTS.labelContradicts;
+
+/** Each time as a departure: alone, and with each of the next few as its arrival. */
+export function timePairs(all: TimeToken[]): ScoredTimes[] {
+  const times = all.filter(mayBeOfALeg);
+  return times.flatMap((departs, index) => [
+    { departs, score: directionPoints(departs) },
+    ...times.slice(index + 1, index + 1 + TIME_REACH.count).flatMap((arrives, passed) => {
+      if (linesApart(departs, arrives) > TIME_REACH.lines) return [];
+      const notation = departs.notation === arrives.notation ? 0 : POINTS.mixedNotation;
+      const score =
+        POINTS.bothTimes + directionPoints(departs, arrives) + notation + passed * POINTS.passedOver;
+      return { departs, arrives, score };
+    }),
+  ]);
+}
+
+/** Each place as an origin with each of the next few as its destination, and alone where a label says which it is. */
+export function placePairs<T extends PlaceToken>(
+  places: T[],
+  isSame: (a: T, b: T) => boolean,
+): PlacePair<T>[] {
+  return places.flatMap((from, index) => {
+    const following = places.slice(index + 1, index + 2 + MAX_PLACES_PASSED);
+    const pairs = following.flatMap((to, count): PlacePair<T>[] => {
+      if (isSame(from, to)) return [];
+      const passed = following.slice(0, count).filter((other) => !isSame(other, from) && !isSame(other, to));
+      const passedStrength = passed.reduce((sum, other) => sum + other.strength, 0) / FULL_STRENGTH;
+      const score = from.strength + to.strength + passedStrength * POINTS.passedOver;
+      // "To Paris from London".
+      const isReversed =
+        from.role === "to" && from.line === to.line && isLeaving(to) && !isLeaving(places[index - 1]);
+      return [
+        isReversed ? { from: to, to: from, score } : { from, to, score: score + directionPoints(from, to) },
+      ];
+    });
+    if (isLeaving(from)) pairs.push({ from, score: from.strength });
+    if (isReaching(from)) pairs.push({ to: from, score: from.strength });
+    return pairs;
+  });
+}
+
+/** A document sets the destination by the arrival just as it sets the origin by the departure. */
+export function parallelPoints({ departs, arrives }: Times, { from, to }: PlacePair<Token>): number {
+  if (!departs || !arrives || !from || !to) return 0;
+  const isLevel = from.line.index - departs.line.index === to.line.index - arrives.line.index;
+  const isSameSide = positionOf(from) < positionOf(departs) === positionOf(to) < positionOf(arrives);
+  const isAligned =
+    departs.line === arrives.line
+      ? inSameColumn(from, departs) === inSameColumn(to, arrives)
+      : inSameColumn(from, to);
+  return (POINTS.parallel * (Number(isLevel) + Number(isSameSide) + Number(isAligned))) / 3;
+}
+
+export const spreadPoints = ({ first, last }: Extent): number =>
+  (last.line.depth - first.line.depth) * POINTS.perLine;

@@ -1,0 +1,70 @@
+import { categoryOf, isJourney } from "../../domain/events/category";
+import { dateOf, hasTime } from "../../domain/time/dates";
+import { type Draft, routeOf } from "./draft";
+import { groupBy, present } from "./lists";
+
+const completeness = ({ finding, doubts }: Draft) =>
+  present<unknown>(
+    hasTime(finding.start),
+    finding.end,
+    finding.end !== undefined && hasTime(finding.end),
+    finding.number,
+    finding.origin,
+    finding.destination,
+  ).length -
+  doubts.length / 10;
+
+const agree = (a?: string, b?: string) => !a || !b || a.startsWith(b) || b.startsWith(a);
+
+/** A subject line, a receipt or a second traveler's ticket tells of the same thing again, often with less. */
+function repeats(lesser: Draft, fuller: Draft): boolean {
+  const [a, b] = [lesser.finding, fuller.finding];
+  if (a.cancelled !== b.cancelled && a.end) return false;
+  if (!isJourney(a) || !isJourney(b))
+    return categoryOf(a) === categoryOf(b) && agree(a.start, b.start) && agree(a.end, b.end);
+  if (a.number && a.number === b.number && !a.end) return true;
+  if (!hasTime(a.start)) return routeOf(lesser) === routeOf(fuller);
+  return a.start === b.start && agree(a.end, b.end);
+}
+
+/** "Stockholm 18:10 - Cape Town 11:30" above the two flights that make it up. */
+function withoutSummaries(drafts: Draft[]): Draft[] {
+  const journeys = drafts.filter(({ finding }) => isJourney(finding));
+  const byStart = groupBy(journeys, ({ finding }) => finding.start);
+  const byArrivalTime = groupBy(journeys, ({ finding }) => finding.end?.slice(11));
+  return drafts.filter((draft) => {
+    const { start, end } = draft.finding;
+    const opens = byStart
+      .get(start)
+      ?.some(({ finding }) => finding.end !== end && finding.cancelled === draft.finding.cancelled);
+    const closes = end && byArrivalTime.get(end.slice(11))?.some(({ finding }) => finding.start !== start);
+    return !(opens && closes);
+  });
+}
+
+/** Beside whole legs, a scrap with no arrival is a mention of one of them, unless it has a number of its own. */
+function withoutScraps(drafts: Draft[]): Draft[] {
+  const isWhole = ({ finding }: Draft) => Boolean(finding.end && finding.origin && finding.destination);
+  const whole = drafts.filter(isWhole);
+  const numbers = new Set(whole.map(({ finding }) => finding.number));
+  const routes = new Set(whole.map(routeOf));
+  return drafts.filter((draft) => {
+    const { number, origin, destination } = draft.finding;
+    if (whole.length === 0 || !isJourney(draft.finding) || isWhole(draft)) return true;
+    return number && origin && destination && !numbers.has(number) && !routes.has(routeOf(draft));
+  });
+}
+
+/** One draft for each thing booked, in the order of the page. What a repeat adds is kept. */
+export function withoutRepeats(drafts: Draft[]): Draft[] {
+  const kept = [...groupBy(drafts, ({ finding }) => dateOf(finding.start)).values()].flatMap((sameDay) => {
+    const distinct: Draft[] = [];
+    for (const draft of sameDay.sort((a, b) => completeness(b) - completeness(a))) {
+      const fuller = distinct.find((other) => repeats(draft, other));
+      if (fuller) fuller.finding = { ...draft.finding, ...fuller.finding };
+      else distinct.push({ ...draft });
+    }
+    return distinct;
+  });
+  return withoutScraps(withoutSummaries(kept)).sort((a, b) => a.firstLine - b.firstLine);
+}

@@ -1,0 +1,34 @@
+import type { Line } from "../page";
+import type { Meaning } from "../vocabulary/language";
+import { type Label, means } from "../vocabulary/lexicon";
+import { overlaps, type Span } from "../words";
+
+const SMALL_WORDS: Meaning[] = ["filler", "clock", "conditional"];
+const PUNCTUATION = /^[\s.:#°/()'\]】-]*$/;
+
+export const isSmallWord = (label: Label): boolean =>
+  label.meanings.every((meaning) => SMALL_WORDS.includes(meaning));
+
+export const labelsOn = (line: Line, span: Span): Label[] =>
+  line.labels.filter((label) => overlaps(label, span));
+
+export const labelOn = (line: Line, span: Span): Label | undefined =>
+  line.labels.find((label) => overlaps(label, span));
+
+export const mentions = (line: Line, ...meanings: Meaning[]): boolean =>
+  line.labels.some((label) => means(label, ...meanings));
+
+/** The labels that lead up to a span with only punctuation between, the nearest first. */
+export function labelsLeadingTo(line: Line, span: Span): Label[] {
+  const leading: Label[] = [];
+  let reached = span.start;
+  for (const label of line.labels.filter(({ end }) => end <= span.start).reverse()) {
+    if (!PUNCTUATION.test(line.unread.slice(label.end, reached))) break;
+    leading.push(label);
+    reached = label.start;
+  }
+  return leading;
+}
+
+export const isLabelled = (line: Line, span: Span, ...meanings: Meaning[]): boolean =>
+  labelsLeadingTo(line, span).some((label) => means(label, ...meanings));

@@ -1,0 +1,154 @@
+import { cellAt, cellInColumn, textOf } from "../layout/rows";
+import { type Line, linesBetween, type Token } from "../page";
+import type { Role } from "../vocabulary/language";
+import { type Label, means } from "../vocabulary/lexicon";
+import { isJapanese, overlaps } from "../words";
+import { areOpposites, captionsAbove, isCaption } from "./captions";
+import { isUnread } from "./claim";
+import { labelsLeadingTo, labelsOn } from "./labels";
+
+const KINDS = ["dates", "times", "airports", "names"] as const;
+type Kind = (typeof KINDS)[number];
+
+/** These head a block of several values, so they reach further than the rest. */
+const HEADING: Role[] = ["departure", "arrival", "pickUp", "dropOff", "checkOut", "from", "to"];
+const OF_ANY_MOMENT: Role[] = [
+  "previous",
+  "closing",
+  "issued",
+  "aside",
+  "checkIn",
+  "checkOut",
+  "pickUp",
+  "dropOff",
+  "departure",
+  "arrival",
+];
+const OF_A_PLACE: Role[] = ["departure", "arrival", "from", "to"];
+/** The roles that each kind can have. Where labels stand together, the one listed first wins. */
+const ROLES: Record<Kind, Role[]> = {
+  dates: [...OF_ANY_MOMENT, "start", "date"],
+  times: ["duration", "boarding", "doors", ...OF_ANY_MOMENT, "start", "time"],
+  airports: OF_A_PLACE,
+  names: OF_A_PLACE,
+};
+
+const WORD_REACH = { heading: 12, other: 6, place: 3 };
+const LINE_REACH = { heading: 4, other: 2, table: 20 };
+const MIN_TABLE_COLUMNS = 3;
+const COLUMN_SLACK = 4;
+/** Room for ", at " between a date and its time. */
+const MAX_TIME_GAP = 8;
+
+const roleAmong = (labels: Label[], kind: Kind) =>
+  ROLES[kind].find((role) => labels.some((label) => label.meanings.includes(role)));
+
+/** "Departure date" is no label for a time. */
+function captionRole(labels: Label[], kind: Kind): Role | undefined {
+  const [isDate, isTime] = (["date", "time"] as const).map((role) =>
+    labels.some((label) => means(label, role)),
+  );
+  const isForKind = (isDate && kind === "dates") || (isTime && kind === "times") || (!isDate && !isTime);
+  return isForKind ? roleAmong(labels, kind) : undefined;
+}
+
+/** Japanese puts the label last: 10:00発. */
+function roleAfter({ line, end }: Token, kind: Kind): Role | undefined {
+  const label = line.labels.find(({ start }) => start === end || start === end + 1);
+  const text = label ? textOf(line, label) : "";
+  return label && text.length === 1 && isJapanese(text) ? roleAmong([label], kind) : undefined;
+}
+
+function roleBefore(token: Token, kind: Kind): Role | undefined {
+  const { line } = token;
+  const earlier = (line[kind] as Token[]).filter((other) => other.end <= token.start).pop();
+  const label = line.labels
+    .filter(
+      (other) => other.end <= token.start && other.start >= (earlier?.end ?? 0) && roleAmong([other], kind),
+    )
+    .pop();
+  if (!label) return undefined;
+  const cell = cellAt(line, label);
+  const group = [label, ...labelsLeadingTo(line, label).filter((other) => overlaps(other, cell))];
+  const role = roleAmong(group, kind) as Role;
+  const between = line.words.filter((word) => word.start >= label.end && word.end <= token.start);
+  const unread = between.filter((word) => isUnread(line, word));
+  if (role === "duration") return between.length === 0 ? role : undefined;
+  if (role === "from" || role === "to") return between.length <= WORD_REACH.place ? role : undefined;
+  if (HEADING.includes(role)) return unread.length <= WORD_REACH.heading ? role : undefined;
+  const isOwnValue =
+    overlaps(token, cell) ||
+    (isCaption(line, cell) &&
+      unread.every((word) => overlaps(word, cell) || overlaps(word, cellAt(line, token))));
+  return isOwnValue && unread.length <= WORD_REACH.other ? role : undefined;
+}
+
+function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | undefined {
+  const own = cellAt(token.line, token);
+  const { index, cells } = token.line;
+  let hasPassedValue = false;
+  for (const line of linesBetween(lines, index - LINE_REACH.table, index - 1).reverse()) {
+    const cell = line.cells.length > 1 && cellInColumn(line, own);
+    if (!cell) continue;
+    const hasValues = line[kind === "dates" ? "dates" : "times"].length > 0;
+    const role = !hasValues && isCaption(line, cell) && roleAmong(labelsOn(line, cell), kind);
+    if (role) {
+      if (areOpposites(labelsOn(line, cell))) return undefined;
+      const isTable =
+        Math.min(line.cells.length, cells.length) >= MIN_TABLE_COLUMNS &&
+        Math.abs(cell.left - own.left) <= COLUMN_SLACK;
+      const reach = HEADING.includes(role) || role === "checkIn" ? LINE_REACH.heading : LINE_REACH.other;
+      return isTable || (!hasPassedValue && index - line.index <= reach) ? role : undefined;
+    }
+    hasPassedValue ||= line[kind].some((other) => overlaps(other, cell));
+  }
+  return undefined;
+}
+
+/** Where columns are lost, the labels come first and their values follow in the same order. */
+function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | undefined {
+  const above = captionsAbove(token.line, lines);
+  if (!above) return undefined;
+  const isLone = above.captions.length === 1;
+  const roles = above.captions.flatMap((labels) => (isLone ? roleAmong : captionRole)(labels, kind) ?? []);
+  const since = linesBetween(lines, above.last.index + 1, token.line.index);
+  const role = roles[since.flatMap((line): Token[] => line[kind]).indexOf(token)];
+  if (!role || (isLone && token.line[kind].length > 1 && token.line.cells.length > 1)) return undefined;
+  const unrelated = since.filter(
+    (line) => line.dates.length + line.times.length === 0 && line !== token.line,
+  );
+  const reach = HEADING.includes(role) ? LINE_REACH.heading : 0;
+  return unrelated.length < above.captions.length + reach ? role : undefined;
+}
+
+/** The date of a forwarded e-mail's header, or of its "On …, someone wrote". */
+function isMailDate(line: Line, lines: Line[]): boolean {
+  const fields = linesBetween(lines, line.index - 3, line.index + 3).filter(({ text }) =>
+    /^\s*[^\s:]+ ?:/.test(text),
+  );
+  const isInHeader =
+    means(line.labels[0], "date") &&
+    fields.some(({ labels }) => means(labels[0], "subject")) &&
+    fields.some(({ text }) => text.includes("@"));
+  return isInHeader || /<[^\s<@]+@[^\s>]+>/.test(line.text);
+}
+
+/** Gives each date, time and place the role of the label that governs it: beside it, above it, or in step with it. */
+export function assignRoles(lines: Line[]): void {
+  for (const line of lines) {
+    for (const kind of KINDS) {
+      for (const token of line[kind]) {
+        const beside = roleAfter(token, kind) ?? roleBefore(token, kind);
+        const isVague = beside === undefined || beside === "date" || beside === "time";
+        token.role =
+          (isVague && (roleInColumn(token, kind, lines) ?? roleInOrder(token, kind, lines))) || beside;
+      }
+    }
+    for (const date of line.dates) {
+      if (isMailDate(line, lines)) date.role = "issued";
+      if (date.role !== "issued" && date.role !== "aside") continue;
+      const time = line.times.find(({ start }) => start >= date.end && start - date.end <= MAX_TIME_GAP);
+      if (time && time.role !== "departure") time.role = date.role;
+    }
+  }
+}

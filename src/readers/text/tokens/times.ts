@@ -1,0 +1,90 @@
+import { textOf } from "../layout/rows";
+import type { DurationToken, Line, TimeToken } from "../page";
+import { LETTERS, type Span } from "../words";
+import { claim, inLineOrder } from "./claim";
+import { isLabelled } from "./labels";
+
+export const DAY_MINUTES = 24 * 60;
+
+const WORD_END = `(?![${LETTERS}])`;
+const HALF_DAY = `(?: ?([AaPp])\\.? ?[Mm]${WORD_END}\\.?|([AaPp])\\b)`;
+const HOURS = "(?:hours?|hrs?|h|std|stunden?|horas?|heures?|tim|t|u|uur|godz|hod|時間)";
+const MINUTES = "(?:minutes?|minuten|minutos|mins?|mn|m|分)";
+
+const DURATION = new RegExp(`(?<![\\d:.])(\\d\\d?) ?${HOURS}[.,]? ?(\\d\\d?) ?${MINUTES}${WORD_END}`, "gi");
+const ZONE_OFFSET = /(?:GMT|UTC) ?[+-] ?\d\d?(?::?\d\d)?|(?<=\d:\d\d:\d\d) ?[+-]\d\d:?\d\d(?!:)/g;
+const HOURS_AND_MINUTES = new RegExp(
+  `(?<!\\d|\\d[:.,])(\\d\\d?)(:|\\.| ?[hH] ?|u)(\\d\\d)(?::\\d\\d)?(?!\\d|[.,:]\\d| ?(?:%|kg|cm|km))` +
+    `${HALF_DAY}?(?: ?(?:h|hs|hrs?)${WORD_END})?`,
+  "g",
+);
+const WHOLE_HOUR = new RegExp(
+  `(?<![\\d${LETTERS}]|\\d[:.,])(\\d\\d?) ?(?:([ap])\\.?m\\.?|(uhr|uur)|h)(?![\\d${LETTERS}])`,
+  "gi",
+);
+const IN_JAPANESE = /(午前|午後)?(\d\d?)時(?!間)(?:(\d\d?)分)?/g;
+const NOON = /\b(?:12 )?(?:noon|midday)\b/gi;
+/** 0855, #0640 and 600P. */
+const BARE = /(?<![^\s#*/-])#?(\d\d?)(\d\d)(?:([APN])M?| ?hrs?)?(?![^\s+#*¥/-])/gi;
+const TERSE_DATE = /\d ?[A-Z]{3}(?![A-Z])/;
+const DAYS_LATER = /^ {0,2}[([]? ?(?:[+¥#] ?|J\+)([12])(?![\d:]| \d{3})/;
+const RANGE_LINK = /^(?: [Uu]hr)? ?(?:-|→|to|until|and|bis|à|a|alle|às|tot|till?|do) ?$/;
+const NOTATIONS: Record<string, TimeToken["notation"]> = { ":": "colon", ".": "dot" };
+
+function clockTime(hours: number, minutes: number, notation: TimeToken["notation"], half?: string) {
+  const isTwelveHour = half !== undefined && hours <= 12;
+  const hour = isTwelveHour ? (hours % 12) + (/a/i.test(half) ? 0 : 12) : hours;
+  return hour < 24 && minutes < 60 ? { minutes: hour * 60 + minutes, notation } : undefined;
+}
+
+/** "2h 35m". Without its last letter it is how the French write a time, and only a label can tell. */
+export const claimDurations = (line: Line): DurationToken[] =>
+  claim(line, DURATION, ([hours, minutes]) => ({ minutes: Number(hours) * 60 + Number(minutes) }));
+
+export function claimTimes(line: Line): TimeToken[] {
+  const isAnnounced = (span: Span) =>
+    isLabelled(line, span, "departure", "arrival", "boarding", "closing", "time", "checkIn", "checkOut") &&
+    !isLabelled(line, span, "flight", "train");
+  const followsDate = (span: Span) => line.dates.some((date) => date.end < span.start);
+  const isTerse = line.dates.some((date) => TERSE_DATE.test(textOf(line, date)));
+  // In German, "12:30 am Montag" is not half past midnight.
+  const endsInWord = ({ end }: Span) =>
+    line.labels.some((label) => label.end === end && textOf(line, label) === "am");
+  claim(line, ZONE_OFFSET, () => ({}));
+  const times: TimeToken[] = [
+    ...claim(line, HOURS_AND_MINUTES, ([hours, mark = "", minutes, ...halves], span) => {
+      const half = endsInWord(span) ? undefined : halves.find(Boolean);
+      return clockTime(Number(hours), Number(minutes), half ? "colon" : (NOTATIONS[mark] ?? "letter"), half);
+    }),
+    ...claim(line, WHOLE_HOUR, ([hours, half, clockWord], span) =>
+      (half && !endsInWord(span)) ||
+      clockWord ||
+      (!half && (isAnnounced(span) || isLabelled(line, span, "clock") || followsDate(span)))
+        ? clockTime(Number(hours), 0, half || clockWord ? "colon" : "letter", half)
+        : undefined,
+    ),
+    ...claim(line, IN_JAPANESE, ([half, hours, minutes = "0"]) =>
+      clockTime(Number(hours), Number(minutes), "colon", half && (half === "午前" ? "a" : "p")),
+    ),
+    ...claim(line, NOON, () => clockTime(12, 0, "colon")),
+    ...claim(line, BARE, ([hours = "", minutes, half], span) => {
+      const isFlightNumber = /\b([A-Z]{2}|[A-Z]\d) {0,2}$/.test(line.text.slice(0, span.start));
+      const isMarked = /hrs?$/i.test(textOf(line, span));
+      const isExpected = isMarked || (isTerse && !isFlightNumber) || isAnnounced(span);
+      return isExpected && (half || hours.length === 2)
+        ? clockTime(Number(hours), Number(minutes), "bare", half)
+        : undefined;
+    }),
+  ];
+  return inLineOrder(times).map((time) => {
+    const days = DAYS_LATER.exec(line.text.slice(time.end))?.[1];
+    return days ? { ...time, daysLater: Number(days) } : time;
+  });
+}
+
+/** The "11:00" of "07:00 - 11:00". */
+export function endOfRange(time: TimeToken): TimeToken | undefined {
+  const { times, text } = time.line;
+  const next = times[times.indexOf(time) + 1];
+  return next && RANGE_LINK.test(text.slice(time.end, next.start)) ? next : undefined;
+}

@@ -1,0 +1,60 @@
+import { textOf } from "./layout/rows";
+import { cheapest } from "./lists";
+import type { Line } from "./page";
+import { STRENGTH } from "./tokens/airport-mentions";
+import type { Meaning } from "./vocabulary/language";
+import { means } from "./vocabulary/lexicon";
+
+const SIGNS = {
+  flight: ["flight", "aviation"],
+  train: ["train", "railway", "platform"],
+  bus: ["bus"],
+  ferry: ["ferry"],
+  hotel: ["hotel", "lodging", "checkOut"],
+  car: ["car", "pickUp", "dropOff"],
+  restaurant: ["restaurant"],
+  event: ["event", "admission", "doors", "row"],
+} satisfies Record<string, Meaning[]>;
+
+export type Topic = keyof typeof SIGNS;
+export const TOPICS = Object.keys(SIGNS) as Topic[];
+
+/** Which of some topics the text around a line speaks of most. Nothing when it speaks of none. */
+export type TopicFinder = <T extends Topic>(line: Line, among: readonly T[]) => T | undefined;
+
+/** What is left of a word's weight one line further on. */
+const FADE = 0.8;
+/** The share of its weight that a word has anywhere in the document. */
+const BACKGROUND = 0.05;
+/** Small print mentions everything. */
+const PROSE_WEIGHT = 0.3;
+
+function weightOn(line: Line, topic: Topic): number {
+  const words = line.labels.filter((label) => means(label, ...SIGNS[topic])).length;
+  const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
+  const codes =
+    topic === "flight"
+      ? line.airports.filter(
+          (airport) => /\b[A-Z]{3}\b/.test(textOf(line, airport)) && airport.strength > STRENGTH.large,
+        ).length
+      : 0;
+  return (words + numbers + codes) * (line.isProse ? PROSE_WEIGHT : 1);
+}
+
+function spread(weights: number[]): number[] {
+  const fading = (list: number[]) => {
+    let carried = 0;
+    return list.map((weight) => {
+      carried = carried * FADE + weight;
+      return carried;
+    });
+  };
+  const fromBelow = fading([...weights].reverse()).reverse();
+  const background = BACKGROUND * weights.reduce((sum, weight) => sum + weight, 0);
+  return fading(weights).map((fromAbove, index) => fromAbove + (fromBelow[index] ?? 0) + background);
+}
+
+export function topicsOf(lines: Line[]): TopicFinder {
+  const weights = new Map(TOPICS.map((topic) => [topic, spread(lines.map((line) => weightOn(line, topic)))]));
+  return (line, among) => cheapest(among, (topic) => -(weights.get(topic)?.[line.index] ?? 0) || Infinity);
+}
