@@ -51,8 +51,8 @@ export function BrowserNote({ onAddToCalendar }: { onAddToCalendar(): void }) {
   if (useApp().notifications.firesWhenClosed) return null;
   return (
     <Banner
-      title="A browser cannot alert you while this app is closed"
-      detail="Your calendar can: it takes the event with its alerts."
+      title="No alerts while this app is closed"
+      detail="A browser cannot fire them then. Your calendar can."
       action={{ label: "Add to calendar", onPress: onAddToCalendar }}
     />
   );

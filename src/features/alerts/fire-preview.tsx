@@ -7,16 +7,21 @@ import { useFormat, useSurroundings } from "../../ui/surroundings";
 import { Text } from "../../ui/text";
 import { useNow } from "../shell/app-context";
 
+const NO_TIME = "––:––";
+
 function ZoneClock({ whose, zone, fireAt }: { whose: string; zone: string; fireAt?: Instant }) {
   const format = useFormat();
   const at = fireAt === undefined ? undefined : stampAt(fireAt, zone);
+  const time = (at && format.time(at)) || NO_TIME;
+  // With "PM" the largest type would wrap on a small phone.
+  const variant = time.length > NO_TIME.length ? "title" : "display";
   return (
     <Column grow role="group" aria-label={whose}>
       <Text variant="label" color="muted">
         {whose}
       </Text>
-      <Text variant="display" tabular color={at ? "ink" : "muted"} maxFontSizeMultiplier={1.3}>
-        {at ? format.time(at) : "––:––"}
+      <Text variant={variant} tabular color={at ? "ink" : "muted"} maxFontSizeMultiplier={1.3}>
+        {time}
       </Text>
       <Text strong>{zoneCity(zone)}</Text>
       <Text variant="small" color="muted">

@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { Preset } from "../../domain/alerts/presets";
 import { type Format, formatDuration } from "../../domain/format";
 import { MINUTE_MS } from "../../domain/time/dates";
+import { Section } from "../../ui/card";
 import { Chip } from "../../ui/chips";
 import { Inline } from "../../ui/layout";
 import { useFormat } from "../../ui/surroundings";
@@ -22,17 +23,18 @@ interface PresetChipsProps {
 export function PresetChips({ presets, adds, disabled, onPick }: PresetChipsProps) {
   const format = useFormat();
   if (presets.length === 0) return null;
-  return (
+  const chips = (
     <Inline wrap gap="sm" role="group" aria-label="Suggested alerts">
       {presets.map((preset) => (
         <Chip
           key={preset.name}
           icon={adds ? Plus : undefined}
-          label={labelOf(preset, format)}
+          label={adds ? preset.name : labelOf(preset, format)}
           disabled={disabled}
           onPress={() => onPick(preset)}
         />
       ))}
     </Inline>
   );
+  return adds ? chips : <Section title="Suggestions">{chips}</Section>;
 }
