@@ -5,7 +5,7 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 
 const COMPRESSIBLE = /\.(html|m?js|css|json|webmanifest|svg|wasm|ttf|otf|txt)$/;
 
-/** The two qualities above this one take some twenty times as long. */
+/** The two qualities above this one are too slow for every build. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /** Writes a .br and a .gz beside each file that gains by it, so that the server never compresses. */

@@ -7,15 +7,13 @@ const OWN_OR_IN_MEMORY = [OWN, "blob:", "data:"];
 export const securityHeaders = secureHeaders({
   contentSecurityPolicy: {
     defaultSrc: [OWN],
-    // The document engine reads barcodes in WebAssembly, and starts its PDF worker from a Blob.
+    // The document engine reads barcodes in WebAssembly.
     scriptSrc: [OWN, "'wasm-unsafe-eval'"],
-    workerSrc: [OWN, "blob:"],
     // react-native-web writes its styles into the page.
     styleSrc: [OWN, "'unsafe-inline'"],
     imgSrc: OWN_OR_IN_MEMORY,
     fontSrc: OWN_OR_IN_MEMORY,
     connectSrc: OWN_OR_IN_MEMORY,
-    frameSrc: [OWN],
     frameAncestors: [OWN],
     formAction: [OWN],
     baseUri: ["'none'"],

@@ -18,8 +18,8 @@ const ExtractRequest = type({ text: /\S/ });
 
 // Browsers ask before they post JSON across origins, and we never agree, so no other site can spend the budget.
 const onlyJson: MiddlewareHandler = (context, next) => {
-  if (!/^application\/json\s*(;|$)/i.test(context.req.header("Content-Type") ?? ""))
-    throw new Problem("not-json");
+  const contentType = context.req.header("Content-Type") ?? "";
+  if (!/^application\/json\s*(;|$)/i.test(contentType)) throw new Problem("wrong-content-type");
   return next();
 };
 
@@ -43,7 +43,8 @@ export function extractRoute(
 
   return new Hono().post("/", onlyJson, hourlyLimit, cappedBody, async (context) => {
     const request = jsonOrNothing(await context.req.text());
-    if (!ExtractRequest.allows(request)) throw new Problem("bad-request");
+    if (request === undefined) throw new Problem("broken-json");
+    if (!ExtractRequest.allows(request)) throw new Problem("no-text");
     if (request.text.length > MAX_ITINERARY_LENGTH) throw new Problem("too-long");
     const draft = await spend(() => extractor.extract(request.text, context.req.raw.signal));
     return context.json(draft, 200, { "Cache-Control": "no-store" });

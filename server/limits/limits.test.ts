@@ -9,9 +9,9 @@ describe("the body", () => {
   const padded = JSON.stringify({ text: ITINERARY, padding: "x".repeat(610_000) });
 
   test.each([
-    ["broken JSON", '{"text":"TP533', 400, "bad-request"],
-    ["no text", "null", 400, "bad-request"],
-    ["blank text", '{"text":" \\n"}', 400, "bad-request"],
+    ["broken JSON", '{"text":"TP533', 400, "broken-json"],
+    ["no text", "null", 400, "no-text"],
+    ["blank text", '{"text":" \\n"}', 400, "no-text"],
     ["too much text", JSON.stringify({ text: "x".repeat(MAX_ITINERARY_LENGTH + 1) }), 413, "too-long"],
     ["too many bytes", padded, 413, "too-long"],
     ["too many bytes, of undeclared length", new Blob([padded]).stream(), 413, "too-long"],
@@ -30,7 +30,7 @@ describe("the body", () => {
   test("is refused in the types that another site's page could send", async () => {
     const { extract, request } = await testServer();
     expect(await extract(ITINERARY, { "Content-Type": "text/plain; application/json" })).toMatchObject(
-      problem(415, "not-json"),
+      problem(415, "wrong-content-type"),
     );
     expect((await request("/api/extract", { method: "OPTIONS" })).headers).not.toHaveProperty(
       "access-control-allow-origin",

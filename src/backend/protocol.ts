@@ -12,10 +12,15 @@ export type Health = typeof Health.infer;
 
 /** Every way in which the backend says no, in a traveler's words. The key is the reply's `error`. */
 export const PROBLEMS = {
-  "bad-request": {
+  "broken-json": {
+    status: 400,
+    message: "The server could not read the request",
+    detail: "It is not valid JSON.",
+  },
+  "no-text": {
     status: 400,
     message: "There is no text to read",
-    detail: "Send the itinerary as text.",
+    detail: "The itinerary's text is missing or blank.",
   },
   "not-found": {
     status: 404,
@@ -32,7 +37,7 @@ export const PROBLEMS = {
     message: "This itinerary is too long for the AI model",
     detail: "Keep only the bookings, or send it in parts.",
   },
-  "not-json": {
+  "wrong-content-type": {
     status: 415,
     message: "The server could not read the request",
     detail: "It must be sent as application/json.",
