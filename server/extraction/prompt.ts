@@ -3,7 +3,7 @@ import { EVENT_TYPES, OTHER_KINDS } from "../../src/domain/records/event";
 import type { IsoDate } from "../../src/domain/time/dates";
 
 // Strict mode wants every property required and no others allowed, so what is unknown must be null.
-// Bounds and patterns are left to our own validation, because providers differ on them.
+// Lengths and ranges are left to our own validation, because providers differ on them.
 const record = (properties: Record<string, object>) => ({
   type: "object",
   properties,
@@ -13,6 +13,8 @@ const record = (properties: Record<string, object>) => ({
 const orNull = (schema: object) => ({ anyOf: [schema, { type: "null" }] });
 const text = { type: "string" };
 const number = { type: "number" };
+// Left free, a small model writes a time without its date.
+const localTime = orNull({ ...text, pattern: "^[0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?$" });
 const place = orNull(record({ name: text, code: orNull(text) }));
 
 const event: Record<keyof AiDraftEvent, object> = {
@@ -22,9 +24,9 @@ const event: Record<keyof AiDraftEvent, object> = {
   number: orNull(text),
   origin: place,
   destination: place,
-  startAt: text,
+  startAt: localTime,
   startTimeZone: orNull(text),
-  endAt: orNull(text),
+  endAt: localTime,
   endTimeZone: orNull(text),
   seat: orNull(text),
   bookingRef: orNull(text),

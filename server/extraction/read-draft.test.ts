@@ -44,6 +44,7 @@ test.each([
   [{ type: "train" }, { type: "train", kind: undefined }],
   [{ cost: { amount: 39.9, currency: "eur" } }, {}],
   [{ cost: { amount: "1.150,32", currency: "EUR" } }, { cost: undefined }],
+  [{ cost: { amount: 0, currency: "EUR" } }, { cost: undefined }],
   [{ cost: { amount: 39.9, currency: "PTS" } }, { cost: undefined }],
   [{ startTimeZone: "europe/helsinki", endTimeZone: "Tallinn time" }, { endTimeZone: undefined }],
   [{ title: "Helsinki\n\u0000to  Tallinn", script: "alert(1)" }, {}],

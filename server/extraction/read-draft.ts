@@ -49,7 +49,8 @@ function placeOf(value: unknown): Place | undefined {
 function costOf(value: unknown): Money | undefined {
   if (!Fields.allows(value)) return undefined;
   const cost = { amount: lineOf(value.amount), currency: lineOf(value.currency)?.toUpperCase() };
-  return Money.allows(cost) && isCurrency(cost.currency) ? cost : undefined;
+  // Models write 0 for a price that the document does not give.
+  return Money.allows(cost) && isCurrency(cost.currency) && Number(cost.amount) !== 0 ? cost : undefined;
 }
 
 function eventOf(fields: Fields): AiDraftEvent {
