@@ -4,6 +4,7 @@ import { Refusal } from "../src/domain/refusal";
 import { openRoutedApp } from "../src/launch/routed-app";
 import { tabCoordinator } from "./adapters/coordinator";
 import { browserDevice } from "./adapters/device";
+import { sweepDownloads } from "./adapters/download";
 import { browserEngine } from "./adapters/engine";
 import { indexedDbFiles } from "./adapters/files";
 import { browserInbox } from "./adapters/inbox";
@@ -23,6 +24,7 @@ export async function openBrowserApp(): Promise<ReactNode> {
     throw new Refusal("This app needs a secure address", "Open it through https, or on localhost.");
   // Guards against eviction when the disk runs low. The browser may refuse.
   void navigator.storage.persist();
+  void sweepDownloads();
   return openRoutedApp({
     clock: browserLaunch.clock,
     device: withRegionCurrency(browserDevice),

@@ -20,6 +20,7 @@ import { Page } from "../../ui/page";
 import { SwitchRow } from "../../ui/row";
 import { showMessage } from "../../ui/sheets/dialogs";
 import { useSurroundings } from "../../ui/surroundings";
+import { TicketsField } from "../documents/tickets-field";
 import { useApp, useLibrary, useNow } from "../shell/app-context";
 import { MainEventFields, MoreEventFields } from "./event-fields";
 import { OutsideTripWarning } from "./outside-trip-warning";
@@ -83,6 +84,7 @@ export function EventEditor({ record, event }: { record: TripRecord; event?: Tri
           />
         </RowGroup>
       )}
+      <TicketsField record={record} {...editor.field("ticketIds")} />
       <MoreEventFields editor={editor} />
     </Page>
   );

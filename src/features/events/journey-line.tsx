@@ -8,6 +8,7 @@ import { Icon } from "../../ui/icon";
 import { Column, Inline } from "../../ui/layout";
 import { useSurroundings } from "../../ui/surroundings";
 import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
 
 // Already large, and two must fit side by side.
 const LARGEST_TEXT_SCALE = 1.3;
@@ -69,7 +70,7 @@ export function JourneyLine({ event }: { event: Timed & Pick<TripEvent, "origin"
     <Inline gap="sm" align="stretch">
       <End place={event.origin} time={start} showsZone={showsZone} />
       {(end || event.destination) && (
-        <Column align="center" style={{ alignSelf: "center" }}>
+        <Column align="center" style={{ paddingTop: event.origin?.code ? space.sm : 0 }}>
           <Icon glyph={ArrowRight} color="muted" />
           {duration ? (
             <Text variant="small" color="muted" tabular maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>

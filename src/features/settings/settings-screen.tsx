@@ -6,6 +6,7 @@ import { Page } from "../../ui/page";
 import { Row } from "../../ui/row";
 import { attempt } from "../../ui/sheets/dialogs";
 import { DefaultOffsetSetting } from "../alerts/default-offset-setting";
+import { BackupSettings } from "../backup/backup-settings";
 import { useApp, useLibrary } from "../shell/app-context";
 
 function HomeCurrencySetting() {
@@ -33,6 +34,7 @@ export function SettingsScreen() {
           <DefaultOffsetSetting />
         </RowGroup>
       </Section>
+      <BackupSettings />
     </Page>
   );
 }

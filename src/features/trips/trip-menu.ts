@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import type { AppContext } from "../../actions/app-context";
 import { addToCalendar } from "../../actions/calendar/add-to-calendar";
@@ -9,6 +10,7 @@ import { plural } from "../../domain/plural";
 import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
 import { confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
+import { exportTrip } from "../backup/export-flow";
 
 async function deleteAfterAsking(app: AppContext, { trip, events, attachments, alerts }: TripRecord) {
   const contents = `${plural(events.length, "event")}, ${plural(attachments.length, "document")} and ${plural(alerts.length, "alert")}`;
@@ -30,6 +32,7 @@ export const showTripMenu = (
 ): Promise<void> =>
   showMenu(record.trip.destination, [
     { label: "Edit", icon: Pencil, run: () => router.push(routes.editTrip(record.trip.id)) },
+    { label: "Export", icon: Share, run: () => exportTrip(app, record) },
     { label: "Add to calendar", icon: CalendarPlus, run: () => addToCalendar(app, record) },
     ...extraItems,
     { label: "Delete", icon: Trash, destructive: true, run: () => deleteAfterAsking(app, record) },

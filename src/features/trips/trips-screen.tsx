@@ -12,8 +12,11 @@ import { EmptyState } from "../../ui/empty-state";
 import { Column } from "../../ui/layout";
 import { ActionBar } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
+import { BackupReminder } from "../backup/backup-reminder";
+import { StorageNotices } from "../backup/storage-notices";
 import { HomeHeader } from "../gate/home-header";
 import { NextCard } from "../gate/next-card";
+import { ImportButton } from "../intake/import-button";
 
 import { useLibrary } from "../shell/app-context";
 import { TripList } from "./trip-list";
@@ -43,6 +46,8 @@ export function TripsScreen() {
         header={
           <Column gap="md">
             <NextCard />
+            <StorageNotices />
+            <BackupReminder />
             {canFilter && (
               <ChoiceChips label="Show trips" options={FILTERS} value={filter} onChange={setFilter} />
             )}
@@ -65,6 +70,7 @@ export function TripsScreen() {
         }
       />
       <ActionBar>
+        <ImportButton />
         <Button grow icon={Plus} label="Add trip" onPress={() => router.navigate(routes.newTrip)} />
       </ActionBar>
     </Column>

@@ -84,6 +84,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.ground,
+    boxShadow: `0 0 0 1px ${colors.line}`,
   },
   wideSheet: { borderRadius: radius.sheet, maxHeight: 720, marginBottom: space.xl },
   tall: { flex: 1 },
