@@ -49,7 +49,9 @@ export function perspectiveOnto([p0, p1, p2, p3]: Corners): (across: number, dow
   const area = cross(right, bottom) || Number.POSITIVE_INFINITY;
   const [g, h] = [cross(skew, bottom) / area, cross(right, skew) / area];
   return (across, down) => {
-    const [toP1, toP3, toP0] = [(1 + g) * across, (1 + h) * down, 1 - across - down];
+    const toP0 = 1 - across - down;
+    const toP1 = (1 + g) * across;
+    const toP3 = (1 + h) * down;
     const depth = toP0 + toP1 + toP3;
     return {
       x: (p0.x * toP0 + p1.x * toP1 + p3.x * toP3) / depth,

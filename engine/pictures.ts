@@ -1,6 +1,6 @@
 import { imageDimensionsFromData } from "image-dimensions";
 import { createPaper, scaleForArea, takeFile } from "./canvas";
-import { CLOSE_UP_SIDE, CodeSearch } from "./codes/code-search";
+import { CLOSE_UP_SIDE, CodeSearch, type Twist } from "./codes/code-search";
 import { longerSide } from "./geometry";
 import type { Picture, Platform } from "./platform";
 
@@ -9,6 +9,9 @@ const MAX_MEGAPIXELS = 120;
 const FIRST_LOOK_PIXELS = 5 * MEGAPIXEL;
 // Safari refuses a canvas above 16.7 million.
 const SECOND_LOOK_PIXELS = 14 * MEGAPIXEL;
+
+/** A screenshot in dark mode, or a photo taken by hand. */
+const TWISTS: Twist[] = [{ negative: true }, { degrees: 14 }, { degrees: -14 }];
 
 async function withPicture<T>(platform: Platform, bytes: Uint8Array, use: (picture: Picture) => Promise<T>) {
   // A small file can unpack to gigabytes, so its header is read first.
@@ -33,10 +36,12 @@ export const scanImage = (platform: Platform, bytes: Uint8Array) =>
       surface.imageSmoothingEnabled = scale <= 2 || !Number.isInteger(scale);
       surface.drawImage(picture, 0, 0);
     });
-    await search.look(whole, Math.min(1, scaleForArea(size, FIRST_LOOK_PIXELS)));
-    if (!search.foundAny()) await search.look(whole, Math.min(2, scaleForArea(size, SECOND_LOOK_PIXELS)));
-    const enlargement = Math.floor(CLOSE_UP_SIDE / longerSide(size));
-    if (!search.foundAny() && enlargement > 2) await search.look(whole, enlargement);
+    const enlargement = Math.max(2, Math.floor(CLOSE_UP_SIDE / longerSide(size)));
+    const usual = Math.min(1, scaleForArea(size, FIRST_LOOK_PIXELS));
+    await search.look(whole, usual);
+    if (!search.foundAny())
+      await search.look(whole, Math.min(enlargement, scaleForArea(size, SECOND_LOOK_PIXELS)));
+    for (const twist of TWISTS) if (!search.foundAny()) await search.look(whole, usual, twist);
     return { size, codes: await search.finish() };
   });
 

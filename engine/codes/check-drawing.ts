@@ -18,6 +18,6 @@ export async function readBack(
   screen.scale(scale, scale);
   if (drawing.kind === "vector") screen.fill(new Path2D(pathOf(drawing)));
   else screen.drawImage(await platform.decodeImage(fromBase64(drawing.pngBase64)), 0, 0);
-  const sightings = await readSymbols(platform, takePixels(screen));
+  const sightings = await readSymbols(platform, takePixels(screen), [expected.format]);
   return sightings.find(({ barcode }) => barcode && isSameBarcode(barcode, expected));
 }

@@ -1,4 +1,9 @@
-import { prepareZXingModule, type ReadResult, readBarcodes } from "zxing-wasm/reader";
+import {
+  prepareZXingModule,
+  type ReadInputBarcodeFormat,
+  type ReadResult,
+  readBarcodes,
+} from "zxing-wasm/reader";
 import type { Barcode, CodeFormat } from "../../src/domain/tickets/barcode";
 import type { Corners } from "../geometry";
 import type { Platform } from "../platform";
@@ -6,6 +11,7 @@ import { type Grid, gridOf } from "./grid";
 
 /** A symbol as it was seen in some pixels. */
 export interface Sighting {
+  format?: CodeFormat;
   corners: Corners;
   /** Absent when the symbol was located but could not be read. */
   barcode?: Barcode;
@@ -24,6 +30,17 @@ const FORMATS = new Map<string, CodeFormat>([
   ["Code128", "code128"],
 ]);
 
+const ALL_FORMATS = [...FORMATS.values()];
+
+// The families' smallest members, such as Aztec runes, carry no tickets and are seen where there is nothing.
+const VARIANTS: Record<CodeFormat, ReadInputBarcodeFormat[]> = {
+  aztec: ["AztecCode"],
+  pdf417: ["PDF417"],
+  qr: ["QRCodeModel1", "QRCodeModel2"],
+  datamatrix: ["DataMatrix"],
+  code128: ["Code128"],
+};
+
 let reader: Promise<unknown> | undefined;
 
 // Left to itself, zxing-wasm would fetch its binary from a CDN.
@@ -37,10 +54,13 @@ function toSighting(result: ReadResult): Sighting {
   const { position, symbol, bytes } = result;
   const format = FORMATS.get(result.symbology);
   const { UEC: unusedErrorCorrection = 1 } = JSON.parse(result.extra || "{}") as { UEC?: number };
+  // With all of its error correction spent, nothing checks the result: a tilted PDF417 then reads as garbage.
+  const isRead = result.isValid && bytes.length > 0 && unusedErrorCorrection > 0;
   const hasModules = symbol.width > 0 && format !== "pdf417" && format !== "code128";
   return {
+    format,
     corners: [position.topLeft, position.topRight, position.bottomRight, position.bottomLeft],
-    barcode: result.isValid && format && bytes.length > 0 ? { format, bytes } : undefined,
+    barcode: isRead && format ? { format, bytes } : undefined,
     clean: result.isValid && unusedErrorCorrection === 1,
     lightOnDark: result.isInverted,
     modules: hasModules
@@ -52,12 +72,15 @@ function toSighting(result: ReadResult): Sighting {
   };
 }
 
-export async function readSymbols(platform: Platform, pixels: ImageData): Promise<Sighting[]> {
+export async function readSymbols(
+  platform: Platform,
+  pixels: ImageData,
+  formats = ALL_FORMATS,
+): Promise<Sighting[]> {
   reader ??= loadReader(platform);
   await reader;
   const results = await readBarcodes(pixels, {
-    // The families' smallest members, such as Aztec runes, carry no tickets and are seen where there is nothing.
-    formats: ["AztecCode", "PDF417", "QRCodeModel1", "QRCodeModel2", "DataMatrix", "Code128"],
+    formats: formats.flatMap((format) => VARIANTS[format]),
     returnErrors: true,
   });
   return results.map(toSighting);

@@ -1,28 +1,16 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import type { Barcode, CodeDrawing } from "../../src/domain/tickets/barcode";
-import { createPaper, takeFile } from "../canvas";
+import { takeFile } from "../canvas";
 import type { Platform } from "../platform";
 import { readBack } from "./check-drawing";
-import { type Grid, vectorDrawing, widthOf } from "./grid";
+import { type Grid, vectorDrawing } from "./grid";
 import type { Sighting } from "./read-symbols";
-import { straighten } from "./straighten";
+import { printCrop, straighten } from "./straighten";
 import { traceBars } from "./trace-bars";
 
-// As a share of the width: enough for the smallest usual symbol of each format.
-const CROP_QUIET_ZONE = { aztec: 0.06, datamatrix: 0.1, qr: 0.19, pdf417: 0.04, code128: 0.12 };
-
 async function cropDrawing(platform: Platform, symbol: Grid, { format }: Barcode): Promise<CodeDrawing> {
-  const margin = Math.round(widthOf(symbol) * CROP_QUIET_ZONE[format]);
-  const [width, height] = [widthOf(symbol) + 2 * margin, symbol.length + 2 * margin];
-  const paper = createPaper(platform, width, height);
-  const pixels = paper.getImageData(0, 0, width, height);
-  symbol.forEach((row, y) => {
-    row.forEach((dark, x) => {
-      const at = 4 * ((y + margin) * width + x + margin);
-      if (dark) pixels.data.fill(0, at, at + 3);
-    });
-  });
-  paper.putImageData(pixels, 0, 0);
+  const paper = printCrop(platform, symbol, format);
+  const { width, height } = paper.canvas;
   return { kind: "crop", width, height, pngBase64: toBase64(await takeFile(paper, "image/png")) };
 }
 

@@ -1,11 +1,16 @@
+import type { CodeFormat } from "../../src/domain/tickets/barcode";
+import { createPaper, type Surface } from "../canvas";
 import { distance, perspectiveOnto } from "../geometry";
-import { type Grid, gridOf, LINEAR_CODE_ASPECT } from "./grid";
+import type { Platform } from "../platform";
+import { type Grid, gridOf, LINEAR_CODE_ASPECT, widthOf } from "./grid";
 import type { Sighting } from "./read-symbols";
 
 const LONGER_SIDE = 960;
 // Corners are reported to the pixel, so this much is taken around them lest an outer module be cut.
 const SLACK_PIXELS = 1.5;
 const NEIGHBOURHOOD = LONGER_SIDE / 8;
+// As a share of the width: enough for the smallest usual symbol of each format.
+const QUIET_ZONE = { aztec: 0.06, datamatrix: 0.1, qr: 0.19, pdf417: 0.04, code128: 0.12 };
 
 function shadeAt({ data, width, height }: ImageData, x: number, y: number): number {
   if (x < 0 || y < 0 || x >= width || y >= height) return 255;
@@ -48,11 +53,11 @@ function darkerThanSurroundings(shades: Float32Array, width: number, height: num
 }
 
 /** The symbol alone: upright, free of perspective, and pure black on white. */
-export function straighten(pixels: ImageData, { corners, lightOnDark, barcode }: Sighting): Grid {
+export function straighten(pixels: ImageData, { corners, lightOnDark, format }: Sighting): Grid {
   const [topLeft, topRight, , bottomLeft] = corners;
   const seenWidth = distance(topLeft, topRight) + 1;
   const seenHeight = distance(topLeft, bottomLeft) + 1;
-  const isLinear = barcode?.format === "code128";
+  const isLinear = format === "code128";
   const aspect = isLinear ? LINEAR_CODE_ASPECT : seenWidth / seenHeight;
   const width = Math.ceil(LONGER_SIDE * Math.min(1, aspect));
   const height = Math.ceil(width / aspect);
@@ -69,4 +74,21 @@ export function straighten(pixels: ImageData, { corners, lightOnDark, barcode }:
     }
   }
   return darkerThanSurroundings(shades, width, height);
+}
+
+/** A straightened symbol on paper, with its quiet zone. */
+export function printCrop(platform: Platform, symbol: Grid, format: CodeFormat): Surface {
+  const margin = Math.round(widthOf(symbol) * QUIET_ZONE[format]);
+  const paper = createPaper(platform, widthOf(symbol) + 2 * margin, symbol.length + 2 * margin);
+  const pixels = paper.getImageData(margin, margin, widthOf(symbol), symbol.length);
+  const { data } = pixels;
+  let at = 0;
+  for (const row of symbol) {
+    for (const dark of row) {
+      if (dark) data[at] = data[at + 1] = data[at + 2] = 0;
+      at += 4;
+    }
+  }
+  paper.putImageData(pixels, margin, margin);
+  return paper;
 }

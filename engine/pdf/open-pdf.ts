@@ -12,7 +12,7 @@ import { textRuns } from "./text-runs";
 const MAX_PAGES = 2000;
 /** An A4 page at three pixels to the point. */
 const PAGE_PIXELS = 4_500_000;
-const SECOND_LOOK_PIXELS = 12_000_000;
+const CLOSE_LOOK_PIXELS = 12_000_000;
 const MAX_IMAGES_LOOKED_AT = 12;
 const SMALLEST_CODE_POINTS = 20;
 
@@ -50,8 +50,8 @@ async function findCodes(platform: Platform, page: PDFPageProxy) {
     (box) => Math.min(box.width, box.height) >= SMALLEST_CODE_POINTS,
   );
   for (const image of images.filter((box) => !search.isSettled(box)).slice(0, MAX_IMAGES_LOOKED_AT)) {
-    const scale = Math.max(CLOSE_UP_SIDE / longerSide(image), scaleForArea(whole, SECOND_LOOK_PIXELS));
-    await search.look(image, Math.min(scale, scaleForArea(image, SECOND_LOOK_PIXELS)));
+    const scale = Math.max(CLOSE_UP_SIDE / longerSide(image), scaleForArea(whole, CLOSE_LOOK_PIXELS));
+    await search.look(image, Math.min(scale, scaleForArea(image, CLOSE_LOOK_PIXELS)));
   }
   return search.finish();
 }

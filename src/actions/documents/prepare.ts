@@ -48,6 +48,7 @@ export function prepare(app: Preparer, attachment: Attachment): Promise<Prepared
       const stored = stillStored(library, attachment);
       if (!stored) return;
       stored.prepared = true;
+      if (prepared.problem) return;
       stored.tickets = labels.map(
         (label) => stored.tickets?.find(({ codeKey }) => codeKey === label.codeKey) ?? label,
       );
