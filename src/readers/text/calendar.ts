@@ -8,6 +8,8 @@ export interface ReadingContext {
   today: IsoDate;
   /** The date of the e-mail that the text came in. */
   sentOn?: IsoDate;
+  /** The day that the document's barcode states. It stands in where the text prints none. */
+  travelDay?: IsoDate;
 }
 
 export interface DateReading {
@@ -94,6 +96,12 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
     dated.map(dateOfToken).find((date) => date && Math.abs(daysBetween(received, date)) < YEAR_DAYS) ??
     sentOn;
   const anchor = stated ?? today;
+  const isAnchorBorneOut =
+    stated ||
+    page.dates.some(
+      (token) =>
+        token.weekdays && fitsWeekday(token, candidatesOf(token, order, anchor)[0] ?? anchor) && !token.year,
+    );
 
   return (token) => {
     const candidates = candidatesOf(token, order, anchor);
@@ -104,7 +112,7 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
     );
     const date = fitting ?? candidates[0] ?? anchor;
     const written = textOf(token.line, token);
-    const isYearKnown = printedYear(token, anchor) || stated || (token.weekdays && fitting);
+    const isYearKnown = printedYear(token, anchor) || isAnchorBorneOut || (token.weekdays && fitting);
     return {
       date,
       doubts: present<Doubt>(

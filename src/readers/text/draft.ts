@@ -2,7 +2,7 @@ import { placeLabel } from "../../domain/events/category";
 import type { Doubt, Finding } from "../../domain/intake/finding";
 import { type IsoDate, twoDigits } from "../../domain/time/dates";
 import type { Calendar } from "./calendar";
-import { present } from "./lists";
+import { cheapest, countLeading, present } from "./lists";
 import type { Line, Page, TimeToken, Token } from "./page";
 import type { TopicFinder } from "./topics";
 
@@ -21,6 +21,7 @@ export interface Draft {
   /** Where a leg's origin and departure are printed, and where its destination and arrival are. */
   leaving?: Token[];
   reaching?: Token[];
+  reference?: { code: string; linesAway: number };
 }
 
 export const clockText = ({ minutes }: TimeToken): string =>
@@ -39,3 +40,9 @@ export const routeOf = ({ finding }: Draft): string =>
 /** It may be a day or an hour of the trip, and not of the paperwork. */
 export const isOfTheTrip = ({ role }: Token): boolean =>
   role !== "issued" && role !== "aside" && role !== "previous" && role !== "closing" && role !== "duration";
+
+/** The drafts are in the order of the page. */
+export function nearestDraft(drafts: Draft[], line: Line): Draft | undefined {
+  const above = countLeading(drafts, (draft) => draft.firstLine <= line.index);
+  return cheapest(present(drafts[above - 1], drafts[above]), (draft) => linesFrom(draft, line));
+}

@@ -1,7 +1,7 @@
 import type { Doubt } from "../../domain/intake/finding";
 import { addDays } from "../../domain/time/dates";
 import { type Draft, isOfTheTrip, type Reading, wallTime } from "./draft";
-import { addressNear, labelledText, linesNear } from "./fields/address";
+import { addressNear, labelledText, linesNear, venueNear } from "./fields/address";
 import { titleNear } from "./fields/title";
 import { cheapest, present } from "./lists";
 import { type DateToken, linesApart, type TimeToken, tokensAround } from "./page";
@@ -52,12 +52,11 @@ export function outingDrafts(reading: Reading, hasReference: boolean): Draft[] {
   const near = linesNear(lines, best.date.line);
   const title = titleNear(near, lines, kind);
   const locationText =
-    kind === "restaurant"
-      ? title
-      : (labelledText(near, lines, "venue") ?? titleNear(near, lines, "admission"));
+    kind === "restaurant" ? title : (labelledText(near, lines, "venue") ?? venueNear(near));
   const address = addressNear(near, lines);
   const { date, doubts } = calendar(best.date);
-  const until = best.time && endOfRange(best.time);
+  const closing = options.find((option) => option.date.role === "end" && calendar(option.date).date >= date);
+  const until = times.find(({ role }) => role === "end") ?? (best.time && endOfRange(best.time));
   const zone = zoneOfPlace(address ?? "") ?? zoneOfPlace(locationText ?? "");
   return [
     {
@@ -68,7 +67,14 @@ export function outingDrafts(reading: Reading, hasReference: boolean): Draft[] {
         address,
         start: wallTime(date, best.time),
         startZone: zone,
-        end: until && wallTime(addDays(date, Number(until.minutes < (best.time?.minutes ?? 0))), until),
+        end:
+          until &&
+          wallTime(
+            closing
+              ? calendar(closing.date).date
+              : addDays(date, Number(until.minutes < (best.time?.minutes ?? 0))),
+            until,
+          ),
         endZone: until && zone,
       },
       doubts: present<Doubt>(

@@ -14,6 +14,8 @@ export type Mode = (typeof MODES)[number];
 export interface Token extends Span {
   line: Line;
   role?: Role;
+  /** Its role comes from a line above, which may be a mere heading or button. */
+  isRoleFromAbove?: boolean;
 }
 
 export interface DateToken extends Token {
@@ -61,6 +63,7 @@ export interface PlaceToken extends Token {
 export interface AirportToken extends PlaceToken {
   /** All that it may mean, the likeliest first. */
   airports: Airport[];
+  isCode?: boolean;
 }
 
 /** What is on a line, or on the whole page, in reading order. */

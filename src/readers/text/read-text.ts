@@ -3,10 +3,12 @@ import { type Finding, withDoubt } from "../../domain/intake/finding";
 import { Refusal } from "../../domain/refusal";
 import type { TextRun } from "../../ports/document-engine";
 import { calendarOf, type ReadingContext } from "./calendar";
-import type { Draft, Reading } from "./draft";
+import type { Reading } from "./draft";
 import { boardingDetails } from "./fields/boarding-details";
 import { withChanges } from "./fields/changes";
+import { listedSeats } from "./fields/listed-seats";
 import { referencesIn, referencesOf } from "./fields/references";
+import { sectionOf } from "./fields/sections";
 import { totalOf } from "./fields/total";
 import { travelersIn } from "./fields/travelers";
 import { cleanLines } from "./layout/clean-text";
@@ -14,7 +16,7 @@ import { unfoldPanels } from "./layout/panels";
 import { chooseLegs } from "./legs/choose-legs";
 import { legDrafts } from "./legs/leg-drafts";
 import { outingDrafts } from "./outings";
-import { type Line, linesBetween } from "./page";
+import { linesBetween } from "./page";
 import { pageText } from "./page-text";
 import { withoutRepeats } from "./repeats";
 import { stayDrafts } from "./stays";
@@ -26,8 +28,6 @@ export const MAX_TEXT_LENGTH = 1_000_000;
 
 /** Below that of a pass or of markup, which state what the text only shows. */
 const CONFIDENCE = 0.75;
-/** How far above and below a leg its seat, gate and boarding time are looked for. */
-const SECTION_LINES = { above: 1, below: 12, alone: 30 };
 
 function readLegs(texts: string[] | undefined, context: ReadingContext) {
   const page = texts && scanPage(texts);
@@ -35,21 +35,6 @@ function readLegs(texts: string[] | undefined, context: ReadingContext) {
   const reading: Reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
   const legs = chooseLegs(reading);
   return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
-}
-
-function sectionOf(drafts: Draft[], index: number, lines: Line[]): Line[] {
-  const [before, draft, next] = [drafts[index - 1], drafts[index] as Draft, drafts[index + 1]];
-  if (drafts.length === 1)
-    return linesBetween(lines, draft.firstLine - SECTION_LINES.alone, draft.lastLine + SECTION_LINES.alone);
-  const first = Math.max(
-    draft.firstLine - SECTION_LINES.above,
-    Math.min(draft.firstLine, (before?.lastLine ?? -1) + 1),
-  );
-  const last = Math.min(
-    draft.lastLine + SECTION_LINES.below,
-    Math.max(draft.lastLine, (next?.firstLine ?? Infinity) - 1),
-  );
-  return linesBetween(lines, first, last);
 }
 
 const withoutUnknowns = <T extends object>(fields: T) =>
@@ -60,7 +45,10 @@ export function readText(source: string | TextRun[][], context: ReadingContext):
   const text = typeof source === "string" ? source : source.map(pageText).join("\n\n");
   if (text.length > MAX_TEXT_LENGTH)
     throw new Refusal("This text is too long to read", "The limit is a million characters.");
-  const across = readLegs(cleanLines(text), context);
+  const texts = cleanLines(text);
+  const across =
+    readLegs(texts, context) ??
+    readLegs(context.travelDay ? [context.travelDay, ...texts] : undefined, context);
   if (!across) return [];
   const unfolded = readLegs(unfoldPanels(across.reading.lines), context);
   const { reading, legs } = unfolded && unfolded.score > across.score ? unfolded : across;
@@ -74,18 +62,20 @@ export function readText(source: string | TextRun[][], context: ReadingContext):
   const references = referencesIn(lines);
   const drafts = booked.length > 0 ? booked : outingDrafts(reading, references.length > 0);
   const codes = referencesOf(drafts, references);
+  const seatOf = listedSeats(lines);
   const detailed = drafts.map((draft, index) => {
-    const details = isStay(draft.finding)
-      ? {}
-      : boardingDetails(draft, sectionOf(drafts, index, lines), lines);
-    return { ...draft, finding: withoutUnknowns({ ...draft.finding, ...details, bookingRef: codes[index] }) };
+    const section = sectionOf(draft, drafts[index - 1], drafts[index + 1], lines);
+    const details = isStay(draft.finding) ? {} : boardingDetails(draft, section, lines);
+    const finding = withoutUnknowns({ ...draft.finding, ...details, seat: details.seat ?? seatOf(draft) });
+    return { ...draft, finding, reference: codes[index] };
   });
   const travelers = travelersIn(reading);
-  return withoutRepeats(withChanges(detailed, lines)).map(({ finding, doubts }, index) =>
+  return withoutRepeats(withChanges(detailed, lines)).map(({ finding, doubts, reference }, index) =>
     doubts.reduce(
       withDoubt,
       withoutUnknowns<Finding>({
         ...finding,
+        bookingRef: reference?.code,
         travelers,
         cost: index === 0 ? totalOf(lines) : undefined,
         confidence: CONFIDENCE,

@@ -1,7 +1,7 @@
-import { categoryOf, isJourney } from "../../domain/events/category";
+import { categoryOf, isJourney, isStay } from "../../domain/events/category";
 import { dateOf, hasTime } from "../../domain/time/dates";
 import { type Draft, routeOf } from "./draft";
-import { groupBy, present } from "./lists";
+import { cheapest, groupBy, present } from "./lists";
 
 const completeness = ({ finding, doubts }: Draft) =>
   present<unknown>(
@@ -22,7 +22,7 @@ function repeats(lesser: Draft, fuller: Draft): boolean {
   if (a.cancelled !== b.cancelled && a.end) return false;
   if (!isJourney(a) || !isJourney(b))
     return categoryOf(a) === categoryOf(b) && agree(a.start, b.start) && agree(a.end, b.end);
-  if (a.number && a.number === b.number && !a.end) return true;
+  if (a.number && a.number === b.number && (!a.end || a.start === b.start)) return true;
   if (!hasTime(a.start)) return routeOf(lesser) === routeOf(fuller);
   return a.start === b.start && agree(a.end, b.end);
 }
@@ -46,13 +46,22 @@ function withoutSummaries(drafts: Draft[]): Draft[] {
 function withoutScraps(drafts: Draft[]): Draft[] {
   const isWhole = ({ finding }: Draft) => Boolean(finding.end && finding.origin && finding.destination);
   const whole = drafts.filter(isWhole);
+  const hasStay = drafts.some(({ finding }) => isStay(finding));
   const numbers = new Set(whole.map(({ finding }) => finding.number));
   const routes = new Set(whole.map(routeOf));
   return drafts.filter((draft) => {
     const { number, origin, destination } = draft.finding;
-    if (whole.length === 0 || !isJourney(draft.finding) || isWhole(draft)) return true;
+    if (!isJourney(draft.finding) || isWhole(draft)) return true;
+    // A hotel's directions and a hire car's "arriving on" name trains and flights too.
+    if (whole.length === 0)
+      return !hasStay || draft.doubts.every(({ about }) => about !== "reading" && about !== "place");
     return number && origin && destination && !numbers.has(number) && !routes.has(routeOf(draft));
   });
+}
+
+function absorb(fuller: Draft, repeat: Draft): void {
+  fuller.finding = { ...repeat.finding, ...fuller.finding };
+  fuller.reference = cheapest(present(fuller.reference, repeat.reference), ({ linesAway }) => linesAway);
 }
 
 /** One draft for each thing booked, in the order of the page. What a repeat adds is kept. */
@@ -61,7 +70,7 @@ export function withoutRepeats(drafts: Draft[]): Draft[] {
     const distinct: Draft[] = [];
     for (const draft of sameDay.sort((a, b) => completeness(b) - completeness(a))) {
       const fuller = distinct.find((other) => repeats(draft, other));
-      if (fuller) fuller.finding = { ...draft.finding, ...fuller.finding };
+      if (fuller) absorb(fuller, draft);
       else distinct.push({ ...draft });
     }
     return distinct;

@@ -15,6 +15,7 @@ import {
   tokensAround,
 } from "./page";
 import { zoneOfPlace } from "./places/zone-of-place";
+import { mentions } from "./tokens/labels";
 import { endOfRange } from "./tokens/times";
 import { TOPICS } from "./topics";
 import type { Role } from "./vocabulary/language";
@@ -33,12 +34,13 @@ interface Stay {
 /** The labels of each end, its own one first. */
 const ROLES: Record<Kind, Record<"begins" | "ends", (Role | undefined)[]>> = {
   hotel: { begins: ["checkIn", "arrival"], ends: ["checkOut", "departure"] },
-  car: { begins: ["pickUp", "start", "departure"], ends: ["dropOff"] },
+  car: { begins: ["pickUp", "start", "departure"], ends: ["dropOff", "end"] },
 };
 const MAX_DAYS = 120;
 const PAIR_REACH = { count: 3, lines: 14 };
 const TIME_REACH = { count: 6, lines: 60 };
 const TIME_UNDER_DATE_LINES = 2;
+const DESK_REACH = { above: 5, below: 3 };
 const NIGHTS =
   /(\d\d?) ?(?:nights?|nächte|nacht|nuits?|noches?|noites?|nott[ei]|nachten|nätter|泊)(?![a-z])|nights?:\s*(\d\d?)\b/i;
 
@@ -127,11 +129,11 @@ function placeOf({ kind, begins }: Stay, { lines }: Reading): Partial<Draft["fin
     const name = titleNear(near, lines, "hotel");
     return { title: name, locationText: name, address: addressNear(near, lines) };
   }
-  const block = linesBetween(lines, begins.line.index - 2, begins.line.index + 3);
-  const named = cheapest(
-    block.flatMap((line) => line.names),
-    (name) => (name.strength > 1 ? linesApart(name, begins) : Infinity),
+  const heading = linesBetween(lines, begins.line.index - DESK_REACH.above, begins.line.index).find((line) =>
+    mentions(line, "pickUp"),
   );
+  const block = linesBetween(lines, (heading ?? begins.line).index, begins.line.index + DESK_REACH.below);
+  const named = block.flatMap((line) => line.names).find(({ strength }) => strength > 1);
   const desk = labelledText(block, lines, "venue") ?? (named && textOf(named.line, named));
   return {
     title: desk ? `Hire car, ${desk}` : "Hire car",

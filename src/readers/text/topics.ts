@@ -1,4 +1,3 @@
-import { textOf } from "./layout/rows";
 import { cheapest } from "./lists";
 import type { Line } from "./page";
 import { STRENGTH } from "./tokens/airport-mentions";
@@ -13,7 +12,7 @@ const SIGNS = {
   hotel: ["hotel", "lodging", "checkOut"],
   car: ["car", "pickUp", "dropOff"],
   restaurant: ["restaurant"],
-  event: ["event", "admission", "doors", "row"],
+  event: ["event", "admission", "hall", "doors", "row"],
 } satisfies Record<string, Meaning[]>;
 
 export type Topic = keyof typeof SIGNS;
@@ -34,9 +33,7 @@ function weightOn(line: Line, topic: Topic): number {
   const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
   const codes =
     topic === "flight"
-      ? line.airports.filter(
-          (airport) => /\b[A-Z]{3}\b/.test(textOf(line, airport)) && airport.strength > STRENGTH.large,
-        ).length
+      ? line.airports.filter((airport) => airport.isCode && airport.strength > STRENGTH.large).length
       : 0;
   return (words + numbers + codes) * (line.isProse ? PROSE_WEIGHT : 1);
 }

@@ -6,6 +6,7 @@ import type { Meaning } from "../vocabulary/language";
 import { type Field, fieldsIn } from "./label-values";
 
 const REACH = 40;
+const VENUE_LINES = 9;
 const MAX_LENGTH = 120;
 const STREET =
   /\d.*,|,.*\d|\b\d{4,5} [A-ZÀ-Þ]|^\d{1,5} [A-Z]\S* (?:\S+ )?(?:St|Street|Ave|Avenue|Road|Rd|Blvd|Lane)\b|〒/;
@@ -47,4 +48,14 @@ export function addressOn(line: Line): string | undefined {
 export function addressNear(near: Line[], lines: Line[]): string | undefined {
   const line = near.find(addressOn);
   return labelledText(near, lines, "address") ?? (line && addressOn(line));
+}
+
+/** A short line close to the date that names a hall or a town: "Albert Hall, Manchester". */
+export function venueNear(near: Line[]): string | undefined {
+  const names = near
+    .slice(0, VENUE_LINES)
+    .filter((line) => !line.isProse && !/[\d:!]/.test(line.text) && !line.isCaption);
+  return (
+    names.find((line) => mentions(line, "hall")) ?? names.find((line) => zoneOfPlace(line.text))
+  )?.text.trim();
 }

@@ -4,6 +4,7 @@ import { type Draft, wallTime } from "../draft";
 import { inSameColumn, type Line, positionOf, type Token } from "../page";
 import type { Meaning } from "../vocabulary/language";
 import { type Field, fieldsIn } from "./label-values";
+import { FLIGHT_SEAT, flightsListedOn } from "./listed-seats";
 
 const VALUE_END = "(?![\\dA-Za-zÀ-ÿ]|[:.,/]\\d)";
 const valuePattern = (shape: string) =>
@@ -11,8 +12,7 @@ const valuePattern = (shape: string) =>
 const TERMINAL = valuePattern("T?\\d[A-Z]?|[A-Z]{1,2}|North|South");
 const GATE = valuePattern("[A-Z]?\\d{1,3}[A-Z]?");
 const PLATFORM = valuePattern("\\d{1,3}(?: ?[A-G]-[A-G]|[A-Za-z])?|[A-Z]");
-/** Its shape is plain enough to be found after a zone or a route. */
-const FLIGHT_SEAT = /^.{0,10}?\b(\d{1,3}[A-L])\b/;
+
 const SEAT = valuePattern("[A-Z]?\\d{1,3}[A-L]?");
 const COACH_OR_ROW = valuePattern("\\d{1,3}|[A-Z]{1,2}");
 const MAX_BOARDING_MINUTES = 180;
@@ -49,7 +49,7 @@ export function boardingDetails(draft: Draft, section: Line[], lines: Line[]): P
     return {
       terminal: atDeparture("terminal", TERMINAL)?.replace(/^T(?=\d)/, ""),
       gate: fields("gate", GATE)[0]?.value,
-      seat: fields("seat", FLIGHT_SEAT)[0]?.value,
+      seat: fields("seat", FLIGHT_SEAT).find(({ line }) => flightsListedOn(line).length === 0)?.value,
       boarding: boardingOf(start, section),
     };
   }

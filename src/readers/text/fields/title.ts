@@ -85,7 +85,9 @@ function capitalisedRuns(line: Line): Word[][] {
     words.forEach((word, index) => {
       const run = runs.at(-1) ?? [];
       const isJoining =
-        run.length > 0 && JOINING.includes(word.text) && isCapitalised(words[index + 1]?.text ?? "");
+        run.length > 0 &&
+        JOINING.includes(word.text) &&
+        isCapitalised(words.slice(index).find(({ text }) => !JOINING.includes(text))?.text ?? "");
       const belongs =
         isUnread(line, word) &&
         (isCapitalised(word.text) || isJoining) &&
@@ -98,7 +100,9 @@ function capitalisedRuns(line: Line): Word[][] {
   });
 }
 
-function titleOf(words: Word[], line: Line, below: Line | undefined, kind: Meaning) {
+function titleOf(words: Word[], line: Line, lines: Line[], kind: Meaning) {
+  const [above, below] = [lines[line.index - 1], lines[line.index + 1]];
+  if (above?.isCaption && mentions(above, "traveler")) return [];
   const span = { start: words[0]?.start ?? 0, end: words.at(-1)?.end ?? 0 };
   const before = line.words.filter((word) => word.end <= span.start).pop();
   const lead = before && labelOn(line, before);
@@ -122,7 +126,7 @@ function titleOf(words: Word[], line: Line, below: Line | undefined, kind: Meani
 /** The name of the hotel, restaurant or show: by its label, or else the title that the text makes most of. */
 export function titleNear(near: Line[], lines: Line[], kind: Meaning): string | undefined {
   const titles = near.flatMap((line) =>
-    capitalisedRuns(line).flatMap((words) => titleOf(words, line, lines[line.index + 1], kind)),
+    capitalisedRuns(line).flatMap((words) => titleOf(words, line, lines, kind)),
   );
   const mentions = groupBy(titles, ({ text }) => keyOf(text));
   const best = cheapest(titles, ({ text, line, points }) => {

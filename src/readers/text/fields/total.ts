@@ -13,7 +13,8 @@ function amountsLabelled(meaning: Meaning, lines: Line[]): Money[] {
       .filter((label) => means(label, meaning))
       .flatMap((label) => {
         const beside = line.prices.find(
-          ({ end }) => end > label.end && (!line.isProse || end - label.end < PROSE_REACH),
+          ({ end }) =>
+            end > label.end && (!line.isProse || line.cells.length > 1 || end - label.end < PROSE_REACH),
         );
         const below = line.isCaption ? lines[line.index + 1]?.prices : undefined;
         return (beside ?? below?.find((price) => inSameColumn(price, { ...label, line })))?.money ?? [];

@@ -2,7 +2,7 @@ import type { Line } from "../page";
 import type { Meaning } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
 import { overlaps } from "../words";
-import type { Cell } from "./rows";
+import { type Cell, isAfterGap } from "./rows";
 
 /** Headings of two blocks that stand side by side. */
 const TWIN_HEADINGS: [Meaning, Meaning][] = [
@@ -66,7 +66,7 @@ export function unfoldPanels(lines: Line[]): string[] | undefined {
     const edge = (right?.left ?? 0) - SLACK;
     const band = right ? bandFrom(lines, line.index, edge) : [];
     if (!left || band.length < 2) {
-      if (line.depth - (lines[line.index - 1]?.depth ?? 0) > 1) texts.push("");
+      if (isAfterGap(line, lines)) texts.push("");
       texts.push(line.text);
       continue;
     }

@@ -4,6 +4,8 @@ import { isCapitalised, type Span, type Word, wordsOf } from "../words";
 export interface Cell extends Span {
   left: number;
   right: number;
+  /** How far right it may have run in print, whose letters are wider than a column. */
+  reach: number;
   words: Word[];
 }
 
@@ -20,6 +22,7 @@ export interface Row {
 
 const CELL = /\S+(?: \S+)*/g;
 const TAB_WIDTH = 40;
+const PRINT_WIDTH = 1.5;
 const GAP_DEPTH = 1;
 const PROSE_LOWER_CASE_WORDS = 7;
 
@@ -31,9 +34,12 @@ function cellsOf(text: string, words: Word[]): Cell[] {
     const start = text.indexOf(content, end);
     tabs += text.slice(end, start).split("\t").length - 1;
     end = start + content.length;
+    const gap = text.slice(end).search(/\S/);
+    const printed = Math.min(start + content.length * PRINT_WIDTH, gap < 0 ? Infinity : end + gap - 2);
     return {
       start,
       end,
+      reach: isTabbed ? (tabs + 1) * TAB_WIDTH : printed,
       left: isTabbed ? tabs * TAB_WIDTH : start,
       right: isTabbed ? (tabs + 1) * TAB_WIDTH : end,
       words: words.filter((word) => word.start >= start && word.end <= end),
@@ -65,9 +71,13 @@ export const textOf = (row: Row, span: Span): string => row.text.slice(span.star
 export const cellAt = (row: Row, span: Span): Cell =>
   (row.cells.find((cell) => span.start < cell.end) ?? row.cells.at(-1)) as Cell;
 
-export const shareColumn = (a: Cell, b: Cell): boolean => a.left < b.right && b.left < a.right;
+export const shareColumn = (a: Cell, b: Cell): boolean => a.left < b.reach && b.left < a.reach;
 
 /** The cell of a row that is above or below the given one. */
 export const cellInColumn = (row: Row, cell: Cell): Cell | undefined =>
   row.cells.find((other) => Math.abs(other.left - cell.left) <= 1) ??
+  row.cells.find((other) => other.left < cell.right && cell.left < other.right) ??
   row.cells.find((other) => shareColumn(other, cell));
+
+export const isAfterGap = (row: Row, rows: Row[]): boolean =>
+  row.depth - (rows[row.index - 1]?.depth ?? 0) > 1;

@@ -14,7 +14,7 @@ interface Choice {
 
 /** The readings that explain the page best together, with no stretch of it used twice (weighted interval scheduling). */
 export function chooseLegs(reading: Reading): Leg[] {
-  const pairs = timePairs(reading.times);
+  const pairs = timePairs(reading);
   const candidates = flightCandidates(reading, pairs)
     .concat(groundCandidates(reading, pairs))
     .sort((a, b) => positionOf(a.last) - positionOf(b.last));

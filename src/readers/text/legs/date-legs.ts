@@ -6,7 +6,7 @@ import { cheapest } from "../lists";
 import { type DateToken, inSameColumn, linesApart, positionOf, type Token, tokensAround } from "../page";
 import { type FlightTime, flightTime } from "./flight-time";
 import type { Leg } from "./leg";
-import { mayBeOfALeg } from "./scoring";
+import { isLabelledOtherwise, MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
 
 export interface DatedLeg extends Leg {
   date: IsoDate;
@@ -23,13 +23,13 @@ const COST = {
   otherColumn: 0.4,
   prose: 4,
   labelled: -1.5,
-  arrivalLabel: 8,
+  otherLabel: 8,
+  placedAsBefore: -4,
   perCharacter: 0.001,
 };
 const DATE_REACH = { count: 6, lines: 80 };
 /** How far past its last token a leg's date may stand, where other legs follow. */
 const TRAILING_LINES = 6;
-const MAX_DAYS_UNDER_WAY = 3;
 
 const anchorOf = (leg: Leg): Token => leg.departs ?? leg.service ?? leg.first;
 
@@ -46,10 +46,16 @@ function distanceCost(date: DateToken, time: Token): number {
   );
 }
 
-function departureCost(date: DateToken, leg: Leg): number {
-  const label = date.role === "arrival" ? COST.arrivalLabel : date.role === "departure" ? COST.labelled : 0;
-  const isPastLeg = date.line.index > leg.last.line.index;
-  return distanceCost(date, anchorOf(leg)) + label + (isPastLeg ? COST.pastLeg : 0);
+/** `usualOffset` is how many lines from its departure the leg before had its date. */
+function departureCost(date: DateToken, leg: Leg, usualOffset?: number): number {
+  const anchor = anchorOf(leg);
+  return (
+    distanceCost(date, anchor) +
+    (date.role === "departure" ? COST.labelled : 0) +
+    (date.role === "arrival" || isLabelledOtherwise(date) ? COST.otherLabel : 0) +
+    (date.line.index > leg.last.line.index ? COST.pastLeg : 0) +
+    (date.line.index - anchor.line.index === usualOffset ? COST.placedAsBefore : 0)
+  );
 }
 
 function arrivalOf(leg: Leg, date: IsoDate, printed?: IsoDate): Pick<DatedLeg, "arrivalDate" | "flight"> {
@@ -67,8 +73,13 @@ function arrivalOf(leg: Leg, date: IsoDate, printed?: IsoDate): Pick<DatedLeg, "
   return { arrivalDate: addDays(date, arrives.daysLater ?? Number(arrives.minutes < departs.minutes)) };
 }
 
-function departureDateAmong(dates: DateToken[], leg: Leg, calendar: Calendar): DateToken | undefined {
-  const nearest = cheapest(dates, (date) => departureCost(date, leg));
+function departureDateAmong(
+  dates: DateToken[],
+  leg: Leg,
+  calendar: Calendar,
+  usualOffset?: number,
+): DateToken | undefined {
+  const nearest = cheapest(dates, (date) => departureCost(date, leg, usualOffset));
   const twin = nearest && dates[dates.indexOf(nearest) - 1];
   if (!nearest || !twin || nearest.role === "departure") return nearest;
   // Where both dates come before both times, the nearer one is the arrival's.
@@ -119,6 +130,7 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
   const dates = ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued");
   const dated: DatedLeg[] = [];
   const used = new Set<DateToken | undefined>();
+  let usualOffset: number | undefined;
   let trailingLines = legs.length > 1 ? TRAILING_LINES : DATE_REACH.lines;
   legs.forEach((leg, index) => {
     const [before, next] = [dated.at(-1), legs[index + 1]];
@@ -135,11 +147,13 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
       near.filter((date) => date.line.index <= leg.last.line.index + trailingLines),
       leg,
       calendar,
+      usualOffset,
     );
     const start = own ? calendar(own) : before && followingOn(leg, before);
     if (!start) return;
+    if (own) usualOffset = own.line.index - anchorOf(leg).line.index;
     // Where the first leg has its date above it, a date below a leg heads the next one.
-    if (own && !before && own.line.index < anchorOf(leg).line.index) trailingLines = 0;
+    if (!before && (usualOffset ?? 0) < 0) trailingLines = 0;
     const printed = own && arrivalDateAmong(near, own, leg, calendar);
     used.add(own).add(printed);
     dated.push({

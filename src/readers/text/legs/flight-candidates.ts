@@ -8,6 +8,7 @@ import {
   type Token,
   tokensAround,
 } from "../page";
+import { mentions } from "../tokens/labels";
 import { flightRoute } from "./flight-routes";
 import { type Extent, extentOf, type Leg, type Stop, type Times } from "./leg";
 import { type PlacePair, placePairs, type ScoredTimes, spreadPoints } from "./scoring";
@@ -19,6 +20,8 @@ const POINTS = {
   possibleNumber: 2,
   passedNumber: -1.5,
   noTimes: -1,
+  /** A parcel also has a code and goes from one city to another. */
+  noWordOfFlying: -4,
   /** Lets a text message that names one airport, or none, make a flight. */
   missingAirport: 1,
 };
@@ -79,7 +82,7 @@ function candidatesAt(
   return routes.flatMap(({ from, to, score }) =>
     services.flatMap((service): Leg | [] => {
       const missing = Number(!from) + Number(!to);
-      if (missing > 0 && !(service?.isSure && times.departs)) return [];
+      if (missing > 0 && !(service?.isSure && times.departs?.minutes !== times.arrives?.minutes)) return [];
       const extent = extentOf(anchor, times.arrives, service, from?.token, to?.token);
       const total =
         POINTS.leg +
@@ -97,6 +100,9 @@ function candidatesAt(
 export function flightCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] {
   const topicAt = ({ line }: Token) =>
     reading.topicAt(line, ["train", "flight", "bus", "ferry", "car", "hotel"]);
+  const speaksOfFlying =
+    reading.lines.some((line) => mentions(line, "flight", "aviation", "terminal", "gate")) ||
+    reading.airports.some(({ isCode }) => isCode);
   const numbers = reading.services.filter(
     (service) =>
       service.numbers.flight &&
@@ -107,13 +113,13 @@ export function flightCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
       candidatesAt(
         reading,
         times.departs,
-        times,
+        { ...times, score: times.score + (speaksOfFlying ? 0 : POINTS.noWordOfFlying) },
         tokensAround(numbers, times.departs, NUMBER_REACH),
         topicAt(times.departs) === "flight",
       ),
     ),
-    ...numbers.flatMap((service) =>
-      candidatesAt(reading, service, { score: POINTS.noTimes }, [service], false),
-    ),
+    ...numbers
+      .filter((service) => service.isSure && topicAt(service) === "flight")
+      .flatMap((service) => candidatesAt(reading, service, { score: POINTS.noTimes }, [service], false)),
   ];
 }

@@ -1,24 +1,43 @@
 import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
 import { cheapest } from "../lists";
-import { MODES, type Mode, type PlaceToken, type ServiceToken, type Token, tokensAround } from "../page";
+import {
+  linesApart,
+  MODES,
+  type Mode,
+  type PlaceToken,
+  type ServiceToken,
+  type Token,
+  tokensAround,
+} from "../page";
+import { mentions } from "../tokens/labels";
 import { DAY_MINUTES } from "../tokens/times";
 import { TOPICS } from "../topics";
 import { extentOf, type Leg } from "./leg";
-import { type PlacePair, parallelPoints, placePairs, type ScoredTimes, spreadPoints } from "./scoring";
+import {
+  mayBeOfALeg,
+  type PlacePair,
+  parallelPoints,
+  placePairs,
+  type ScoredTimes,
+  spreadPoints,
+} from "./scoring";
 
 const POINTS = {
-  leg: -5,
+  leg: -5.5,
   number: 2.5,
   arrow: 1.5,
   /** For each end whose name is on the line of its time. */
-  besideTime: 0.75,
+  besideTime: 1,
+  besideOtherTime: -2,
   perLineFromTime: -0.2,
   overlong: -2.5,
   otherTopic: -3,
 };
 /** Past these a route's points only break ties, so that well-known stations do not pay for two half legs. */
-const ROUTE_POINTS = { withArrival: 8, withoutArrival: 5.5, shareBeyond: 0.05 };
+const ROUTE_POINTS = { withArrival: 9, withoutArrival: 6, shareBeyond: 0.05 };
+/** With no list of stations and no distances to go by, the layout counts for more than it does for flights. */
+const LAYOUT_WEIGHT = 2;
 const NAME_REACH = { count: 7, lines: 12 };
 const NUMBER_REACH = { count: 2, lines: 8 };
 /** Few trains or buses run longer, so the times are likelier in the wrong order. */
@@ -30,21 +49,27 @@ const nameOf = (token: Token) => textOf(token.line, token);
 const isSameName = (a: Token, b: Token) =>
   a.end - a.start === b.end - b.start && nameOf(a).toLowerCase() === nameOf(b).toLowerCase();
 
-function closenessPoints(place: Token, time: Token): number {
-  const lines = Math.abs(place.line.depth - time.line.depth);
-  return lines === 0 ? POINTS.besideTime : lines * POINTS.perLineFromTime;
+/** A name that stands by another leg's time, or beyond one, is that leg's. */
+function closenessPoints(place: Token, time: Token, others: Token[]): number {
+  if (place.line === time.line) return POINTS.besideTime;
+  const isInTheWay = (other: Token) =>
+    linesApart(place, other) + linesApart(other, time) === linesApart(place, time);
+  return (
+    Math.abs(place.line.depth - time.line.depth) * POINTS.perLineFromTime +
+    (others.some(isInTheWay) ? POINTS.besideOtherTime : 0)
+  );
 }
 
-function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes): number {
+function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: Token[]): number {
   const { from, to } = pair;
   if (!from || !to) return -Infinity;
   const hasArrow = from.line === to.line && /^\s*[→>-]\s*$/.test(from.line.text.slice(from.end, to.start));
   const points =
     pair.score +
-    parallelPoints(times, pair) +
+    parallelPoints(times, pair) * LAYOUT_WEIGHT +
     (hasArrow ? POINTS.arrow : 0) +
-    closenessPoints(from, times.departs) +
-    closenessPoints(to, times.arrives ?? times.departs);
+    closenessPoints(from, times.departs, others) +
+    closenessPoints(to, times.arrives ?? times.departs, others);
   const limit = times.arrives ? ROUTE_POINTS.withArrival : ROUTE_POINTS.withoutArrival;
   return Math.min(points, limit + (points - limit) * ROUTE_POINTS.shareBeyond);
 }
@@ -70,15 +95,21 @@ export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
   );
   return pairs.flatMap((times) => {
     const { departs, arrives } = times;
-    const topic = reading.topicAt(departs.line, MODES);
+    const topic =
+      (reading.topicAt(departs.line, MODES) !== "flight" &&
+        GROUND_MODES.find((mode) => mentions(departs.line, mode))) ||
+      reading.topicAt(departs.line, MODES);
     const services = [
       ...tokensAround(numbers, departs, NUMBER_REACH),
       ...(topic && topic !== "flight" ? [undefined] : []),
     ];
     if (services.length === 0) return [];
+    const others = tokensAround(reading.times, departs, NAME_REACH).filter(
+      (time) => time.line !== departs.line && time.line !== arrives?.line && mayBeOfALeg(time),
+    );
     const route = cheapest(
       placePairs(tokensAround(reading.names, departs, NAME_REACH), isSameName),
-      (pair) => -routePoints(pair, times),
+      (pair) => -routePoints(pair, times, others),
     );
     if (!route?.from || !route.to) return [];
     const [from, to] = [route.from, route.to].map((token) => ({ token, name: nameOf(token) }));
@@ -90,7 +121,7 @@ export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
       const score =
         POINTS.leg +
         times.score +
-        routePoints(route, times) +
+        routePoints(route, times, others) +
         ridePoints(times, mode) +
         spreadPoints(extent) +
         (service ? POINTS.number : isOffTopic ? POINTS.otherTopic : 0);

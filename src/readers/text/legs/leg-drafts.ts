@@ -35,7 +35,7 @@ function draftOf(leg: DatedLeg, reading: Reading): Draft {
   const { doubts, ...zones } =
     mode === "flight"
       ? { startZone: from?.airport?.zone, endZone: to?.airport?.zone, doubts: flightDoubts(leg) }
-      : rideZones(from?.name ?? "", to?.name ?? "", reading.languages);
+      : rideZones(from?.name ?? "", to?.name ?? "", reading);
   return {
     finding: {
       ...(mode === "bus" || mode === "ferry" ? { type: "other", kind: mode } : { type: mode }),
@@ -63,4 +63,6 @@ function draftOf(leg: DatedLeg, reading: Reading): Draft {
 }
 
 export const legDrafts = (legs: Leg[], reading: Reading): Draft[] =>
-  dateLegs(legs, reading).map((leg) => draftOf(leg, reading));
+  dateLegs(legs, reading)
+    .filter((leg) => leg.service || leg.flight?.isPlausible !== false)
+    .map((leg) => draftOf(leg, reading));

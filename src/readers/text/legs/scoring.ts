@@ -1,4 +1,5 @@
-import { isOfTheTrip } from "../draft";
+import { daysBetween } from "../../../domain/time/dates";
+import { isOfTheTrip, type Reading } from "../draft";
 import { inSameColumn, linesApart, type PlaceToken, positionOf, type TimeToken, type Token } from "../page";
 import type { Role } from "../vocabulary/language";
 import type { Extent, Times } from "./leg";
@@ -8,6 +9,7 @@ const POINTS = {
   bothTimes: 3,
   labelAgrees: 1,
   labelContradicts: -4,
+  labelledOtherwise: -2,
   mixedNotation: -3,
   passedOver: -1.5,
   parallel: 1,
@@ -15,8 +17,11 @@ const POINTS = {
 };
 const TIME_REACH = { count: 3, lines: 14 };
 const MAX_PLACES_PASSED = 4;
+export const MAX_DAYS_UNDER_WAY = 3;
 const FULL_STRENGTH = 3;
 const NOT_OF_A_LEG: (Role | undefined)[] = ["boarding", "checkIn", "checkOut", "pickUp", "dropOff", "doors"];
+
+const MAY_BE_HEADINGS: (Role | undefined)[] = ["checkIn", "aside", "previous"];
 
 export interface ScoredTimes extends Times {
   departs: TimeToken;
@@ -29,23 +34,43 @@ export interface PlacePair<T> {
   score: number;
 }
 
+export const isLabelledOtherwise = (token?: Token): boolean =>
+  token !== undefined && (!isOfTheTrip(token) || NOT_OF_A_LEG.includes(token.role));
+
+/** A label further up counts against a time without ruling it out, unless it says that it is for boarding. */
 export const mayBeOfALeg = (token: Token): boolean =>
-  isOfTheTrip(token) && !NOT_OF_A_LEG.includes(token.role);
+  !isLabelledOtherwise(token) || (token.isRoleFromAbove === true && MAY_BE_HEADINGS.includes(token.role));
 
 const isLeaving = (token?: Token) => token?.role === "departure" || token?.role === "from";
 const isReaching = (token?: Token) => token?.role === "arrival" || token?.role === "to";
 
 const directionPoints = (start: Token, end?: Token) =>
   (Number(isLeaving(start)) + Number(isReaching(end))) * POINTS.labelAgrees +
-  (Number(isReaching(start)) + Number(isLeaving(end))) * POINTS.labelContradicts;
+  (Number(isReaching(start)) + Number(isLeaving(end))) * POINTS.labelContradicts +
+  [start, end].filter((token) => isLabelledOtherwise(token) && token?.role !== "previous").length *
+    POINTS.labelledOtherwise;
 
 /** Each time as a departure: alone, and with each of the next few as its arrival. */
-export function timePairs(all: TimeToken[]): ScoredTimes[] {
+export function timePairs({ times: all, calendar }: Reading): ScoredTimes[] {
+  const areDaysApart = (...pair: TimeToken[]) => {
+    const [first, second] = pair.map(({ line }) => (line.dates.length === 1 ? line.dates[0] : undefined));
+    return (
+      first &&
+      second &&
+      Math.abs(daysBetween(calendar(first).date, calendar(second).date)) > MAX_DAYS_UNDER_WAY
+    );
+  };
   const times = all.filter(mayBeOfALeg);
   return times.flatMap((departs, index) => [
     { departs, score: directionPoints(departs) },
     ...times.slice(index + 1, index + 1 + TIME_REACH.count).flatMap((arrives, passed) => {
-      if (linesApart(departs, arrives) > TIME_REACH.lines) return [];
+      if (linesApart(departs, arrives) > TIME_REACH.lines || areDaysApart(departs, arrives)) return [];
+      // Rows that each have a price are entries of a statement or a list of offers.
+      if (
+        departs.line !== arrives.line &&
+        [departs, arrives].every(({ line }) => line.prices.length > 0 && line.dates.length > 0)
+      )
+        return [];
       const notation = departs.notation === arrives.notation ? 0 : POINTS.mixedNotation;
       const score =
         POINTS.bothTimes + directionPoints(departs, arrives) + notation + passed * POINTS.passedOver;

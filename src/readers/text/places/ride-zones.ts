@@ -1,20 +1,35 @@
 import type { Doubt } from "../../../domain/intake/finding";
 import { zoneCity } from "../../../domain/time/zones";
-import type { Language } from "../vocabulary/language";
+import type { Page } from "../page";
 import { zonesOfPlace } from "./zone-of-place";
+
+/** For texts in English, which says nothing of where they are from. */
+const CURRENCY_ZONES: Record<string, string> = {
+  GBP: "Europe/London",
+  CHF: "Europe/Zurich",
+  CZK: "Europe/Prague",
+  DKK: "Europe/Copenhagen",
+  HUF: "Europe/Budapest",
+  INR: "Asia/Kolkata",
+  JPY: "Asia/Tokyo",
+  NOK: "Europe/Oslo",
+  PLN: "Europe/Warsaw",
+  SEK: "Europe/Stockholm",
+};
 
 const continentOf = (zone: string) => zone.slice(0, zone.indexOf("/"));
 
 /**
  * The zones at the two ends of a train, bus or ferry ride. An unknown stop takes the zone of the other end, which
- * is a guess unless the text's language points there too.
+ * is a guess unless the text's language or currency points there too.
  */
 export function rideZones(
   from: string,
   to: string,
-  languages: Language[],
+  { languages, prices }: Page,
 ): { startZone?: string; endZone?: string; doubts: Doubt[] } {
-  const home = languages.find((language) => language.zone)?.zone;
+  const home =
+    languages.find((language) => language.zone)?.zone ?? CURRENCY_ZONES[prices[0]?.money.currency ?? ""];
   const [starts = [], ends = []] = [from, to].map(zonesOfPlace);
   // No ride leaves its continent, which rules out most namesakes.
   const shared = starts.map(continentOf).find((continent) => ends.map(continentOf).includes(continent));

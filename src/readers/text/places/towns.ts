@@ -13,7 +13,7 @@ export const TOWNS: Record<string, string> = {
   "Europe/Helsinki": "Espoo, Lahti, Pasila, Tikkurila, Kouvola, Seinäjoki",
   "Europe/Lisbon": "Coimbra, Braga, Aveiro, Sintra, Évora, Albufeira",
   "Europe/London":
-    "York, Bath, Oxford, Cambridge, Brighton, Reading, Sheffield, Leeds, Nottingham, Leicester, Coventry, Crewe, Preston, Durham, Peterborough, Plymouth, Portsmouth, Swansea, Dover, Folkestone, Harwich, Holyhead, Euston, Paddington, Kings Cross, St Pancras",
+    "Newcastle, York, Bath, Oxford, Cambridge, Brighton, Reading, Sheffield, Leeds, Nottingham, Leicester, Coventry, Crewe, Preston, Durham, Peterborough, Plymouth, Portsmouth, Swansea, Dover, Folkestone, Harwich, Holyhead, Euston, Paddington, Kings Cross, St Pancras",
   "Europe/Madrid": "Córdoba, Toledo, Segovia, Cádiz, Tarragona, Lleida, Ourense, Algeciras, Dénia",
   "Europe/Oslo": "Lillehammer, Drammen, Voss, Myrdal, Flåm, Larvik",
   "Europe/Paris":

@@ -6,7 +6,7 @@ import { isCapitalised, overlaps, type Span, type Word } from "../words";
 import { inLineOrder, isUnread } from "./claim";
 
 export interface Mention extends AirportToken {
-  by: "code" | "name" | "city";
+  isCity?: boolean;
 }
 
 export const STRENGTH = { certain: 3, largeCode: 2.5, large: 2, small: 1.5, faint: 0.5 };
@@ -17,22 +17,24 @@ const COMMON_WORDS = new Set(
     "THE AND FOR YOU ARE NOT ALL ANY ONE TWO PER VIA NON NEW OUT AIR BAG TAX VAT FEE PAX ADT CHD INF MRS REF PNR " +
     "TKT ETA ETD STD STA DEP ARR SEQ PIN APP PDF FAQ TEL FAX CAR BUS ICE TGV SAS KLM TAP ANA JAL LOT ITA USA UAE " +
     "EUR USD GBP CHF SEK NOK DKK CAD AUD GMT UTC CET EST PST CST MST EDT PDT CDT BST MON TUE WED THU FRI SAT SUN " +
-    "JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC SAN LOS LAS DEL DES DER DEN VON NET MIN MAX HRS NUC ROE END"
+    "JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC SAN LOS LAS DEL DES DER DEN VON NET MIN MAX HRS NUC NVA END"
   ).split(" "),
 );
 
 const isInLabel = (line: Line, span: Span) =>
   line.labels.some((label) => label.start <= span.start && label.end >= span.end);
 
+const isCode = (text: string) => /^[A-Z]{3}$/.test(text) && (airportByCode(text)?.size ?? 0) >= SCHEDULED;
+
 function namedIn(line: Line): Mention[] {
   const words = line.words.filter((word) => isUnread(line, word));
   return airportNamesIn(line.text, words)
     .filter((name) => isCapitalised(textOf(line, name)) && !isInLabel(line, name))
-    .filter((name) => !/^[A-Z]{3}$/.test(textOf(line, name)))
+    .filter((name) => !isCode(textOf(line, name)))
     .map(({ isCity, ...name }) => {
       const strength =
         name.airports[0]?.size === LARGE ? STRENGTH.large : isCity ? STRENGTH.small : STRENGTH.faint;
-      return { ...name, line, by: isCity ? "city" : "name", strength };
+      return { ...name, line, isCity, strength };
     });
 }
 
@@ -56,7 +58,7 @@ function codesIn(line: Line, names: Mention[]): Mention[] {
     start,
     end: start + 3,
     airports: [airport],
-    by: "code",
+    isCode: true,
     strength,
   });
   return line.words.flatMap((word): Mention[] => {

@@ -45,9 +45,8 @@ const areOnePlace = (a: AirportToken, b: AirportToken) =>
 function pinsDown(other: Mention, mention: Mention): boolean {
   const [airport] = other.airports;
   if (other === mention || !airport || other.airports.length > 1) return false;
-  if (mention.airports.includes(airport) && other.by === "code") return true;
-  const isCloser =
-    other.by === "code" ? other.strength > 0 : other.start > mention.start && mention.by === "city";
+  if (mention.airports.includes(airport) && other.isCode) return true;
+  const isCloser = other.isCode ? other.strength > 0 : other.start > mention.start && mention.isCity === true;
   return (
     isCloser && areOnePlace(mention, other) && mention.airports.some((own) => servesSameCity(own, airport))
   );
@@ -61,7 +60,7 @@ function narrow(mention: Mention, all: Mention[], lines: Line[]): void {
     return linesApart(mention, other) + Number(!inSameColumn(mention, other));
   });
   const named =
-    mention.by === "city" && !(beside && inSameCell(mention, beside)) && byOwnName(mention, lines);
+    mention.isCity === true && !(beside && inSameCell(mention, beside)) && byOwnName(mention, lines);
   if (named) {
     mention.airports = [named];
     mention.strength = STRENGTH.certain;
@@ -78,6 +77,7 @@ function joinRepeats(mentions: Mention[]): AirportToken[] {
     const last = tokens.at(-1);
     if (last && last.airports[0] === mention.airports[0] && areOnePlace(last, mention)) {
       last.end = mention.end;
+      last.isCode ||= mention.isCode;
       last.strength = Math.max(last.strength, mention.strength);
       if (mention.airports.length === 1) last.airports = mention.airports;
     } else {
@@ -90,7 +90,7 @@ function joinRepeats(mentions: Mention[]): AirportToken[] {
 /** Airports by code, name or city, in reading order. */
 export function findAirports(lines: Line[]): AirportToken[] {
   const all = lines.flatMap(airportMentionsOn);
-  for (const mention of all) if (mention.by !== "code") narrow(mention, all, lines);
+  for (const mention of all) if (!mention.isCode) narrow(mention, all, lines);
   const mentions = all.filter(({ strength }) => strength > 0);
   const settled = new Set(
     mentions.flatMap(({ airports, strength }) =>

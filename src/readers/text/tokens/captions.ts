@@ -49,7 +49,11 @@ export function captionsAbove(line: Line, lines: Line[]): { captions: Label[][];
     else if (stack.length > 0 || line.index - above.index >= MAX_STACKED_CAPTIONS) break;
   }
   const last = stack.at(-1);
-  // A row of headings stands by itself, whatever title is above it.
+  // Only a stack with both ends of something is a table's headings. Any other is titles and buttons.
   const row = last ? captionsOn(last) : [];
-  return last && { captions: row.length > 1 ? row : stack.flatMap(captionsOn), last };
+  const stacked = stack.flatMap(captionsOn);
+  const isVague = row.flat().every((label) => means(label, "date", "time"));
+  return (
+    last && { captions: row.length === 1 && (isVague || areOpposites(stacked.flat())) ? stacked : row, last }
+  );
 }

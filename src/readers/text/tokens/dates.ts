@@ -22,6 +22,10 @@ const YEAR_FIRST = new RegExp(
   `(?<![\\d./])(${YEAR})([-/.]) ?(\\d\\d?)\\2 ?(\\d\\d?)(?!\\d)(?:T(?=\\d))?`,
   "g",
 );
+const YEAR_MONTH_DAY = new RegExp(
+  `(?<![A-Z\\d]|\\d,? |\\b[A-Z]{2} )(${YEAR})[ /-]${MONTH}\\.?[ /-](\\d\\d?)${NOT_A_TIME}`,
+  "gi",
+);
 const IN_JAPANESE = new RegExp(`(?:(${YEAR}) ?年 ?)?(\\d\\d?) ?月 ?(\\d\\d?) ?日`, "g");
 const YEAR_LAST = new RegExp(
   `(?<!\\d|\\d[.:/])(\\d\\d?)([-/.]) ?(\\d\\d?)\\2(?: ?(${YEAR})|(\\d\\d))(?!\\d|[.:/]\\d)`,
@@ -29,7 +33,7 @@ const YEAR_LAST = new RegExp(
 );
 /** As reservation systems write it: 03MAY, 03MAY27. In "03MAY 2030 2145" there is no year, only times. */
 const COMPACT =
-  /(?<![A-Z\d:.])(\d\d?)([A-Z]{3})(20\d\d|\d\d)?(?![A-Z\d])(?: (20\d\d)(?! {0,3}[#+]?\d{4}|\d))?/gi;
+  /(?<![A-Z\d]|\d[:.])(\d\d?)([A-Z]{3})(20\d\d|\d\d)?(?![A-Z\d])(?: (20\d\d)(?! {0,3}[#+]?\d{4}|\d))?/gi;
 const MONTH_DAY_YEAR = new RegExp(
   `(?<![${LETTERS}\\d])${MONTH}\\.?[ /-]{0,2}(\\d\\d?)${ORDINAL}(?: ?- ?\\d\\d?)?[ ,/-]{1,3}(${YEAR})(?!\\d)`,
   "gi",
@@ -116,6 +120,9 @@ export function claimDates(line: Line, languages: Language[]): DateToken[] {
     ...claim(line, MONTH_DAY_YEAR, ([month, day, year]) =>
       validDate(year, monthOf(month, year), Number(day)),
     ),
+    ...claim(line, YEAR_MONTH_DAY, ([year, month, day]) =>
+      validDate(year, monthOf(month, year), Number(day)),
+    ),
     ...claim(line, DAY_MONTH, ([day, month, year, mark, shortYear]) => {
       const date = validDate(year ?? shortYear, monthOf(month, year ?? shortYear), Number(day));
       return date && { ...date, isYearLoose: mark === " " };
@@ -125,7 +132,8 @@ export function claimDates(line: Line, languages: Language[]): DateToken[] {
     ),
     ...claim(line, WITHOUT_YEAR, ([first = "", dotted, mark = ".", second = dotted ?? ""], span) => {
       // "1/2" is a page, "24/7" a promise and "10.05" a time, unless a weekday or a label says otherwise.
-      const isDateShaped = dotted || (mark === "/" && first.length + second.length === 4);
+      const precedesTime = /^\s+\d\d:\d\d/.test(line.text.slice(span.end));
+      const isDateShaped = dotted || ((mark === "/" || precedesTime) && first.length + second.length === 4);
       const isVouchedFor = () => weekdayBeside(line, span, languages) || isLabelled(line, span, "date");
       return isDateShaped || isVouchedFor() ? dateInFigures(Number(first), Number(second), mark) : undefined;
     }),

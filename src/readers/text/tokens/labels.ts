@@ -1,3 +1,4 @@
+import { textOf } from "../layout/rows";
 import type { Line } from "../page";
 import type { Meaning } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
@@ -32,3 +33,15 @@ export function labelsLeadingTo(line: Line, span: Span): Label[] {
 
 export const isLabelled = (line: Line, span: Span, ...meanings: Meaning[]): boolean =>
   labelsLeadingTo(line, span).some((label) => means(label, ...meanings));
+
+/** A "from" or "to" that leads to no place: "ready to fly", "código de reserva", "Gare de Lyon". */
+export function isMerePreposition(line: Line, label: Label): boolean {
+  if (!means(label, "from", "to")) return false;
+  const [before, after] = [label.start - 2, label.end + 1].map((start) =>
+    labelOn(line, { start, end: start + 1 }),
+  );
+  if (means(after, "from", "to") || means(before, "from", "to")) return false;
+  const isOf = /^d[aeo]$/i.test(textOf(line, label));
+  if (isOf && (means(before, "station") || (after && !means(after, "station")))) return true;
+  return /^ [a-zà-ÿ]/.test(line.text.slice(label.end));
+}

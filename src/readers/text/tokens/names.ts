@@ -20,6 +20,7 @@ const BREAKING: Meaning[] = [
   "seat",
   "coach",
   "train",
+  "bus",
   "outbound",
   "inbound",
   "clock",
@@ -31,11 +32,15 @@ const PREPOSITIONS = ["on", "is", "has", "with", "for", "via", "den", "mit", "op
 
 function breaksName(line: Line, word: Word, before?: Word): boolean {
   if (!isUnread(line, word) || /^\d/.test(word.text) || PREPOSITIONS.includes(word.text)) return true;
-  if (word.key === "de" && before) {
-    // The "de" of "Gare de Lyon" is no label.
-    const lead = labelOn(line, before);
-    if (lead ? means(lead, "station") : isCapitalised(before.text)) return false;
-  }
+  // The "de" of "Santiago de Compostela" is no label.
+  if (
+    word.key === "de" &&
+    before &&
+    isCapitalised(before.text) &&
+    !labelOn(line, before) &&
+    isUnread(line, before)
+  )
+    return false;
   const label = labelOn(line, word);
   return means(label, ...BREAKING) && !means(label, "station");
 }

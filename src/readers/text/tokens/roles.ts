@@ -1,4 +1,4 @@
-import { cellAt, cellInColumn, textOf } from "../layout/rows";
+import { cellAt, cellInColumn, isAfterGap, textOf } from "../layout/rows";
 import { type Line, linesBetween, type Token } from "../page";
 import type { Role } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
@@ -27,14 +27,14 @@ const OF_ANY_MOMENT: Role[] = [
 const OF_A_PLACE: Role[] = ["departure", "arrival", "from", "to"];
 /** The roles that each kind can have. Where labels stand together, the one listed first wins. */
 const ROLES: Record<Kind, Role[]> = {
-  dates: [...OF_ANY_MOMENT, "start", "date"],
-  times: ["duration", "boarding", "doors", ...OF_ANY_MOMENT, "start", "time"],
+  dates: [...OF_ANY_MOMENT, "start", "end", "date"],
+  times: ["duration", "boarding", "doors", ...OF_ANY_MOMENT, "start", "end", "time"],
   airports: OF_A_PLACE,
   names: OF_A_PLACE,
 };
 
 const WORD_REACH = { heading: 12, other: 6, place: 3 };
-const LINE_REACH = { heading: 4, other: 2, table: 20 };
+const LINE_REACH = { heading: 4, other: 2, table: 8, timetable: 60 };
 const MIN_TABLE_COLUMNS = 3;
 const COLUMN_SLACK = 4;
 /** Room for ", at " between a date and its time. */
@@ -83,11 +83,21 @@ function roleBefore(token: Token, kind: Kind): Role | undefined {
   return isOwnValue && unread.length <= WORD_REACH.other ? role : undefined;
 }
 
+function roleByArrow({ line, start, end }: Token, kind: Kind): Role | undefined {
+  if (kind !== "airports") return undefined;
+  if (/^\)?\s*→/.test(line.text.slice(end))) return "from";
+  return /→\s*$/.test(line.text.slice(0, start)) ? "to" : undefined;
+}
+
 function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | undefined {
   const own = cellAt(token.line, token);
   const { index, cells } = token.line;
   let hasPassedValue = false;
-  for (const line of linesBetween(lines, index - LINE_REACH.table, index - 1).reverse()) {
+  for (const line of linesBetween(
+    lines,
+    index - (kind === "times" ? LINE_REACH.timetable : LINE_REACH.table),
+    index - 1,
+  ).reverse()) {
     const cell = line.cells.length > 1 && cellInColumn(line, own);
     if (!cell) continue;
     const hasValues = line[kind === "dates" ? "dates" : "times"].length > 0;
@@ -105,10 +115,33 @@ function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | undefined
   return undefined;
 }
 
+/** "Depart: Chicago" also governs the date and time on the lines that continue it. */
+function roleOfBlock(token: Token, kind: Kind, lines: Line[]): Role | undefined {
+  if (ROLES[kind] === OF_A_PLACE || token.line[kind].length > 1) return undefined;
+  for (const line of linesBetween(
+    lines,
+    token.line.index - LINE_REACH.heading,
+    token.line.index - 1,
+  ).reverse()) {
+    const [label] = line.labels;
+    if (line[kind].length > 0 || line.isCaption || isAfterGap(lines[line.index + 1] as Line, lines)) break;
+    if (!label || label.start !== line.words[0]?.start || !/^( ?:|\t| {2})/.test(line.text.slice(label.end)))
+      continue;
+    const role = roleAmong([label], kind);
+    if (role && HEADING.includes(role)) return areOpposites(line.labels) ? undefined : role;
+  }
+  return undefined;
+}
+
 /** Where columns are lost, the labels come first and their values follow in the same order. */
 function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | undefined {
   const above = captionsAbove(token.line, lines);
-  if (!above) return undefined;
+  const isByColumn =
+    above &&
+    above.last.cells.length === above.captions.length &&
+    above.captions.length > 1 &&
+    token.line.cells.length >= above.captions.length;
+  if (!above || isByColumn) return undefined;
   const isLone = above.captions.length === 1;
   const roles = above.captions.flatMap((labels) => (isLone ? roleAmong : captionRole)(labels, kind) ?? []);
   const since = linesBetween(lines, above.last.index + 1, token.line.index);
@@ -138,10 +171,15 @@ export function assignRoles(lines: Line[]): void {
   for (const line of lines) {
     for (const kind of KINDS) {
       for (const token of line[kind]) {
-        const beside = roleAfter(token, kind) ?? roleBefore(token, kind);
+        const beside = roleAfter(token, kind) ?? roleBefore(token, kind) ?? roleByArrow(token, kind);
         const isVague = beside === undefined || beside === "date" || beside === "time";
-        token.role =
-          (isVague && (roleInColumn(token, kind, lines) ?? roleInOrder(token, kind, lines))) || beside;
+        const above = isVague
+          ? (roleInColumn(token, kind, lines) ??
+            roleOfBlock(token, kind, lines) ??
+            roleInOrder(token, kind, lines))
+          : undefined;
+        token.role = above ?? beside;
+        token.isRoleFromAbove = above !== undefined;
       }
     }
     for (const date of line.dates) {

@@ -6,6 +6,7 @@ import { findAirports } from "./airports";
 import { isCaptionLine } from "./captions";
 import { inLineOrder, strikeOut } from "./claim";
 import { claimDates } from "./dates";
+import { isMerePreposition } from "./labels";
 import { findNames } from "./names";
 import { claimPrices } from "./prices";
 import { assignRoles } from "./roles";
@@ -28,6 +29,9 @@ const tokensOf = (lines: Line[]): Tokens => ({
 /** The surer patterns go first, so that 12.05.2027 is never a time, nor 12.50 EUR. */
 function claimValues(lines: Line[], languages: Language[]): void {
   const crown = languages.find((language) => language.crown)?.crown;
+  const usesColons =
+    !languages.some(({ writesTimesWithDot }) => writesTimesWithDot) &&
+    lines.flatMap(({ text }) => text.match(/\d:\d\d(?!:)/g) ?? []).length > 1;
   const airlines = lines.map(airlinesIn);
   let airline = airlines.flat()[0]?.airline;
   for (const line of lines) {
@@ -37,7 +41,7 @@ function claimValues(lines: Line[], languages: Language[]): void {
       line.dates = claimDates(line, languages);
       line.prices = claimPrices(line, crown);
       line.durations = claimDurations(line);
-      line.times = claimTimes(line);
+      line.times = claimTimes(line, usesColons);
       line.services = claimServices(line, { above: lines[line.index - 1], airline });
     }
     // Brussels Airlines is no place.
@@ -60,6 +64,9 @@ export function scanValues(texts: string[], given?: Language[]): Page {
       unread: row.text,
       isCaption: false,
     };
+    line.labels = line.labels.map((label) =>
+      isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
+    );
     line.isCaption = isCaptionLine(line);
     return line;
   });

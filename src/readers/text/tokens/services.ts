@@ -4,7 +4,7 @@ import { cellAt, cellInColumn, textOf } from "../layout/rows";
 import { type Line, MODES, type Mode, type ServiceToken } from "../page";
 import { PhraseIndex } from "../phrase-index";
 import { AIRLINES } from "../vocabulary/airlines";
-import { TRAIN_KINDS } from "../vocabulary/ground-carriers";
+import { TRAIN_KINDS } from "../vocabulary/brands";
 import type { Meaning } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
 import { entriesOf, isCapitalised, keysOf, type Span } from "../words";
@@ -19,7 +19,7 @@ interface Surroundings {
   airline?: string;
 }
 
-const NUMBER_END = "(?![\\dA-Za-z]|[.,:-]\\d)";
+const NUMBER_END = "(?![\\dA-Za-z]|[.,:/-]\\d)";
 /** A booking class may stand between the number and its date, as in a reservation system's "AA 100Y 12MAY". */
 const CODE_AND_NUMBER = new RegExp(
   `(?<![A-Za-z\\d])([A-Z][A-Z\\d]|\\d[A-Z])\\)?( {0,3}|\\t| ?- ?)(\\d{1,4})(?:[A-Z](?= +${STRUCK}))?${NUMBER_END}`,
@@ -28,6 +28,8 @@ const CODE_AND_NUMBER = new RegExp(
 const NUMBER = new RegExp(`(?<![A-Za-z\\d]|\\d[.,:])(?:[A-Z]{1,3} ?)?\\d{1,6}${NUMBER_END}`, "g");
 /** Aircraft, a reservation's status, and carbon dioxide. */
 const LOOKALIKE = /^(A3[0-8]\d|A22\d|B7[0-8]\d|E1[79]\d|E29\d|Q400|(HK|HL|KK|SS|DK|HX|UN|RR)\d|CO2)$/;
+/** easyJet prints these on its passes too, and airports show them. */
+const ICAO_STYLE = /^(EZY|EJU|EZS)/;
 /** "Flight 2 of 4" counts the legs. */
 const OUT_OF = /^ (of|von|de|sur|di) \d/;
 const OTHER_NUMBERS: Meaning[] = [
@@ -73,7 +75,11 @@ const modeOf = (label?: Label) => MODES.find((mode) => means(label, mode));
 function labelOf(line: Line, span: Span, above?: Line): Label | undefined {
   const before = labelsLeadingTo(line, span).find((label) => !isSmallWord(label));
   const cell = cellAt(line, span);
-  const heading = above && cell.start === span.start && cell.end === span.end && cellInColumn(above, cell);
+  const heading =
+    above &&
+    /^#? ?$/.test(line.text.slice(cell.start, span.start)) &&
+    cell.end === span.end &&
+    cellInColumn(above, cell);
   if (before || !heading || heading.words.length > 3 || /\d/.test(textOf(above, heading))) return before;
   return labelsOn(above, heading).find((label) => !isSmallWord(label));
 }
@@ -119,7 +125,12 @@ function claimWorded(line: Line, { above, airline }: Surroundings): ServiceToken
     }
     if (written.length === 1 || OUT_OF.test(line.text.slice(span.end))) return undefined;
     const carrier = names().airlines.find(leadsToDigits);
-    if (carrier) return service("flight", flightNumber(digits, carrier.airline), carrier.start);
+    if (carrier)
+      return service(
+        "flight",
+        flightNumber(ICAO_STYLE.test(written) ? written : digits, carrier.airline),
+        carrier.start,
+      );
     return mode && service(mode, mode === "flight" ? flightNumber(written, airline) : written);
   });
 }

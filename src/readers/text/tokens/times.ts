@@ -1,8 +1,9 @@
 import { textOf } from "../layout/rows";
 import type { DurationToken, Line, TimeToken } from "../page";
+import { means } from "../vocabulary/lexicon";
 import { LETTERS, type Span } from "../words";
 import { claim, inLineOrder } from "./claim";
-import { isLabelled } from "./labels";
+import { isLabelled, labelOn } from "./labels";
 
 export const DAY_MINUTES = 24 * 60;
 
@@ -41,7 +42,8 @@ function clockTime(hours: number, minutes: number, notation: TimeToken["notation
 export const claimDurations = (line: Line): DurationToken[] =>
   claim(line, DURATION, ([hours, minutes]) => ({ minutes: Number(hours) * 60 + Number(minutes) }));
 
-export function claimTimes(line: Line): TimeToken[] {
+/** Where a text writes its times with colons, "12.50" is a price unless a label says otherwise. */
+export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
   const isAnnounced = (span: Span) =>
     isLabelled(line, span, "departure", "arrival", "boarding", "closing", "time", "checkIn", "checkOut") &&
     !isLabelled(line, span, "flight", "train");
@@ -54,6 +56,10 @@ export function claimTimes(line: Line): TimeToken[] {
   const times: TimeToken[] = [
     ...claim(line, HOURS_AND_MINUTES, ([hours, mark = "", minutes, ...halves], span) => {
       const half = endsInWord(span) ? undefined : halves.find(Boolean);
+      const hasClockWord =
+        isLabelled(line, span, "clock") ||
+        means(labelOn(line, { start: span.end, end: span.end + 2 }), "clock");
+      if (mark === "." && usesColons && !half && !hasClockWord && !isAnnounced(span)) return undefined;
       return clockTime(Number(hours), Number(minutes), half ? "colon" : (NOTATIONS[mark] ?? "letter"), half);
     }),
     ...claim(line, WHOLE_HOUR, ([hours, half, clockWord], span) =>

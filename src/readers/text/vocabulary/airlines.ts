@@ -17,7 +17,7 @@ export const AIRLINES: Record<string, string> = {
   AZ: "ITA Airways, Alitalia",
   B6: "JetBlue",
   BA: "British Airways",
-  BC: "Skymark",
+
   BR: "EVA Air",
   BT: "airBaltic, Air Baltic",
   BY: "TUI Airways",

@@ -13,6 +13,7 @@ export type Role =
   | "dropOff"
   | "doors"
   | "start"
+  | "end"
   | "date"
   | "time"
   | "duration"
@@ -72,6 +73,8 @@ type Wording =
   | "booking"
   /** Part of a stop's name. */
   | "station"
+  /** Part of a venue's name. */
+  | "hall"
   | "honorific"
   /** Comes before or after a time of day. */
   | "clock"
@@ -90,6 +93,7 @@ export interface Language {
   zone?: string;
   /** The currency that it calls "kr". */
   crown?: string;
+  writesTimesWithDot?: boolean;
   /** How it writes 03/04, unless its countries disagree. */
   dateOrder?: "day-first" | "month-first";
   /** The longest phrase wins, so "boarding pass" keeps "boarding" from labelling a time. */

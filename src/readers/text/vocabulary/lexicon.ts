@@ -2,7 +2,7 @@ import { lazy } from "../../../domain/lazy";
 import { PhraseIndex } from "../phrase-index";
 import { entriesOf, isJapanese, keyOf, keysOf, type Span, type Word } from "../words";
 import { LANGUAGES } from "./all-languages";
-import { GROUND_CARRIERS } from "./ground-carriers";
+import { BRANDS } from "./brands";
 import type { Language, Meaning } from "./language";
 import { english } from "./languages/english";
 
@@ -31,7 +31,7 @@ const lexicon = lazy(() => {
       for (const phrase of entriesOf(keyOf(phrases))) index.add(keysOf(phrase), sense);
     }
   }
-  for (const [meaning, names] of Object.entries(GROUND_CARRIERS) as [Meaning, string][]) {
+  for (const [meaning, names] of Object.entries(BRANDS) as [Meaning, string][]) {
     for (const name of entriesOf(names)) index.add(keysOf(name), { meaning, language: english });
   }
   return index;

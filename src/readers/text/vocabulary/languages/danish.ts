@@ -6,6 +6,7 @@ export const danish: Language = {
   weekdays: "søndag søn, mandag man, tirsdag tir tirs, onsdag ons, torsdag tor tors, fredag fre, lørdag lør",
   zone: "Europe/Copenhagen",
   crown: "DKK",
+  writesTimesWithDot: true,
   dateOrder: "day-first",
   phrases: {
     departure: "afgang, afgår, afg, afrejse, afgangstid",

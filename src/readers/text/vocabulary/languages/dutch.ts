@@ -54,6 +54,7 @@ export const dutch: Language = {
     subject: "onderwerp",
     cancelled: "geannuleerd",
     conditional: "als, indien, kan, kunt, niet, worden",
+    end: "einde",
     booking: "boeking, reservering, bevestigd, bevestiging",
     station: "centraal, luchthaven",
     honorific: "dhr, mevr, mevrouw",

@@ -25,9 +25,9 @@ export const english: Language = {
     duration:
       "duration, travel time, flight time, flying time, journey time, total time, layover, stopover, connection time, transfer time, elapsed",
     issued:
-      "issued, issue date, date of issue, booking date, date of booking, booked on, reservation date, order date, ordered on, order placed, purchase date, date of purchase, purchased, invoice date, payment date, transaction date, paid on, printed, sent, created, generated",
+      "issued, issue date, date of issue, booking date, date of booking, booked on, reservation date, order date, ordered on, order placed, purchase date, date of purchase, purchased, invoice date, payment date, transaction date, paid on, printed, sent, created, generated, confirmation date",
     aside:
-      "valid, validity, expires, expiry, birth, born, dob, cancellation, cancel, refund, refundable, due, charged, opening hours, open from, open daily, office hours, customer service, call centre, call center, reception, breakfast, time limit, deadline",
+      "valid, validity, expires, expiry, birth, born, dob, cancellation, cancel, refund, refundable, due, charged, opening hours, open from, open daily, office hours, customer service, call centre, call center, reception, breakfast, time limit, deadline, nvb, nva, expiration, hours of operation",
     previous:
       "previous, previously, original, originally, old, instead of, was scheduled, changed from, moved from",
     replacement: "new, updated, revised, rebooked, alternative, rescheduled",
@@ -46,8 +46,7 @@ export const english: Language = {
     car: "car rental, rental car, car hire, hire car, rent a car, rental, or similar, vehicle, car",
     restaurant: "restaurant, table, table for, party of, party size, diners, dinner reservation, covers",
     event: "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour",
-    admission:
-      "ticket, tickets, admission, admit, section, standing, theatre, theater, arena, stadium, museum, cinema, attendee",
+    admission: "ticket, tickets, admission, admit, section, standing",
     gate: "gate",
     platform: "platform, track, plat, bay",
     terminal: "terminal, departure terminal",
@@ -63,16 +62,18 @@ export const english: Language = {
     otherNumber:
       "ticket number, ticket no, customer reference, customer number, payment reference, invoice number, membership number, pin",
     traveler:
-      "passenger, passengers, passenger name, traveler, travelers, traveller, travellers, guest name, lead guest, guest, main driver, driver, name, ticket holder, prepared for",
+      "passenger, passengers, passenger name, traveler, travelers, traveller, travellers, guest name, lead guest, guest, main driver, driver, name, ticket holder, prepared for, attendee",
     venue: "venue, location, where",
     address: "address",
     total:
-      "total, grand total, total price, total cost, total paid, total amount, amount paid, total fare, total charged, total due",
+      "total, grand total, total price, total cost, total paid, total amount, amount paid, total fare, total charged, total due, final price",
     price: "price, fare, amount, cost",
     operatedBy: "operated by, operated as, codeshare, sold as",
     subject: "subject",
     cancelled: "cancelled, canceled, cancellation confirmation, cancellation confirmed, cancellation number",
     conditional: "if, can, cannot, may, will, would, should, must, not, unless, in case, in the event, when",
+    hall: "hall, theatre, theater, arena, stadium, museum, cinema, opera, academy, auditorium, gallery, convention center, convention centre",
+    end: "end, ends",
     booking: "booking, booked, reservation, reserved, confirmation, confirmed, order",
     station:
       "station, central, airport, international, intl, parkway, street, st, cross, port, harbour, harbor, pier, coach station, bus station, bus terminal, bus stop, ferry terminal",

@@ -5,6 +5,7 @@ export const finnish: Language = {
     "tammikuuta tammikuu tammik tammi, helmikuuta helmikuu helmik helmi, maaliskuuta maaliskuu maalisk maalis, huhtikuuta huhtikuu huhtik huhti, toukokuuta toukokuu toukok touko, kesäkuuta kesäkuu kesäk kesä, heinäkuuta heinäkuu heinäk heinä, elokuuta elokuu elok elo, syyskuuta syyskuu syysk syys, lokakuuta lokakuu lokak loka, marraskuuta marraskuu marrask marras, joulukuuta joulukuu jouluk joulu",
   weekdays: "sunnuntai su, maanantai ma, tiistai ti, keskiviikko ke, torstai to, perjantai pe, lauantai la",
   zone: "Europe/Helsinki",
+  writesTimesWithDot: true,
   dateOrder: "day-first",
   phrases: {
     departure: "lähtö, lähtee, lähtöaika, lähtöpäivä",

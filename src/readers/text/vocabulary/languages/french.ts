@@ -55,6 +55,8 @@ export const french: Language = {
     subject: "objet",
     cancelled: "annulé, annulée, confirmation d'annulation",
     conditional: "si, peut, peuvent, pas, sera, en cas",
+    hall: "stade, musée, zénith",
+    end: "fin",
     booking: "confirmée, confirmé, commande",
     station: "gare, aéroport, gare routière, ville, tgv",
     honorific: "monsieur, madame, mme",

@@ -59,11 +59,13 @@ export const german: Language = {
     subject: "betreff",
     cancelled: "storniert, annulliert, gestrichen, abgesagt, fällt aus, stornierungsbestätigung",
     conditional: "wenn, falls, kann, können, nicht, werden, sollte",
+    hall: "halle, stadion, oper, philharmonie, kino",
+    end: "ende",
     booking: "buchung, gebucht, reservierung, reserviert, bestätigt, buchungsbestätigung, bestellung",
     station: "hbf, hb, hauptbahnhof, bahnhof, bf, flughafen, zob, busbahnhof",
     honorific: "herr, frau",
     clock: "um, uhr",
     filler:
-      "am, den, der, die, das, ihr, ihre, für, mit, und, im, bis, über, lautet, ist, klasse, halt, erwachsener, erwachsene, umstieg, nummer",
+      "am, den, der, die, das, ihr, ihre, für, mit, und, im, bis, über, lautet, ist, klasse, halt, erwachsener, erwachsene, umstieg, nummer, einfache fahrt",
   },
 };

@@ -56,10 +56,13 @@ export const italian: Language = {
     subject: "oggetto",
     cancelled: "cancellato, cancellata, annullato, annullata",
     conditional: "se, può, non, sarà, in caso",
+    hall: "teatro, stadio, museo, musei, galleria",
+    end: "fine",
     booking: "prenotazione, confermata, conferma, acquisto",
     station: "centrale, termini, aeroporto, porto, autostazione",
     honorific: "sig, signor, signora",
     clock: "ore, alle, dalle",
-    filler: "il, di, del, tuo, tua, è, n, numero, classe, adulto, entro, viaggio, stazione, servizio",
+    filler:
+      "il, di, del, tuo, tua, è, n, numero, classe, adulto, entro, viaggio, stazione, servizio, gentile",
   },
 };

@@ -6,6 +6,7 @@ export const norwegian: Language = {
   weekdays: "søndag søn, mandag man, tirsdag tir, onsdag ons, torsdag tor, fredag fre, lørdag lør",
   zone: "Europe/Oslo",
   crown: "NOK",
+  writesTimesWithDot: true,
   dateOrder: "day-first",
   phrases: {
     departure: "avgang, avreise, avgår, avg, avgangstid",

@@ -54,6 +54,8 @@ export const spanish: Language = {
     subject: "asunto",
     cancelled: "cancelado, cancelada, anulado, anulada",
     conditional: "si, puede, podrá, será, en caso",
+    hall: "teatro, estadio, museo, auditorio",
+    end: "fin",
     booking: "reserva, confirmada, confirmación, compra",
     station: "estación, aeropuerto, puerto, estación de autobuses",
     honorific: "sr, sra",

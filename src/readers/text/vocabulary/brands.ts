@@ -2,8 +2,11 @@
 export const TRAIN_KINDS =
   "ICE, IC, EC, ECE, EN, NJ, RJ, RJX, RE, RB, IRE, IR, REX, MEX, FLX, WB, ICD, ICL, TGV, TGV INOUI, INOUI, OUIGO, TER, Lyria, Intercités, Intercity, Eurocity, Railjet, Nightjet, Eurostar, ES, EST, Thalys, AVE, Avlo, Alvia, Avant, Euromed, MD, Iryo, FR, Frecciarossa, Frecciargento, Frecciabianca, Italo, Regionale, Regionale Veloce, RV, AP, Alfa Pendular, Pendolino, SC, Ex, Os, Sp, R, S, EIP, EIC, TLK, Acela, Regional, Nozomi, Hikari, Kodama, Sakura, Mizuho, Hayabusa, Kagayaki, のぞみ, ひかり, こだま, さくら, みずほ, はやぶさ, やまびこ, かがやき, はくたか, こまち, つばさ, とき, あずさ";
 
-/** Tickets often name the carrier and never say "train" or "bus". */
-export const GROUND_CARRIERS = {
+/** Bookings often name the company and never say "train" or "hotel". */
+export const BRANDS = {
+  hotel:
+    "Airbnb, Vrbo, Hilton, Hampton, DoubleTree, Marriott, Courtyard, Sheraton, Westin, Hyatt, InterContinental, Crowne Plaza, Radisson, ibis, Novotel, Mercure, Sofitel, Best Western, Scandic, Travelodge, Meliá, citizenM",
+  car: "Hertz, Europcar, Sixt, Alamo, Thrifty, Goldcar",
   train:
     "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, PKP, Polregio, Shinkansen, JR, IRCTC",
   bus: "FlixBus, Greyhound, Megabus, National Express, BlaBlaCar Bus, Eurolines, ALSA, Rede Expressos, Itabus, Lux Express, OnniBus, Citylink, Peter Pan, Ecolines",
