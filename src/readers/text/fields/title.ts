@@ -2,7 +2,7 @@ import { textOf } from "../layout/rows";
 import { cheapest, groupBy } from "../lists";
 import type { Line } from "../page";
 import { isUnread } from "../tokens/claim";
-import { isSmallWord, labelOn } from "../tokens/labels";
+import { isSmallWord, labelOn, mentions } from "../tokens/labels";
 import type { Meaning } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
 import { isCapitalised, keyOf, type Word } from "../words";
@@ -128,9 +128,9 @@ export function titleNear(near: Line[], lines: Line[], kind: Meaning): string | 
   const titles = near.flatMap((line) =>
     capitalisedRuns(line).flatMap((words) => titleOf(words, line, lines, kind)),
   );
-  const mentions = groupBy(titles, ({ text }) => keyOf(text));
+  const byText = groupBy(titles, ({ text }) => keyOf(text));
   const best = cheapest(titles, ({ text, line, points }) => {
-    const repeats = Math.min(MAX_REPEATS, (mentions.get(keyOf(text))?.length ?? 1) - 1);
+    const repeats = Math.min(MAX_REPEATS, (byText.get(keyOf(text))?.length ?? 1) - 1);
     const total =
       points + repeats * POINTS.repeat + Math.abs(line.index - (near[0]?.index ?? 0)) * POINTS.perLine;
     return total > 0 ? -total : Infinity;
