@@ -7,9 +7,9 @@ import { browserDevice } from "./adapters/device";
 import { sweepDownloads } from "./adapters/download";
 import { browserEngine } from "./adapters/engine";
 import { indexedDbFiles } from "./adapters/files";
+import { guardTab } from "./adapters/guard-tab";
 import { browserInbox } from "./adapters/inbox";
 import { indexedDbKeyValues } from "./adapters/key-values";
-import { listen } from "./adapters/listen";
 import { browserNotifications } from "./adapters/notifications";
 import { PickerButton } from "./adapters/picker-button";
 import { browserPickers } from "./adapters/pickers";
@@ -40,7 +40,7 @@ export async function openBrowserApp(): Promise<ReactNode> {
     backend: httpBackend({ ownOrigin: location.origin }),
     ui: {
       PickerButton,
-      warnBeforeClosing: () => listen(window, ["beforeunload"], (event) => event.preventDefault()),
+      guardTab,
     },
   });
 }

@@ -12,6 +12,13 @@ export interface PickerButtonProps {
   children: ReactNode;
 }
 
+/** Makes a browser ask before its tab is closed or reloaded. */
+export interface TabGuard {
+  /** The traveler chose not to leave after all. */
+  stay(): void;
+  release(): void;
+}
+
 /** What fields and screens need to know of the device. It is read again on every return to the foreground. */
 export interface Surroundings {
   format: Format;
@@ -19,8 +26,7 @@ export interface Surroundings {
   today: IsoDate;
   /** A 44-point button that opens the platform's own date or time picker. */
   PickerButton: ComponentType<PickerButtonProps>;
-  /** Asks before a browser tab closes, until the returned function is called. */
-  warnBeforeClosing?(): () => void;
+  guardTab?(): TabGuard;
 }
 
 export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);

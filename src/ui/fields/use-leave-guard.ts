@@ -2,13 +2,14 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 import { confirm } from "../sheets/dialogs";
-import { useSurroundings } from "../surroundings";
+import { type TabGuard, useSurroundings } from "../surroundings";
 
 /** Asks before a screen with unsaved edits is left. Call the returned function once they are saved. */
 export function useLeaveGuard(hasEdits: boolean): () => void {
   const navigation = useNavigation();
-  const { warnBeforeClosing } = useSurroundings();
+  const { guardTab } = useSurroundings();
   const isSaved = useRef(false);
+  const tabGuard = useRef<TabGuard>(undefined);
   usePreventRemove(hasEdits, async ({ data }) => {
     const mayLeave =
       isSaved.current ||
@@ -20,8 +21,12 @@ export function useLeaveGuard(hasEdits: boolean): () => void {
         destructive: true,
       }));
     if (mayLeave) navigation.dispatch(data.action);
+    else tabGuard.current?.stay();
   });
-  useEffect(() => (hasEdits ? warnBeforeClosing?.() : undefined), [hasEdits, warnBeforeClosing]);
+  useEffect(() => {
+    tabGuard.current = hasEdits ? guardTab?.() : undefined;
+    return tabGuard.current?.release;
+  }, [hasEdits, guardTab]);
   return () => {
     isSaved.current = true;
   };
