@@ -40,7 +40,6 @@ const Fields = type({
   notes: "string",
   cost: MoneyInput,
   ticketIds: "string[]",
-  ticketElsewhere: "boolean",
 });
 export type EventForm = typeof Fields.infer;
 
@@ -120,7 +119,6 @@ export function eventForm(
       money.decimalMark,
     ),
     ticketIds: event.ticketIds ?? [],
-    ticketElsewhere: event.ticketElsewhere ?? false,
   };
 }
 
@@ -140,7 +138,6 @@ export function eventDetails(form: EventForm): EventDetails {
     costAmount: cost?.amount,
     costCurrency: cost?.currency,
     ticketIds: form.ticketIds,
-    ticketElsewhere: form.ticketElsewhere || undefined,
   };
   return { ...details, title: details.title ?? defaultTitle(details).slice(0, MAX_LINE_LENGTH) };
 }

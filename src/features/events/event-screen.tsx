@@ -22,6 +22,7 @@ import { useApp } from "../shell/app-context";
 import type { EventProps } from "../trips/route-trip";
 import { shortTitle } from "./event-card";
 import { EventSummary } from "./event-summary";
+import { EventTickets } from "./event-tickets";
 import { OutsideTripWarning } from "./outside-trip-warning";
 
 export function EventScreen({ record, event }: EventProps) {
@@ -83,6 +84,7 @@ export function EventScreen({ record, event }: EventProps) {
         label="Show to driver"
         onPress={() => showToDriver(event)}
       />
+      <EventTickets record={record} event={event} />
       <EventAlerts record={record} event={event} />
       {event.notes ? (
         <Section title="Notes">
