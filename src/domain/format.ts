@@ -1,3 +1,4 @@
+import { lazy } from "./lazy";
 import { dateOf, type IsoDate, MINUTE_MS, timeOf, twoDigits, wallMs } from "./time/dates";
 import type { DateHabits } from "./time/typed";
 
@@ -59,14 +60,16 @@ export function createFormat({ locale, uses24HourClock }: Conventions) {
       return order() === "ymd" ? `${date(start)} – ${dayMonth(end)}` : `${dayMonth(start)} – ${date(end)}`;
     },
     decimalMark: (): "." | "," => ((1.5).toLocaleString(locale).includes(",") ? "," : "."),
-    dateHabits: (): DateHabits => ({
-      order: order(),
-      monthNames: Array.from({ length: 12 }, (_, index) =>
-        monthSpellings.flatMap(
-          (print) => print(`2033-${twoDigits(index + 1)}-22`).match(/[^\d\s.,/-]{3,}/g) ?? [],
+    dateHabits: lazy(
+      (): DateHabits => ({
+        order: order(),
+        monthNames: Array.from({ length: 12 }, (_, index) =>
+          monthSpellings.flatMap(
+            (print) => print(`2033-${twoDigits(index + 1)}-22`).match(/[^\d\s.,/-]{3,}/g) ?? [],
+          ),
         ),
-      ),
-    }),
+      }),
+    ),
   };
 }
 

@@ -22,6 +22,8 @@ interface Reading {
 function TypedOrPicked({ mode, parse, shown, opensAt, value, onChange, ...field }: TypedProps & Reading) {
   const { PickerButton } = useSurroundings();
   const [typed, setTyped] = useState<{ text: string; value: string }>();
+  // A spelling that cannot be read back, such as a Thai month, could not be edited either.
+  const editable = shown && parse(shown) === value ? shown : value;
   function type(text: string) {
     const understood = parse(text) ?? text.trim();
     setTyped({ text, value: understood });
@@ -30,7 +32,7 @@ function TypedOrPicked({ mode, parse, shown, opensAt, value, onChange, ...field 
   return (
     <TextField
       {...field}
-      value={typed?.value === value ? typed.text : (shown ?? value)}
+      value={typed?.value === value ? typed.text : editable}
       onChange={type}
       onBlur={() => setTyped(undefined)}
       placeholder={field.placeholder ?? "Type or pick"}
