@@ -1,5 +1,6 @@
 import { Refusal, reasonOf } from "../domain/refusal";
 import type { Barcode } from "../domain/tickets/barcode";
+import { dateOf } from "../domain/time/dates";
 import type { TextRun } from "../ports/document-engine";
 import { codeFindings } from "./describe-code";
 import type { Layer, Reader, ReadingContext } from "./layer";
@@ -44,5 +45,7 @@ export const readPdf: Reader = async (bytes, context) => {
   if (!text) problems.push("This PDF is a scan, so only its codes can be read");
   if (pages.length < pdf.pages.length)
     problems.push(`Only the first ${pages.length} of its ${pdf.pages.length} pages were read`);
-  return { ...codesLayer(codes, context), printed: readText(pages, context), text, problems };
+  const { barcodes, stated } = codesLayer(codes, context);
+  const travelDay = stated?.[0] && dateOf(stated[0].start);
+  return { barcodes, stated, printed: readText(pages, { ...context, travelDay }), text, problems };
 };

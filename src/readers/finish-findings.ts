@@ -1,11 +1,13 @@
+import { formatDuration } from "../domain/format";
 import { type Finding, hasDoubt, withDoubt } from "../domain/intake/finding";
 import { withoutBlanks } from "../domain/intake/merge-pair";
 import { airportByCode, airportPlace } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
-import { addDays, DAY_MS, dateOf, hasTime, timeOf } from "../domain/time/dates";
+import { addDays, DAY_MS, dateOf, hasTime, MINUTE_MS, timeOf } from "../domain/time/dates";
 import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
 import { zonesOf } from "./place-zones";
 import { asLine } from "./spelling";
+import { isPlausibleFlight } from "./text/legs/flight-time";
 
 const TEXT_FIELDS = [
   "title",
@@ -53,6 +55,25 @@ function withEndAfterStart(finding: Finding): Finding {
   );
 }
 
+function withFlightTimeChecked(finding: Finding): Finding {
+  const { type, start, end, origin, destination } = finding;
+  const [from, to] = [origin, destination].map((place) => airportByCode(place?.code ?? ""));
+  if (
+    type !== "flight" ||
+    !from ||
+    !to ||
+    !end ||
+    !hasTime(start) ||
+    !hasTime(end) ||
+    hasDoubt(finding, "time")
+  )
+    return finding;
+  const lengthMs = instantOf({ at: end, zone: to.zone }) - instantOf({ at: start, zone: from.zone });
+  if (isPlausibleFlight(from, to, lengthMs / MINUTE_MS)) return finding;
+  const reason = `These times make it ${formatDuration(lengthMs)} from ${from.city} to ${to.city}, which is unlikely for a direct flight.`;
+  return withDoubt(finding, { about: "time", reason });
+}
+
 function withClockChangeChecked(finding: Finding): Finding {
   for (const [wall, zone] of [
     [finding.start, finding.startZone],
@@ -92,6 +113,7 @@ export function finishFindings(findings: readonly Finding[]): Finding[] {
     .map(withPlaces)
     .map(withZoneChecked)
     .map(withEndAfterStart)
+    .map(withFlightTimeChecked)
     .map(withClockChangeChecked)
     .map(withoutBlanks);
 }

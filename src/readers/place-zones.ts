@@ -1,23 +1,25 @@
 import { isJourney } from "../domain/events/category";
-import { airportByCode, allAirports } from "../domain/places/airports";
+import { type Airport, airportByCode, allAirports } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
+import { wallMs } from "../domain/time/dates";
+import { offsetAt } from "../domain/time/zones";
 import type { Subject } from "./stated-finding";
 import { zoneOfPlace } from "./text/places/zone-of-place";
 
 // About 100 km.
 const REACH_DEGREES = 1;
 
-/** The zone at a point, when every airport around it is in the same one. Near a border there is no telling. */
-export function zoneNear(latitude: number, longitude: number): string | undefined {
+/** The nearest airport's zone, if every airport around keeps the same time that day. At a border there is no telling. */
+export function zoneNear(latitude: number, longitude: number, day: string): string | undefined {
   if (!latitude || !longitude) return undefined;
-  const [zone, ...others] = new Set(
-    allAirports()
-      .filter(
-        (airport) => Math.hypot(airport.latitude - latitude, airport.longitude - longitude) < REACH_DEGREES,
-      )
-      .map((airport) => airport.zone),
-  );
-  return others.length === 0 ? zone : undefined;
+  const distanceTo = (airport: Airport) =>
+    Math.hypot(airport.latitude - latitude, airport.longitude - longitude);
+  const around = allAirports()
+    .filter((airport) => distanceTo(airport) < REACH_DEGREES)
+    .sort((a, b) => distanceTo(a) - distanceTo(b));
+  return new Set(around.map(({ zone }) => offsetAt(wallMs(day), zone))).size === 1
+    ? around[0]?.zone
+    : undefined;
 }
 
 const zoneOfStop = (stop?: Place) =>

@@ -110,6 +110,7 @@ describe("a boarding pass's year", () => {
 describe("what is implausible is flagged with its reason", () => {
   test.each([
     [{ departureTime: "2027-05-10T23:00", arrivalTime: "2027-05-10T01:40" }, "2027-05-11T01:40", "next day"],
+    [{ arrivalTime: "2027-05-10T12:15" }, "2027-05-10T12:15", "unlikely for a direct flight"],
     [{ arrivalTime: "2027-05-08T15:25" }, undefined, "end was left out"],
     [
       { departureTime: "2027-03-28T02:30", arrivalTime: "2027-03-28T06:00" },

@@ -9,7 +9,7 @@ const FLIGHT = /^([A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?0*([1-9]\d{0,3}[A-Z]?)$/;
 export const singleSpaced = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 /** One line that a record can hold. It also keeps absurd values away from the searches for places and labels. */
-export const asLine = (text: string): string => singleSpaced(text).slice(0, MAX_LINE_LENGTH);
+export const asLine = (text: string): string => singleSpaced(text).normalize().slice(0, MAX_LINE_LENGTH);
 
 export const withoutLeadingZeros = (text: string): string => text.replace(/^0+(?=\d)/, "");
 

@@ -3,6 +3,7 @@ import { DomUtils } from "htmlparser2";
 import { decodeText } from "../domain/decode-text";
 import { type Finding, isFlagged } from "../domain/intake/finding";
 import { lazy } from "../domain/lazy";
+import type { IsoDate } from "../domain/time/dates";
 import { attempt } from "./attempt";
 import { codeFindings } from "./describe-code";
 import { openEmail } from "./email/open-email";
@@ -13,10 +14,9 @@ import { LIMITS, tooLarge } from "./limits";
 import { parseLooseJson } from "./loose-json";
 import { markupFindings } from "./markup/markup-findings";
 import { pageMarkup } from "./markup/page-markup";
-import { timesIn } from "./short-values";
 import { readText } from "./text/read-text";
+import { timesIn } from "./text/short-text";
 
-const JSON_LD = /^\s*[[{][\s\S]*"@type"/;
 const MARKED_UP_FRAGMENT = /<script[^<>]*ld\+json|\sitemscope[\s=>]/i;
 const CODE_LINE = /^(M\d|i[01]CV|e[A-Z]{3}).{50,}/gm;
 
@@ -29,26 +29,27 @@ const embeddedPictures = (page: HtmlDocument): NamedFile[] =>
     return bytes ? { name: `Picture.${extension}`, bytes } : [];
   });
 
-const markupLayer = (page: HtmlDocument, text: string): Layer => ({
-  stated: markupFindings(
-    pageMarkup(page),
-    lazy(() => timesIn(text)),
-  ),
+const markupLayer = (page: HtmlDocument, text: string, today: IsoDate): Layer => ({
+  stated: markupFindings(pageMarkup(page), { today, printedTimes: lazy(() => timesIn(text)) }),
   children: embeddedPictures(page),
 });
 
 export const readHtml: Reader = (bytes, context) => {
   const page = parseHtmlFile(bytes);
   const text = htmlText(page);
-  return { ...markupLayer(page, text), printed: readText(text, context), text };
+  return { ...markupLayer(page, text, context.today), printed: readText(text, context), text };
 };
 
 /** Text may also be pasted markup, or the contents of a code as a scanner app gives them. */
 export const readPlainText: Reader = (bytes, context) => {
   if (bytes.length > LIMITS.markupBytes) throw tooLarge("This text", LIMITS.markupBytes);
   const text = decodeText(bytes);
-  if (JSON_LD.test(text)) return { stated: markupFindings(parseLooseJson(text)), text };
+
   if (MARKED_UP_FRAGMENT.test(text)) return readHtml(bytes, context);
+  if (text.includes('"@type"')) {
+    const json = text.slice(text.search(/[[{]/), Math.max(text.lastIndexOf("]"), text.lastIndexOf("}")) + 1);
+    return { stated: markupFindings(parseLooseJson(json), context), text };
+  }
   const stated: Finding[] = [];
   const prose = text.replace(CODE_LINE, (line) => {
     const legs = codeFindings(
@@ -71,6 +72,6 @@ export const readEmail: Reader = async (bytes, context) => {
     const other = readText(plainAlternative, { ...context, sentOn });
     if (printed.length === 0 || sureCount(other) > 0) printed = other;
   }
-  const { stated, children = [] } = page ? markupLayer(page, text) : {};
+  const { stated, children = [] } = page ? markupLayer(page, text, sentOn ?? context.today) : {};
   return { stated, printed, text, sentOn, children: [...attachments, ...children] };
 };

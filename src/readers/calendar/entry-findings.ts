@@ -6,10 +6,10 @@ import { localTime } from "../local-time";
 import { parseLooseJson } from "../loose-json";
 import { markupFindings } from "../markup/markup-findings";
 import { zoneNear, zonesOf } from "../place-zones";
-import { timesIn } from "../short-values";
 import { type Subject, statedFinding } from "../stated-finding";
 import { zoneOfPlace } from "../text/places/zone-of-place";
 import { readText } from "../text/read-text";
+import { timesIn } from "../text/short-text";
 import type { WrittenTime } from "../written-time";
 import { type CalendarEntry, openingLines } from "./calendar-entries";
 import { entrySubject } from "./entry-subject";
@@ -49,7 +49,7 @@ function withEntryTimes(entry: CalendarEntry, subject: Subject): Finding {
   const zones = zonesOf(subject);
   const start = local(
     entry.start,
-    zones.startZone ?? (isJourney(subject) ? undefined : zoneNear(latitude, longitude)),
+    zones.startZone ?? (isJourney(subject) ? undefined : zoneNear(latitude, longitude, entry.start.wall)),
   );
   const end =
     entry.end &&
@@ -64,6 +64,7 @@ export function entryFindings(entry: CalendarEntry, today: IsoDate): Finding[] {
   const { cancelled, start, end } = entry;
   const embedded = markupFindings(
     entry.extensions.filter((value) => value.includes('"@type"')).map(parseLooseJson),
+    { today },
   );
   if (embedded.length > 0)
     return embedded.map((finding) => ({ ...finding, cancelled: cancelled || finding.cancelled }));
@@ -83,9 +84,11 @@ export function entryFindings(entry: CalendarEntry, today: IsoDate): Finding[] {
   const finding = withEntryTimes(entry, entrySubject(entry, reading));
   if (!reading || categoryOf(reading) !== categoryOf(finding)) return [finding];
   // The description adds details. It gives times only to an all-day entry.
-  const { doubts = [], ...details } = hasTime(finding.start)
-    ? { ...reading, start: dateOf(finding.start), end: undefined }
-    : reading;
+  const {
+    doubts = [],
+    locationText: _,
+    ...details
+  } = hasTime(finding.start) ? { ...reading, start: dateOf(finding.start), end: undefined } : reading;
   return [
     mergePair(
       finding,

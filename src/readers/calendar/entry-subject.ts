@@ -2,10 +2,10 @@ import { categoryOf, type EventCategory, isJourney } from "../../domain/events/c
 import type { Finding } from "../../domain/intake/finding";
 import { airportByCode, airportPlace } from "../../domain/places/airports";
 import { daysBetween } from "../../domain/time/dates";
-import { referenceIn, trainNumberIn } from "../short-values";
 import { flightNumber } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
+import { referenceIn, trainNumberIn } from "../text/short-text";
 import { AIRLINES } from "../text/vocabulary/airlines";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { type CalendarEntry, openingLines } from "./calendar-entries";
@@ -117,6 +117,6 @@ export function entrySubject(entry: CalendarEntry, reading: Finding | undefined)
     ...booking,
     origin: better(origin, described?.origin),
     destination: better(destination, described?.destination),
-    number: described?.number ?? number,
+    number: number ?? described?.number,
   };
 }

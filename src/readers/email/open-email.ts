@@ -13,8 +13,14 @@ export interface OpenedEmail {
   attachments: NamedFile[];
 }
 
+const [LINE_FEED, CARRIAGE_RETURN] = [0x0a, 0x0d];
+
 export async function openEmail(bytes: Uint8Array): Promise<OpenedEmail> {
-  const email = await PostalMime.parse(bytes).catch((cause) => {
+  // Saved by an old Mac program, its lines end in carriage returns alone.
+  const message = bytes.includes(LINE_FEED)
+    ? bytes
+    : bytes.map((byte) => (byte === CARRIAGE_RETURN ? LINE_FEED : byte));
+  const email = await PostalMime.parse(message).catch((cause) => {
     throw new Refusal("This e-mail cannot be read", reasonOf(cause), { cause });
   });
   const { subject = "", from, date = "" } = email;

@@ -1,11 +1,18 @@
 import { type Doubt, type Finding, withDoubt } from "../../domain/intake/finding";
-import { dateOf, hasTime, timeOf } from "../../domain/time/dates";
+import { dateOf, hasTime, type IsoDate, timeOf } from "../../domain/time/dates";
 import { checkBookingCount } from "../limits";
-import { localTime } from "../local-time";
+import { type LocalTime, localTime } from "../local-time";
 import { moneyOf, personName, seatInCoach, seatInHall } from "../spelling";
 import { statedFinding } from "../stated-finding";
+import { datesIn, timesIn } from "../text/short-text";
 import { THING_READERS } from "./reserved-things";
 import { allItems, type SchemaItem, schemaItem } from "./schema-item";
+
+interface Surroundings {
+  today: IsoDate;
+  /** The times of day in the visible text, which settle a time whose offset is not its place's. */
+  printedTimes?: () => string[];
+}
 
 // schema.org and Gmail name some properties differently, and issuers mix the two.
 const STARTS = [
@@ -59,7 +66,18 @@ function bookingDetails(reservation: SchemaItem) {
   };
 }
 
-function findingsOf(thing: SchemaItem, reservation: SchemaItem, printedTimes?: () => string[]): Finding[] {
+/** For issuers that write "10/05/2027 8:00 PM" where ISO 8601 belongs. */
+function spelledOutTime(text: string | undefined, today: IsoDate): LocalTime | undefined {
+  if (!text) return undefined;
+  const [[reading], [time]] = [datesIn(text, today), timesIn(text)];
+  return reading && { wall: time ? `${reading.date}T${time}` : reading.date, doubt: reading.doubts[0] };
+}
+
+function findingsOf(
+  thing: SchemaItem,
+  reservation: SchemaItem,
+  { today, printedTimes }: Surroundings,
+): Finding[] {
   const facts = (THING_READERS.get(kindOf(reservation)) ?? THING_READERS.get(kindOf(thing)))?.(
     thing,
     reservation,
@@ -67,15 +85,14 @@ function findingsOf(thing: SchemaItem, reservation: SchemaItem, printedTimes?: (
   if (!facts) return [];
   const timeNamed = (names: string[], zone: string | undefined) => {
     const written = reservation.time(...names) ?? thing.time(...names);
-    // A system that has only the date of a stay or a visit writes midnight.
-    const isOnlyDate = written && timeOf(written.wall) === "00:00" && !facts.origin;
-    return (
-      written &&
-      localTime(isOnlyDate ? { wall: dateOf(written.wall) } : written, zone, {
-        trustsInstant: false,
-        printedTimes,
-      })
-    );
+    if (!written) return spelledOutTime(reservation.text(...names) ?? thing.text(...names), today);
+    // A system that has only the date of a stay or a visit writes midnight. In UTC that is also a concert's hour.
+    const isOnlyDate =
+      timeOf(written.wall) === "00:00" && (facts.type === "hotel" || !(facts.origin || written.isUtc));
+    return localTime(isOnlyDate ? { wall: dateOf(written.wall) } : written, zone, {
+      trustsInstant: false,
+      printedTimes,
+    });
   };
   const [start, boarding] = [STARTS, ["boardingTime"]].map((names) => timeNamed(names, facts.startZone));
   const end = timeNamed(ENDS, facts.endZone);
@@ -96,17 +113,17 @@ function findingsOf(thing: SchemaItem, reservation: SchemaItem, printedTimes?: (
   ];
 }
 
-/** The reservations in schema.org markup. `printedTimes` settles times whose offset is not their place's. */
-export function markupFindings(json: unknown, printedTimes?: () => string[]): Finding[] {
+/** The reservations in schema.org markup. */
+export function markupFindings(json: unknown, surroundings: Surroundings): Finding[] {
   const items = allItems(json);
   const reserved = items
     .filter(({ type }) => type.endsWith("Reservation"))
     .flatMap((reservation) => reservation.items("reservationFor").map((thing) => ({ thing, reservation })));
   checkBookingCount(reserved.length);
   if (reserved.length > 0)
-    return reserved.flatMap(({ thing, reservation }) => findingsOf(thing, reservation, printedTimes));
+    return reserved.flatMap(({ thing, reservation }) => findingsOf(thing, reservation, surroundings));
   // A page about one concert is worth offering. A list of them is an advert.
   const [only, ...others] = items.filter((item) => THING_READERS.has(kindOf(item)));
   if (!only || others.length > 0) return [];
-  return findingsOf(only, schemaItem({}), printedTimes).map((finding) => withDoubt(finding, UNBOOKED_DOUBT));
+  return findingsOf(only, schemaItem({}), surroundings).map((finding) => withDoubt(finding, UNBOOKED_DOUBT));
 }

@@ -2,8 +2,8 @@ import type { Doubt } from "../../domain/intake/finding";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { dateOf, type IsoDate, timeOf } from "../../domain/time/dates";
 import { localTime } from "../local-time";
-import { datesIn, timesIn } from "../short-values";
 import { asLine } from "../spelling";
+import { datesIn, timesIn } from "../text/short-text";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { parseWrittenTime } from "../written-time";
 

@@ -44,7 +44,7 @@ export function passFindings(opened: OpenedPass, today: IsoDate): Finding[] {
       codeLeg?.startZone,
     endZone: taggedZone(tags.destinationLocationTimeZone) ?? codeLeg?.endZone,
   });
-  const startZone = placed.startZone ?? zoneNear(Number(textOf(latitude)), Number(textOf(longitude)));
+  const startZone = placed.startZone ?? zoneNear(Number(textOf(latitude)), Number(textOf(longitude)), anchor);
   const subject = { ...what, startZone, endZone: isJourney(what) ? placed.endZone : startZone };
   const when = passTimes(sources, subject, relevant, relevant || !codeLeg ? anchor : dateOf(codeLeg.start));
   if (!when) return legs;

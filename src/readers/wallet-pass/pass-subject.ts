@@ -4,10 +4,10 @@ import { airportByCode, airportPlace } from "../../domain/places/airports";
 import type { Place } from "../../domain/records/event";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { type JsonObject, objectOf, textOf } from "../loose-json";
-import { referenceIn, timesIn } from "../short-values";
 import { flightNumber, moneyOf, personName, seatInCoach, seatInHall } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
+import { referenceIn, timesIn } from "../text/short-text";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { fieldsMeaning, firstValue, type MeaningfulField, passText } from "./pass-fields";
 
