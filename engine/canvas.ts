@@ -32,9 +32,15 @@ export function discard(canvas: Size): void {
 
 /** Uses the surface up. */
 export function takePixels(surface: Surface): ImageData {
-  const pixels = surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height);
+  const { data, width, height, colorSpace } = surface.getImageData(
+    0,
+    0,
+    surface.canvas.width,
+    surface.canvas.height,
+  );
   discard(surface.canvas);
-  return pixels;
+  // A plain object: the real one's members are native calls, too slow to make for every pixel.
+  return { data, width, height, colorSpace };
 }
 
 /** Uses the surface up. */
