@@ -1,7 +1,7 @@
-import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { type Contents, type FileAttachment, filesIn } from "../domain/backup/contents";
 import { claimedExtension, type FileType, sniffFile } from "../domain/documents/file-type";
 import { checkFileSize } from "../domain/documents/limits";
+import { pacer } from "../domain/pace";
 import { Refusal } from "../domain/refusal";
 import type { Task } from "../domain/task";
 import { isoInstant } from "../domain/time/dates";
@@ -10,7 +10,7 @@ import type { ByteSource } from "../ports/file-store";
 import { MANIFEST_NAME, manifestFolders, plainEntryName } from "./entry-names";
 import { InvalidExport, refusePastLimits } from "./invalid-export";
 import { totalSize } from "./limits";
-import { pacer } from "./pace";
+import { decodeManifest } from "./manifest-json";
 import { readManifest } from "./read-manifest";
 import { readZip, type ZipEntry } from "./read-zip";
 
@@ -21,15 +21,6 @@ export interface OpenArchive {
   contents: Contents;
   /** Unpacks and checks one file after another. */
   unpackFiles(take: FileTaker, task: Task): Promise<void>;
-}
-
-/** Strictly, since a manifest saved in an old code page would otherwise import with garbled names. */
-function manifestText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new InvalidExport(`Its ${MANIFEST_NAME} is not UTF-8 text.`);
-  }
 }
 
 /** Holds an imported file to a rule for attached ones. */
@@ -72,8 +63,8 @@ export async function openArchive(source: ByteSource, clock: Clock, task: Task):
   const find = entryFinder(entries);
   const manifest = find(MANIFEST_NAME);
   refusePastLimits({ manifestBytes: manifest.size });
-  const text = manifestText(await manifest.unpack(new Uint8Array(manifest.size), pace));
-  const contents = await readManifest(text, isoInstant(clock.now()), pace);
+  const written = decodeManifest(await manifest.unpack(new Uint8Array(manifest.size), pace));
+  const contents = await readManifest(written, isoInstant(clock.now()), pace);
 
   const files = filesIn(contents).map((attachment) => ({ attachment, ...find(attachment.localPath) }));
   for (const { attachment, size } of files) {

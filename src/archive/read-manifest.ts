@@ -1,11 +1,11 @@
 import { MAX_ALERTS_PER_EVENT } from "../domain/alerts/event-alerts";
 import type { Contents } from "../domain/backup/contents";
+import type { Pace } from "../domain/pace";
 import { InstantText } from "../domain/records/fields";
 import { emptyTripRecord, type TripRecord, VAULT_ID, type Vault } from "../domain/records/library";
 import { reasonOf } from "../domain/refusal";
 import { MANIFEST_NAME } from "./entry-names";
 import { InvalidExport, refusePastLimits } from "./invalid-export";
-import type { Pace } from "./pace";
 import * as records from "./read-records";
 import { FORMAT_VERSION } from "./write-manifest";
 import { isWritten, type Written, withoutNulls } from "./written-forms";
@@ -19,8 +19,7 @@ function at<Result>(place: string, read: () => Result): Result {
   }
 }
 
-function parseManifest(text: string): Written {
-  const manifest: unknown = at(`${MANIFEST_NAME} is not valid JSON`, () => JSON.parse(text));
+function checkOutline(manifest: unknown): Written {
   if (!isWritten(manifest) || manifest.formatVersion === undefined)
     throw new InvalidExport(`Its ${MANIFEST_NAME} has no formatVersion.`);
   const { formatVersion } = manifest;
@@ -43,8 +42,8 @@ function follow<Target>(targets: Map<string, Target>, field: string, id: string)
 }
 
 /** Checks every record and reference. Each attachment's `localPath` is still the name of its entry. */
-export async function readManifest(text: string, now: string, pace: Pace): Promise<Contents> {
-  const manifest = parseManifest(text);
+export async function readManifest(parsed: unknown, now: string, pace: Pace): Promise<Contents> {
+  const manifest = checkOutline(parsed);
 
   async function readList<Item extends { id: string }>(
     name: string,

@@ -8,6 +8,7 @@ import {
   Reader,
   ZipReader,
 } from "@zip.js/zip.js/index-native.js";
+import type { Pace } from "../domain/pace";
 import { Refusal, reasonOf } from "../domain/refusal";
 import { Cancelled } from "../domain/task";
 import { isFinderLitter } from "../domain/zip/finder-litter";
@@ -15,7 +16,6 @@ import type { ByteSource } from "../ports/file-store";
 import { plainEntryName } from "./entry-names";
 import { InvalidExport, refusePastLimits } from "./invalid-export";
 import { CHUNK_BYTES } from "./limits";
-import type { Pace } from "./pace";
 
 // The "native" build inflates in plain JavaScript where the platform cannot, as on Hermes.
 configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });

@@ -1,5 +1,6 @@
 import { type Contents, filesIn, mapAttachments } from "../domain/backup/contents";
 import { claimedExtension } from "../domain/documents/file-type";
+import { type Pace, pacer } from "../domain/pace";
 import type { Attachment } from "../domain/records/attachment";
 import { Refusal } from "../domain/refusal";
 import { stopIfCancelled, type Task } from "../domain/task";
@@ -9,7 +10,7 @@ import type { Services } from "../ports/services";
 import { FILES_FOLDER, MANIFEST_NAME } from "./entry-names";
 import { InvalidExport } from "./invalid-export";
 import { limitPassed, totalSize } from "./limits";
-import { type Pace, pacer } from "./pace";
+import { encodeManifest } from "./manifest-json";
 import { readManifest } from "./read-manifest";
 import { writeManifest } from "./write-manifest";
 import { type NamedSource, writeZip } from "./write-zip";
@@ -42,8 +43,8 @@ export async function writeArchive(services: Writer, name: string, contents: Con
   const now = clock.now();
   const pace = pacer(clock, task);
   const { listed, entries: files, lost } = await gatherFiles(services, contents, pace);
-  const text = writeManifest(listed, now);
-  const manifest = { name: MANIFEST_NAME, ...bytesSource(new TextEncoder().encode(text)) };
+  const records = writeManifest(listed, now);
+  const manifest = { name: MANIFEST_NAME, ...bytesSource(await encodeManifest(records, pace)) };
   const entries = [manifest, ...files];
   const unpackedBytes = totalSize(entries);
 
@@ -56,7 +57,7 @@ export async function writeArchive(services: Writer, name: string, contents: Con
   if (passed)
     throw new Refusal("This is too much for one export", `${passed} Export the trips one at a time.`);
   // The time to learn that a backup cannot be restored is while the records can still be put right.
-  await readManifest(text, isoInstant(now), pace).catch((error) => {
+  await readManifest(records, isoInstant(now), pace).catch((error) => {
     throw error instanceof InvalidExport
       ? new Refusal("Correct this record, then export again", error.detail)
       : error;

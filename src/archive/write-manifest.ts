@@ -3,16 +3,17 @@ import { attachmentsIn, type Contents } from "../domain/backup/contents";
 import { firstComeClaims, relinkTrip, relinkVault } from "../domain/backup/relink";
 import { type Instant, isoInstant } from "../domain/time/dates";
 import { readSettings } from "./read-records";
+import type { Written } from "./written-forms";
 
 export const FORMAT_VERSION = 1;
 
 /** Each attachment's `localPath` must already be the name of its entry. */
-export function writeManifest(contents: Contents, now: Instant): string {
+export function writeManifest(contents: Contents, now: Instant): Written {
   // An import refuses an id used twice or a dangling reference, so neither may get out.
   const claim = firstComeClaims();
   const trips = contents.trips.map((record) => relinkTrip(record, claim));
   const vault = relinkVault(contents.vault, claim);
-  return JSON.stringify({
+  return {
     formatVersion: FORMAT_VERSION,
     exportedAt: isoInstant(now),
     trips: trips.map(({ trip }, sortIndex) => ({ ...trip, sortIndex })),
@@ -29,5 +30,5 @@ export function writeManifest(contents: Contents, now: Instant): string {
       personalDocuments: vault.documents,
       settings: readSettings(contents.settings),
     }),
-  });
+  };
 }

@@ -1,8 +1,8 @@
+import type { Pace } from "../domain/pace";
 import { JSZip } from "../domain/zip/jszip";
 import type { ByteSource } from "../ports/file-store";
 import type { OutgoingFile } from "../ports/sharing";
 import { CHUNK_BYTES } from "./limits";
-import type { Pace } from "./pace";
 
 export interface NamedSource extends ByteSource {
   name: string;

@@ -1,5 +1,6 @@
 import { Immer } from "immer";
 import { GLANCE_KEY } from "../domain/gate/glance-key";
+import { pacer } from "../domain/pace";
 import type { Library } from "../domain/records/library";
 import { isoInstant } from "../domain/time/dates";
 import type { Ledger } from "./ledger";
@@ -48,7 +49,7 @@ export async function applyRecipe(ledger: Ledger, recipe: Recipe, staged?: Stage
   const touchesRecords = changed.trips !== before.trips || changed.vault !== before.vault;
   const library = touchesRecords ? { ...changed, changedAt: isoInstant(clock.now()) } : changed;
   const revision = root.revision + 1;
-  const plan = planCommit(ledger.parts, library, revision, staged?.paths);
+  const plan = await planCommit(ledger.parts, library, revision, pacer(clock, {}), staged?.paths);
   try {
     await keyValues.setMany(plan.writes);
     await keepGlanceTrue(ledger, library, async () => {

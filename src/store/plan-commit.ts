@@ -1,4 +1,5 @@
 import { derivedFolderOf } from "../domain/documents/paths";
+import type { Pace } from "../domain/pace";
 import type { Library } from "../domain/records/library";
 import { seal } from "./envelope";
 import { filesOf, nameOfKey, type Part, parsePart, partKey, splitLibrary } from "./parts";
@@ -11,15 +12,19 @@ export interface CommitPlan {
   doomedFiles: string[];
 }
 
+// An everyday save never waits for a timer. A whole restore lets the screen draw.
+const PARTS_IN_ONE_GO = 10;
+
 export const withDerived = (path: string): string[] => [path, derivedFolderOf(path)];
 
 /** What must be written and deleted to get from the stored parts to `library`. */
-export function planCommit(
+export async function planCommit(
   stored: ReadonlyMap<string, Part>,
   library: Library,
   revision: number,
+  pace: Pace,
   stagedFiles: string[] = [],
-): CommitPlan {
+): Promise<CommitPlan> {
   const keyByName = new Map([...stored.keys()].map((key) => [nameOfKey(key), key]));
   const parts = new Map<string, Part>();
   const writes: CommitPlan["writes"] = [];
@@ -35,6 +40,7 @@ export function planCommit(
     const key = partKey(name, revision);
     parts.set(key, part);
     writes.push([key, text]);
+    if (writes.length > PARTS_IN_ONE_GO) await pace();
   }
   const replaced = [...stored].filter(([key]) => !parts.has(key));
   const droppedFiles = new Set([...stagedFiles, ...replaced.flatMap(([, part]) => filesOf(part))]);

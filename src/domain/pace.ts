@@ -1,6 +1,6 @@
-import { formatSize } from "../domain/documents/limits";
-import { breathe, stopIfCancelled, type Task } from "../domain/task";
-import type { Clock } from "../ports/clock";
+import { formatSize } from "./documents/limits";
+import { breathe, stopIfCancelled, type Task } from "./task";
+import type { Instant } from "./time/dates";
 
 /** Awaited between small steps of long work. It stops cancelled work, and lets the screen draw now and then. */
 export type Pace = (bytesDone?: number) => Promise<void>;
@@ -9,7 +9,7 @@ const WORK_MS = { least: 30, most: 3000 };
 const WORK_PER_PAUSE = 4;
 
 /** With `totalBytes` it reports progress too. */
-export function pacer(clock: Clock, task: Task, totalBytes = 0): Pace {
+export function pacer(clock: { now(): Instant }, task: Task, totalBytes = 0): Pace {
   let done = 0;
   let pauseAt = clock.now() + WORK_MS.least;
   return async (bytesDone = 0) => {
