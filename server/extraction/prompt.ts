@@ -3,7 +3,7 @@ import { EVENT_TYPES, OTHER_KINDS } from "../../src/domain/records/event";
 import type { IsoDate } from "../../src/domain/time/dates";
 
 // Strict mode wants every property required and no others allowed, so what is unknown must be null.
-// Lengths and ranges are left to our own validation, because providers differ on them.
+// Values are left to our own validation: a pattern only makes a weak model dress its mistake up as a date.
 const record = (properties: Record<string, object>) => ({
   type: "object",
   properties,
@@ -13,8 +13,6 @@ const record = (properties: Record<string, object>) => ({
 const orNull = (schema: object) => ({ anyOf: [schema, { type: "null" }] });
 const text = { type: "string" };
 const number = { type: "number" };
-// Left free, a small model writes a time without its date.
-const localTime = orNull({ ...text, pattern: "^[0-9]{4}-[0-9]{2}-[0-9]{2}(T[0-9]{2}:[0-9]{2})?$" });
 const place = orNull(record({ name: text, code: orNull(text) }));
 
 const event: Record<keyof AiDraftEvent, object> = {
@@ -24,9 +22,9 @@ const event: Record<keyof AiDraftEvent, object> = {
   number: orNull(text),
   origin: place,
   destination: place,
-  startAt: localTime,
+  startAt: text,
   startTimeZone: orNull(text),
-  endAt: localTime,
+  endAt: orNull(text),
   endTimeZone: orNull(text),
   seat: orNull(text),
   bookingRef: orNull(text),
