@@ -12,7 +12,7 @@ import {
 import { tripReminders } from "./trip-reminders";
 
 /** iOS keeps 64 and silently drops the rest. */
-export const MAX_ARMED = 50;
+const MAX_ARMED = 50;
 
 /** All that the records call for: still to come, or so recent that the system may yet deliver it. */
 export function wantedReminders({ trips, vault }: Library, now: Instant): Reminder[] {

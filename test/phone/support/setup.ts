@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { AppState, Dimensions, Linking, NativeModules, Platform } from "react-native";
 import * as device from "./native-device";
 import { makeDiskStrict, resetDisk } from "./native-disk";
+import { center, notificationModules } from "./native-notifications";
 import { dateTimeDialog, ExpoDocumentPicker, RNCImageCropPicker } from "./native-pickers";
 import * as sharing from "./native-sharing";
 import { events, phone } from "./phone";
@@ -22,8 +23,7 @@ const expoModules = {
   ...expoSharing,
   ExpoDocumentPicker,
   ExpoGo: null,
-  ExpoNotificationChannelManager: {},
-  ExpoNotificationChannelGroupManager: {},
+  ...notificationModules,
 };
 
 Object.assign(globalThis.expo.modules, expoModules);
@@ -64,5 +64,6 @@ makeDiskStrict();
 
 beforeEach(() => {
   phone.reset();
+  center.reset();
   resetDisk();
 });
