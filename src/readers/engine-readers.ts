@@ -45,7 +45,11 @@ export const readPdf: Reader = async (bytes, context) => {
   if (!text) problems.push("This PDF is a scan, so only its codes can be read");
   if (pages.length < pdf.pages.length)
     problems.push(`Only the first ${pages.length} of its ${pdf.pages.length} pages were read`);
-  const { barcodes, stated } = codesLayer(codes, context);
-  const travelDay = stated?.[0] && dateOf(stated[0].start);
-  return { barcodes, stated, printed: readText(pages, { ...context, travelDay }), text, problems };
+  const { barcodes, stated: legs = [] } = codesLayer(codes, context);
+  const travelDay = legs[0] && dateOf(legs[0].start);
+  const printed = readText(pages, { ...context, travelDay });
+  // A rail code holds the ticket's own number. The traveler is asked for the reference that is printed.
+  const bookingRef = printed.find((finding) => finding.bookingRef)?.bookingRef;
+  const stated = legs.map((leg) => (leg.type === "train" && bookingRef ? { ...leg, bookingRef } : leg));
+  return { barcodes, stated, printed, text, problems };
 };

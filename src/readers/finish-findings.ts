@@ -3,7 +3,7 @@ import { type Finding, hasDoubt, withDoubt } from "../domain/intake/finding";
 import { withoutBlanks } from "../domain/intake/merge-pair";
 import { airportByCode, airportPlace } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
-import { addDays, DAY_MS, dateOf, hasTime, MINUTE_MS, timeOf } from "../domain/time/dates";
+import { addDays, DAY_MS, dateOf, daysBetween, hasTime, MINUTE_MS, timeOf } from "../domain/time/dates";
 import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
 import { zonesOf } from "./place-zones";
 import { asLine } from "./spelling";
@@ -53,6 +53,12 @@ function withEndAfterStart(finding: Finding): Finding {
     { ...finding, end: undefined },
     { about: "time", reason: "It would end before it starts, so its end was left out." },
   );
+}
+
+function withoutStrayBoarding({ boarding, ...finding }: Finding): Finding {
+  return boarding && [0, 1].includes(daysBetween(boarding, finding.start))
+    ? { ...finding, boarding }
+    : finding;
 }
 
 function withFlightTimeChecked(finding: Finding): Finding {
@@ -113,6 +119,7 @@ export function finishFindings(findings: readonly Finding[]): Finding[] {
     .map(withPlaces)
     .map(withZoneChecked)
     .map(withEndAfterStart)
+    .map(withoutStrayBoarding)
     .map(withFlightTimeChecked)
     .map(withClockChangeChecked)
     .map(withoutBlanks);

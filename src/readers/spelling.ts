@@ -24,6 +24,12 @@ export function personName(written: string): string | undefined {
   return capitalized(singleSpaced(`${given} ${family}`)) || undefined;
 }
 
+/** One traveler, as a finding lists them. */
+export function partyOf(written = ""): string[] | undefined {
+  const name = personName(written);
+  return name ? [name] : undefined;
+}
+
 /** `LH717` for `LH 0717`, and for `717` with its carrier. Nothing when it is no flight number. */
 export function flightNumber(written = "", carrier = ""): string | undefined {
   const number = singleSpaced(written).toUpperCase();

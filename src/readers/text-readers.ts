@@ -18,7 +18,7 @@ import { readText } from "./text/read-text";
 import { timesIn } from "./text/short-text";
 
 const MARKED_UP_FRAGMENT = /<script[^<>]*ld\+json|\sitemscope[\s=>]/i;
-const CODE_LINE = /^(M\d|i[01]CV|e[A-Z]{3}).{50,}/gm;
+const CODE_LINE = /^(M\d|i[01]CV|e[A-Z]{3}).{45,}/gm;
 
 /** Pictures that are written into the page itself, as a ticket's code often is. */
 const embeddedPictures = (page: HtmlDocument): NamedFile[] =>

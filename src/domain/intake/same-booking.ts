@@ -128,7 +128,7 @@ export function mayBeSameBooking(a: Booking, b: Booking): boolean {
   if (!isSameDay(a, b)) return false;
   const { time, from, to, number } = compare(a, b);
   if (categoryOf(a) !== categoryOf(b)) return Boolean(time && !isStay(a) && !isStay(b));
-  if (!isJourney(a)) return true;
+  if (!isJourney(a) || (number && time !== false && !placesAgree(a.destination, b.origin))) return true;
   const agreements = [time, from, to, number];
   return agreements.filter((it) => it === false).length <= agreements.filter((it) => it).length / 2;
 }

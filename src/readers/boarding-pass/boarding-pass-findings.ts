@@ -2,6 +2,7 @@ import type { Doubt, Finding } from "../../domain/intake/finding";
 import { airportByCode } from "../../domain/places/airports";
 import type { IsoDate } from "../../domain/time/dates";
 import { dayOfYear, inferYear, issueDate } from "../infer-year";
+import { partyOf } from "../spelling";
 import { statedFinding } from "../stated-finding";
 import type { BoardingPass } from "./parse-boarding-pass";
 
@@ -26,7 +27,7 @@ export function boardingPassFindings({ traveler, legs, issued }: BoardingPass, t
         start: departure.date,
         origin: { name: from, code: from },
         destination: { name: to, code: to },
-        travelers: traveler ? [traveler] : undefined,
+        travelers: partyOf(traveler),
       },
       departure.doubt,
       station ? stationDoubt(station) : undefined,

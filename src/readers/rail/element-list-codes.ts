@@ -1,8 +1,8 @@
-// Plain-text codes with fields of fixed width, used on French, Channel and Benelux high-speed trains.
+// Codes with text fields of fixed width, used on French, Channel and Benelux trains.
 import { latin1toString } from "@exodus/bytes/single-byte.js";
 import { type IsoDate, makeDate } from "../../domain/time/dates";
 import { dayOfYear, inferYear, issueDate } from "../infer-year";
-import { personName, seatInCoach, withoutLeadingZeros } from "../spelling";
+import { partyOf, seatInCoach, withoutLeadingZeros } from "../spelling";
 import { type RailTicket, railLeg } from "./rail-ticket";
 
 // The reference, then the last digit of the year and the day of issue.
@@ -12,6 +12,10 @@ const ERA_LEG = /([A-Z]{5})([A-Z]{5})([\d ]{6}).{4}(\d{3})(.{3})(.{3})/g;
 // The reference, a leg, its day and month, the family and given names, and a connecting leg.
 const FRENCH_TICKET = /^i[01]CV([A-Z\d]{6}).{23}(.{15})(\d\d)\/(\d\d).{19}(.{19})(.{19}).{6}(.*)/;
 const FRENCH_LEG = /^([A-Z]{5})([A-Z]{5})(.{5})/;
+
+// After a signature: the ticket's number, its stations, and the day, month and year of travel.
+const FRENCH_REGIONAL =
+  /^2200[\s\S]{256}00T1\d{4}(\d{9})([A-Z]{5})([A-Z]{5}).{56}(\d\d)(\d\d)(\d{4}).{25}(.{19})(.{19})/;
 
 /** The Element List Barcode of the EU's railway agency (TAP TSI B.12). */
 export function readElementList(code: Uint8Array, today: IsoDate): RailTicket | undefined {
@@ -34,13 +38,24 @@ export function readElementList(code: Uint8Array, today: IsoDate): RailTicket | 
   return legs.length > 0 ? { legs } : undefined;
 }
 
-/** Its French sibling, the e-billet. */
+export function readFrenchRegional(code: Uint8Array): RailTicket | undefined {
+  const [, bookingRef, from, to, day, month, year, family, given] =
+    FRENCH_REGIONAL.exec(latin1toString(code)) ?? [];
+  const start = makeDate(Number(year), Number(month), Number(day));
+  if (!start) return undefined;
+  return {
+    travelers: partyOf(`${given} ${family}`),
+    legs: [railLeg({ code: from }, { code: to }, { start, bookingRef })],
+  };
+}
+
+/** The long-distance e-billet. */
 export function readFrenchTicket(code: Uint8Array, today: IsoDate): RailTicket | undefined {
   const [, bookingRef, first = "", day, month, family, given, connection = ""] =
     FRENCH_TICKET.exec(latin1toString(code)) ?? [];
   const start = inferYear((year) => makeDate(year, Number(month), Number(day)), today);
   if (!start) return undefined;
-  const traveler = personName(`${given} ${family}`);
+
   const legs = [first, connection].flatMap((leg) => {
     const [, from, to, train] = FRENCH_LEG.exec(leg) ?? [];
     if (!train) return [];
@@ -51,5 +66,5 @@ export function readFrenchTicket(code: Uint8Array, today: IsoDate): RailTicket |
       start.doubt,
     );
   });
-  return { travelers: traveler ? [traveler] : undefined, legs };
+  return { travelers: partyOf(`${given} ${family}`), legs };
 }

@@ -72,8 +72,12 @@ function between(from: Station, to: Station, trains: Finding[]): Finding[] {
 function openLegs(ticket: OpenTicket, issuedOn: IsoDate): Finding[] {
   const [from, to] = endsOf(ticket, ticket.stationTable);
   const start = addDays(issuedOn, ticket.validFromDay ?? 0);
+  const { validDays = 0, tariffs } = ticket;
+  // A day ticket for a region has a name in place of a route. A season ticket is no journey.
+  const title =
+    from.name || from.code || validDays > 1 ? undefined : (tariffs?.[0]?.description ?? "Day ticket");
   const wholeRoute =
-    from.name || from.code ? [railLeg(from, to, { start }, openDateDoubt(ticket.validDays ?? 0))] : [];
+    from.name || from.code || title ? [railLeg(from, to, { start, title }, openDateDoubt(validDays))] : [];
   const outbound = linkedTrains(ticket, issuedOn);
   const inbound = linkedTrains(ticket.returnRoute, issuedOn);
   return [...(outbound.length > 0 ? between(from, to, outbound) : wholeRoute), ...between(to, from, inbound)];

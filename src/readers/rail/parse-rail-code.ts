@@ -1,12 +1,19 @@
 import type { IsoDate } from "../../domain/time/dates";
 import { attempt } from "../attempt";
 import { LIMITS } from "../limits";
-import { readElementList, readFrenchTicket } from "./element-list-codes";
+import { readElementList, readFrenchRegional, readFrenchTicket } from "./element-list-codes";
 import type { RailTicket } from "./rail-ticket";
 import { readSmallStructured } from "./small-structured-code";
 import { readUic918, readUicDynamic } from "./uic-envelopes";
 
-const FORMATS = [readUic918, readUicDynamic, readSmallStructured, readElementList, readFrenchTicket];
+const FORMATS = [
+  readUic918,
+  readUicDynamic,
+  readSmallStructured,
+  readElementList,
+  readFrenchRegional,
+  readFrenchTicket,
+];
 
 /** Nothing when the bytes are in no rail format that we know. Signatures are not checked. */
 export function parseRailCode(code: Uint8Array, today: IsoDate): RailTicket | undefined {

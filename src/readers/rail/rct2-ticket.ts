@@ -20,7 +20,12 @@ const COLUMNS = {
 } as const;
 
 const DAY_AND_TIME = /^(\d\d)[./-](\d\d)(?:\S* ([01]\d|2[0-3])[.:h]([0-5]\d))?/;
-const FULL_DATE = /\b(\d\d)[./](\d\d)[./](?:20)?(\d\d)\b/g;
+const FULL_DATE = /(\d\d)[./](\d\d)[./](?:20)?(\d\d)/g;
+
+export const fullDatesIn = (text: string): IsoDate[] =>
+  [...text.matchAll(FULL_DATE)].flatMap(
+    ([, day, month, year]) => makeDate(Number(`20${year}`), Number(month), Number(day)) ?? [],
+  );
 
 /** A field that runs across the ticket is split at its wide gaps. Stars fill what is left empty. */
 const cellsOf = (fields: LayoutField[]): LayoutField[] =>
@@ -50,9 +55,7 @@ export function readRct2(fields: LayoutField[], today: IsoDate, issuedOn?: IsoDa
     );
 
   const validity = ROWS.validity.map((row) => textAt(row, COLUMNS.left)).join(" ");
-  const [validFrom, validUntil] = [...validity.matchAll(FULL_DATE)].map(([, day, month, year]) =>
-    makeDate(Number(`20${year}`), Number(month), Number(day)),
-  );
+  const [validFrom, validUntil] = fullDatesIn(validity);
 
   const legAt = (row: number, isOutbound: boolean): Finding[] => {
     const [from, to] = [{ name: textAt(row, COLUMNS.from) }, { name: textAt(row, COLUMNS.to) }];

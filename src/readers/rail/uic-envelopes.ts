@@ -1,5 +1,6 @@
 import { latin1toString } from "@exodus/bytes/single-byte.js";
 import { unzlibSync } from "fflate";
+import type { Finding } from "../../domain/intake/finding";
 import { type IsoDate, makeDate } from "../../domain/time/dates";
 import { attempt } from "../attempt";
 import { textOf } from "../loose-json";
@@ -7,12 +8,13 @@ import { bitReader } from "./bit-reader";
 import { company, numberOrText } from "./fcb-common-types";
 import { readFcb } from "./fcb-ticket";
 import { ascii, list, octets, range, sequence, unread } from "./packed-encoding";
-import type { RailTicket } from "./rail-ticket";
-import { readRct2 } from "./rct2-ticket";
+import { type RailTicket, railLeg } from "./rail-ticket";
+import { fullDatesIn, readRct2 } from "./rct2-ticket";
 import { parseTicketLayout } from "./ticket-layout";
 
 // The compressed records follow the issuer, its key, a signature whose size goes by version, and their length.
 const RECORDS_START = new Map([
+  ["OTI01", 68],
   ["#UT01", 68],
   ["#UT02", 82],
 ]);
@@ -20,6 +22,8 @@ const RECORD_HEADER_LENGTH = 12;
 const RECORD_HEADER = /^(.{6})(\d\d)(\d{4})$/;
 // The issuer, the ticket's key, and the day, month and year of issue.
 const HEAD_RECORD = /^.{4}(.{20})(\d\d)(\d\d)(20\d\d)/;
+
+const TICKET_IN_ORDER = /-\d$/;
 
 function recordsIn(data: Uint8Array) {
   const records = new Map<string, { version: number; bytes: Uint8Array }>();
@@ -36,11 +40,19 @@ function recordsIn(data: Uint8Array) {
   return records;
 }
 
+/** A railway's own records have no common layout, but most spell out the first day of validity. */
+function legFromOwnRecords(data: Uint8Array, issuedOn = ""): Finding[] {
+  const start = fullDatesIn(latin1toString(data)).find((date) => date >= issuedOn);
+  const reason = "The ticket's code is in its railway's own format, so this date is a guess.";
+  return start ? [railLeg({}, {}, { start }, { about: "reading", reason })] : [];
+}
+
 /** UIC 918.3: signed, compressed records, of which the flexible content is preferred to the printed layout. */
 export function readUic918(code: Uint8Array, today: IsoDate): RailTicket | undefined {
   const start = RECORDS_START.get(latin1toString(code.subarray(0, 5)));
   if (!start) return undefined;
-  const records = recordsIn(attempt(() => unzlibSync(code.subarray(start))) ?? new Uint8Array());
+  const data = attempt(() => unzlibSync(code.subarray(start))) ?? new Uint8Array();
+  const records = recordsIn(data);
   const [head, flexible, layout] = ["U_HEAD", "U_FLEX", "U_TLAY"].map((name) => records.get(name));
   const [, key = "", day, month, year] = HEAD_RECORD.exec(head ? latin1toString(head.bytes) : "") ?? [];
   const issuedOn = makeDate(Number(year), Number(month), Number(day));
@@ -48,10 +60,15 @@ export function readUic918(code: Uint8Array, today: IsoDate): RailTicket | undef
   const content = flexible && attempt(() => readFcb(flexible.bytes, flexible.version));
   const { standard, fields = [] } = layout ? parseTicketLayout(layout.bytes) : {};
   const printed = standard === "RCT2" ? readRct2(fields, today, issuedOn) : undefined;
-  const legs = content?.legs.length ? content.legs : (printed?.legs ?? []);
+  const legs = content?.legs.length
+    ? content.legs
+    : (printed?.legs ?? (content ? [] : legFromOwnRecords(data, issuedOn)));
   return {
     travelers: content?.travelers?.length ? content.travelers : printed?.travelers,
-    legs: legs.map((leg) => ({ ...leg, bookingRef: textOf(leg.bookingRef, key.split("\0")[0]) })),
+    legs: legs.map((leg) => ({
+      ...leg,
+      bookingRef: textOf(leg.bookingRef, key.split("\0")[0]?.trim().replace(TICKET_IN_ORDER, "")),
+    })),
   };
 }
 

@@ -4,7 +4,7 @@ import { airportByCode, airportPlace } from "../../domain/places/airports";
 import type { Place } from "../../domain/records/event";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { type JsonObject, objectOf, textOf } from "../loose-json";
-import { flightNumber, moneyOf, personName, seatInCoach, seatInHall } from "../spelling";
+import { flightNumber, moneyOf, partyOf, seatInCoach, seatInHall } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
 import { referenceIn, timesIn } from "../text/short-text";
@@ -130,13 +130,13 @@ function holder({ pass, tags, codeLeg, fields }: PassSources): Partial<Subject> 
     fields.filter(({ meanings }) => meanings.length > 0 && meanings.every((it) => it === "traveler")),
     NAME,
   );
-  const traveler = personName(
+  const travelers = partyOf(
     textOf(
       `${textOf(givenName) ?? ""} ${textOf(familyName) ?? ""}`,
       tags.attendeeName,
       codeLeg?.travelers,
       printedName,
-    ) ?? "",
+    ),
   );
   const { seatNumber, seatRow, seatSection } = objectOf(tags.seats);
   const seat = seatInHall(
@@ -153,7 +153,7 @@ function holder({ pass, tags, codeLeg, fields }: PassSources): Partial<Subject> 
     CODE,
   );
   return {
-    travelers: traveler ? [traveler] : undefined,
+    travelers,
     seat: seatInCoach(seat, textOf(tags.carNumber, field("coach"))) ?? codeLeg?.seat,
     bookingRef:
       textOf(

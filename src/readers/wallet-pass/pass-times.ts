@@ -1,11 +1,12 @@
 import { categoryOf, type EventCategory, isJourney } from "../../domain/events/category";
 import type { Doubt } from "../../domain/intake/finding";
+import type { PassField } from "../../domain/tickets/wallet-pass";
 import { dateOf, daysBetween, type IsoDate, timeOf } from "../../domain/time/dates";
 import { type LocalTime, localTime } from "../local-time";
 import { objectOf, textOf } from "../loose-json";
 import type { Facts, Subject } from "../stated-finding";
 import { timesIn } from "../text/short-text";
-import type { Meaning } from "../text/vocabulary/meanings-in";
+import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { parseWrittenTime, type WrittenTime } from "../written-time";
 import { fieldsMeaning, type Moment, momentIn, passText } from "./pass-fields";
 import type { PassSources } from "./pass-subject";
@@ -31,6 +32,11 @@ const REMINDER_DOUBT: Doubt = {
   reason: "The pass states no start. This is when it asks to be shown, which may be earlier.",
 };
 
+const LABEL_DOUBT: Doubt = {
+  about: "reading",
+  reason: "The label on this date is not known, so it may not be the day of travel.",
+};
+
 const conflict = (a: string, b: string): Doubt => ({
   about: "conflict",
   reason: `The pass gives both ${a} and ${b}.`,
@@ -51,7 +57,10 @@ function printedMoments({ pass, fields }: PassSources, subject: Subject, near: I
     : [];
   const { startZone, endZone } = subject;
   const named = [...fieldsMeaning(fields, startRoles, OTHER_ROLES), ...departure];
-  const start = momentIn([...named, ...general, ...fieldsMeaning(fields, ["doors"])], near, startZone);
+  const isUnderstood = ({ label }: PassField) => !label || meaningsIn(label).length > 0;
+  const clear = [...named, ...general.filter(isUnderstood), ...fieldsMeaning(fields, ["doors"])];
+  const start = momentIn([...clear, ...general.filter(({ isOnBack }) => !isOnBack)], near, startZone);
+  if (start.date && !momentIn(clear, near, startZone).date) start.doubts = [...start.doubts, LABEL_DOUBT];
   // An airline's time with no label is as often boarding as departure.
   if (subject.type === "flight") start.time = momentIn(named, near, startZone).time;
   return {
@@ -74,7 +83,9 @@ function agreedDate(printed: Moment, { codeLeg }: PassSources, reminder: LocalTi
     (coded?.date === date && coded.doubts.length === 0);
   return {
     date,
-    doubts: doubts.filter(({ about }) => !isConfirmed || !["year", "day-month-order"].includes(about)),
+    doubts: doubts.filter(
+      ({ about }) => !isConfirmed || !["year", "day-month-order", "reading"].includes(about),
+    ),
   };
 }
 
