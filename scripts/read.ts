@@ -4,7 +4,7 @@ import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { checkFileSize } from "../src/domain/documents/limits";
-import { placeLabel } from "../src/domain/events/category";
+
 import type { Finding } from "../src/domain/intake/finding";
 import { lazy } from "../src/domain/lazy";
 import { reasonOf } from "../src/domain/refusal";
@@ -20,10 +20,14 @@ const engine: ReadingOptions["engine"] = {
   scanImage: async (bytes) => (await loadEngine()).scanImage(bytes),
 };
 
+// A flight to a city with several airports has no code.
+const stopOf = (type: Finding["type"], stop: Finding["origin"]) =>
+  type === "flight" ? stop?.code : stop?.name;
+
 const printable = ({ origin, destination, ...finding }: Finding) => ({
   ...finding,
-  from: origin && placeLabel(origin),
-  to: destination && placeLabel(destination),
+  from: stopOf(finding.type, origin),
+  to: stopOf(finding.type, destination),
 });
 
 async function main() {

@@ -39,6 +39,12 @@ export function flightNumber(written = "", carrier = ""): string | undefined {
   return match ? `${match[1]}${match[2]}` : undefined;
 }
 
+/** Everything shaped like a flight number, so also "A380" and "Q3 2027". */
+export const flightNumbersIn = (text: string): string[] =>
+  (text.match(/\b([A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}\b/g) ?? []).flatMap(
+    (written) => flightNumber(written) ?? [],
+  );
+
 /** "Coach 7, seat 45", or the seat alone. */
 export const seatInCoach = (seat: string | undefined, coach: string | undefined): string | undefined =>
   seat && coach

@@ -111,7 +111,7 @@ export function mergePair(first: Finding, second: Finding): Finding {
     type: typed.type,
     kind: typed.kind,
     start: fullerTime(timed.start, otherTimed.start) ?? date,
-    end: fullerTime(timed.end, otherTimed.end),
+    end: hasDoubt(a, "time") ? fullerTime(timed.end, otherTimed.end) : fullerTime(a.end, b.end),
     startZone: zoneOf("startZone"),
     endZone: zoneOf("endZone"),
     origin: fullerPlace(placed.origin, otherPlaced.origin),

@@ -13,6 +13,10 @@ const NOTE_DOUBT: Doubt = {
   about: "reading",
   reason: "This entry has no booking reference, and may only be a note.",
 };
+const REMINDER_DOUBT: Doubt = {
+  about: "time",
+  reason: "This entry seems to be a reminder to check in, so its time may not be the departure.",
+};
 const ARRIVAL_ZONE_DOUBT: Doubt = {
   about: "zone",
   reason: "This entry names no place, so it was put in the time zone of the arrival before it.",
@@ -86,7 +90,7 @@ export async function calendarFindings(
       ["checkIn", "checkOut", "pickUp", "dropOff"].includes(meaning),
     );
     for (const finding of entryFindings(entry, today)) {
-      findings.push(finding);
+      findings.push(edge === "checkIn" && isJourney(finding) ? withDoubt(finding, REMINDER_DOUBT) : finding);
       isClosing.push(isStay(finding) && (edge === "checkOut" || edge === "dropOff"));
     }
   }

@@ -85,7 +85,11 @@ function findingsOf(
   if (!facts) return [];
   const timeNamed = (names: string[], zone: string | undefined) => {
     const written = reservation.time(...names) ?? thing.time(...names);
-    if (!written) return spelledOutTime(reservation.text(...names) ?? thing.text(...names), today);
+    if (!written)
+      return spelledOutTime(
+        reservation.text(...names) ?? thing.text(...names),
+        dateOf((reservation.time(...STARTS, ...ENDS) ?? thing.time(...STARTS, ...ENDS))?.wall ?? today),
+      );
     // A system that has only the date of a stay or a visit writes midnight. In UTC that is also a concert's hour.
     const isOnlyDate =
       timeOf(written.wall) === "00:00" && (facts.type === "hotel" || !(facts.origin || written.isUtc));

@@ -140,6 +140,30 @@ describe("the printed layout", () => {
   });
 });
 
+test("a railway's own record gives its first date since the issue, as a guess", () => {
+  const head = record("U_HEAD01", `9999${"W8N2RD-2".padEnd(20)}2012202614300DEEN`);
+  expect(
+    parse(uicCode(head, record("9999XY01", "born 01.02.03 valid04.02.202705.02.2027"))).legs,
+  ).toMatchObject([{ start: "2027-02-04", bookingRef: "W8N2RD", doubts: [{ about: "reading" }] }]);
+});
+
+test("a French regional ticket", () => {
+  const fields = [
+    "2200",
+    "\n".repeat(256),
+    "00T10087",
+    "550123987",
+    "FRLPDFRGNB".padEnd(66),
+    "10052027".padEnd(33),
+    "BRANDT".padEnd(19),
+    "ZOE".padEnd(19),
+  ];
+  expect(parse(fields.join(""))).toMatchObject({
+    travelers: ["Zoe Brandt"],
+    legs: [{ start: "2027-05-10", origin: { code: "FRLPD" }, bookingRef: "550123987" }],
+  });
+});
+
 test("a small structured code", () => {
   const bits = (value, count) => value.toString(2).padStart(count, "0");
   const letters = (text, count) =>

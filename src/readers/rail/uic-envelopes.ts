@@ -23,6 +23,7 @@ const RECORD_HEADER = /^(.{6})(\d\d)(\d{4})$/;
 // The issuer, the ticket's key, and the day, month and year of issue.
 const HEAD_RECORD = /^.{4}(.{20})(\d\d)(\d\d)(20\d\d)/;
 
+const REFERENCE_IN_KEY = /^\w[\w-]+/;
 const TICKET_IN_ORDER = /-\d$/;
 
 function recordsIn(data: Uint8Array) {
@@ -67,7 +68,7 @@ export function readUic918(code: Uint8Array, today: IsoDate): RailTicket | undef
     travelers: content?.travelers?.length ? content.travelers : printed?.travelers,
     legs: legs.map((leg) => ({
       ...leg,
-      bookingRef: textOf(leg.bookingRef, key.split("\0")[0]?.trim().replace(TICKET_IN_ORDER, "")),
+      bookingRef: textOf(leg.bookingRef, REFERENCE_IN_KEY.exec(key)?.[0].replace(TICKET_IN_ORDER, "")),
     })),
   };
 }

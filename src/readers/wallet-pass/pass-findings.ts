@@ -1,5 +1,5 @@
 import { isJourney } from "../../domain/events/category";
-import type { Finding } from "../../domain/intake/finding";
+import type { Doubt, Finding } from "../../domain/intake/finding";
 import { dateOf, type IsoDate } from "../../domain/time/dates";
 import { knownZone } from "../../domain/time/zones";
 import { codeFindings } from "../describe-code";
@@ -11,6 +11,9 @@ import type { OpenedPass } from "./open-wallet-passes";
 import { meaningfulFields } from "./pass-fields";
 import { passSubject } from "./pass-subject";
 import { passTimes } from "./pass-times";
+
+// Issuers void a pass when it is used as well as when it is cancelled.
+const VOID_DOUBT: Doubt = { about: "reading", reason: "Its issuer has marked this pass as no longer valid." };
 
 /** Semantic tags stand on the pass itself, or on the field that shows the same value. */
 function semanticTags({ json, pass }: OpenedPass): JsonObject {
@@ -49,7 +52,7 @@ export function passFindings(opened: OpenedPass, today: IsoDate): Finding[] {
   const when = passTimes(sources, subject, relevant, relevant || !codeLeg ? anchor : dateOf(codeLeg.start));
   if (!when) return legs;
   return [
-    statedFinding({ ...subject, ...when.times }, ...when.doubts),
+    statedFinding({ ...subject, ...when.times }, ...when.doubts, pass.voided ? VOID_DOUBT : undefined),
     ...legs.filter((leg) => leg !== codeLeg),
   ];
 }

@@ -4,7 +4,7 @@ import { airportByCode, airportPlace } from "../../domain/places/airports";
 import type { Place } from "../../domain/records/event";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { type JsonObject, objectOf, textOf } from "../loose-json";
-import { flightNumber, moneyOf, partyOf, seatInCoach, seatInHall } from "../spelling";
+import { flightNumber, flightNumbersIn, moneyOf, partyOf, seatInCoach, seatInHall } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
 import { referenceIn, timesIn } from "../text/short-text";
@@ -44,6 +44,7 @@ function categoryOf({ pass, tags, codeLeg, fields }: PassSources) {
   return pass.style === "eventTicket" ||
     tags.eventName ||
     has("event", "doors", "start") ||
+    (has("admission") && has("date")) ||
     about.includes("admission")
     ? "event"
     : undefined;
@@ -85,7 +86,10 @@ function journey({ pass, tags, codeLeg, fields }: PassSources, isFlight: boolean
     origin: stop("departure", 0, ["from", "departure"], codeLeg?.origin),
     destination: stop("destination", 1, ["to", "arrival"], codeLeg?.destination),
     number: isFlight
-      ? (tagged ?? codeLeg?.number ?? flightNumber(printed))
+      ? (tagged ??
+        codeLeg?.number ??
+        flightNumber(printed) ??
+        flightNumbersIn(pass.description).find((number) => number.endsWith(printed ?? "")))
       : textOf(tags.vehicleNumber, printed, codeLeg?.number),
     terminal: textOf(
       tags.departureTerminal,
@@ -114,7 +118,7 @@ function visit({ pass, tags, fields }: PassSources, isStay: boolean): Partial<Su
   return {
     title: textOf(
       tags.eventName,
-      firstValue([...named, ...large].filter(({ shows }) => !shows)),
+      firstValue([...named, ...large].filter(({ shows, value }) => !shows && timesIn(value).length === 0)),
       isStay ? pass.organization : pass.description,
       pass.logoText,
     ),

@@ -34,13 +34,19 @@ const REMINDER_DOUBT: Doubt = {
 
 const LABEL_DOUBT: Doubt = {
   about: "reading",
-  reason: "The label on this date is not known, so it may not be the day of travel.",
+  reason: "The pass does not clearly label this date as the day of the journey or visit.",
 };
 
 const conflict = (a: string, b: string): Doubt => ({
   about: "conflict",
   reason: `The pass gives both ${a} and ${b}.`,
 });
+
+/** Space is short on a pass, so a label often holds a second value. */
+const bothHalves = <T extends PassField>(field: T): T[] => [
+  field,
+  { ...field, label: undefined, shows: undefined, value: field.label ?? "" },
+];
 
 function printedMoments({ pass, fields }: PassSources, subject: Subject, near: IsoDate) {
   const [startRoles, endRoles] = ROLES[categoryOf(subject)] ?? JOURNEY_ROLES;
@@ -49,17 +55,20 @@ function printedMoments({ pass, fields }: PassSources, subject: Subject, near: I
   // On the front, where every word counts, a date needs no label. The back is full of terms and opening hours.
   const general = [
     ...fieldsMeaning(unassigned, ["date", "time"]),
-    ...unassigned.filter(({ isOnBack }) => !isOnBack),
+    ...unassigned.filter(({ isOnBack }) => !isOnBack).flatMap(bothHalves),
   ];
   // A journey's two large fields pair each stop with its time, as the label or as the value.
-  const [departure = [], arrival = []] = isJourney(subject)
-    ? pass.fields.primary.map((field) => [field, { key: field.key, value: field.label ?? "" }])
-    : [];
+  const [departure = [], arrival = []] = isJourney(subject) ? pass.fields.primary.map(bothHalves) : [];
   const { startZone, endZone } = subject;
   const named = [...fieldsMeaning(fields, startRoles, OTHER_ROLES), ...departure];
   const isUnderstood = ({ label }: PassField) => !label || meaningsIn(label).length > 0;
   const clear = [...named, ...general.filter(isUnderstood), ...fieldsMeaning(fields, ["doors"])];
-  const start = momentIn([...clear, ...general.filter(({ isOnBack }) => !isOnBack)], near, startZone);
+  const validFrom = fieldsMeaning(fieldsMeaning(fields, ["aside"]), ["from", "start"]);
+  const start = momentIn(
+    [...clear, ...general.filter(({ isOnBack }) => !isOnBack), ...validFrom],
+    near,
+    startZone,
+  );
   if (start.date && !momentIn(clear, near, startZone).date) start.doubts = [...start.doubts, LABEL_DOUBT];
   // An airline's time with no label is as often boarding as departure.
   if (subject.type === "flight") start.time = momentIn(named, near, startZone).time;
