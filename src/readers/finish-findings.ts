@@ -5,6 +5,7 @@ import { airportByCode, airportPlace } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
 import { addDays, DAY_MS, dateOf, daysBetween, hasTime, MINUTE_MS, timeOf } from "../domain/time/dates";
 import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
+import { fromUtc, UTC_DOUBT } from "./local-time";
 import { zonesOf } from "./place-zones";
 import { asLine } from "./spelling";
 import { isPlausibleFlight } from "./text/legs/flight-time";
@@ -93,6 +94,17 @@ function withClockChangeChecked(finding: Finding): Finding {
   return finding;
 }
 
+/** Where only one end's place is known, its clocks are a better guess for the other than UTC's. */
+function withoutLoneUtc(finding: Finding): Finding {
+  const { start, end, startZone, endZone, doubts } = finding;
+  if (!end || !startZone || !endZone || (startZone === "UTC") === (endZone === "UTC")) return finding;
+  const moved =
+    startZone === "UTC"
+      ? { start: fromUtc(start, endZone), startZone: undefined }
+      : { end: fromUtc(end, startZone), endZone: undefined };
+  return { ...finding, ...moved, doubts: doubts?.filter((doubt) => doubt !== UTC_DOUBT) };
+}
+
 function withZoneChecked(finding: Finding): Finding {
   const { start, end, startZone, endZone } = finding;
   const lacksZone = (hasTime(start) && !startZone) || (end && hasTime(end) && !endZone);
@@ -117,6 +129,7 @@ export function finishFindings(findings: readonly Finding[]): Finding[] {
   return findings
     .map(withStorableText)
     .map(withPlaces)
+    .map(withoutLoneUtc)
     .map(withZoneChecked)
     .map(withEndAfterStart)
     .map(withoutStrayBoarding)

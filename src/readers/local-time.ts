@@ -16,10 +16,12 @@ interface Evidence {
   printedTimes?: () => string[];
 }
 
-const UTC_DOUBT: Doubt = {
+export const UTC_DOUBT: Doubt = {
   about: "time",
   reason: "The file does not say which time zone this is in, so its times are shown in UTC.",
 };
+
+export const fromUtc = (wall: string, zone: string): string => wallOf(stampAt(wallMs(wall), zone));
 
 /** What the clocks show at a place, for a time that may be written for other clocks or with a wrong offset. */
 export function localTime(

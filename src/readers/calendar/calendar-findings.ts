@@ -1,9 +1,10 @@
 import { categoryOf, isJourney, isStay } from "../../domain/events/category";
 import { type Doubt, type Finding, withDoubt } from "../../domain/intake/finding";
 import { isSameName } from "../../domain/intake/same-name";
-import { dateOf, hasTime, wallOf } from "../../domain/time/dates";
-import { instantOf, stampAt } from "../../domain/time/zones";
+import { dateOf, hasTime } from "../../domain/time/dates";
+import { instantOf } from "../../domain/time/zones";
 import type { ReadingContext } from "../layer";
+import { fromUtc } from "../local-time";
 import { statedFinding } from "../stated-finding";
 import { meaningsIn } from "../text/vocabulary/meanings-in";
 import type { CalendarEntry } from "./calendar-entries";
@@ -30,13 +31,13 @@ function inZoneOfLastArrival(finding: Finding, _at: number, all: Finding[]): Fin
     .filter((leg) => isJourney(leg) && startInstant(leg) < startInstant(finding))
     .pop()?.endZone;
   if (!zone || zone === "UTC") return finding;
-  const local = (at: string) => wallOf(stampAt(instantOf({ at, zone: "UTC" }), zone));
+
   const { doubts: _, ...facts } = finding;
   return statedFinding(
     {
       ...facts,
-      start: local(facts.start),
-      end: facts.end && local(facts.end),
+      start: fromUtc(facts.start, zone),
+      end: facts.end && fromUtc(facts.end, zone),
       startZone: zone,
       endZone: zone,
     },

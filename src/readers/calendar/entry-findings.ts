@@ -91,7 +91,7 @@ export function entryFindings(entry: CalendarEntry, today: IsoDate): Finding[] {
   } = hasTime(finding.start) ? { ...reading, start: dateOf(finding.start), end: undefined } : reading;
   return [
     mergePair(
-      finding,
+      { ...finding, end: details.end ?? finding.end },
       statedFinding(details, ...doubts.filter(({ about }) => about !== "time" || hasTime(details.start))),
     ),
   ];

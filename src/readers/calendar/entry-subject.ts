@@ -51,7 +51,8 @@ function vehicleOf(entry: CalendarEntry): EventCategory | undefined {
   if (!labelledIn(description, "to") && !ends.every(zoneOfPlace)) return undefined;
   const notes = openingLines(description).join("\n");
   const noted = meaningsIn(notes);
-  if (trainNumberIn(notes) || noted.includes("railway") || noted.includes("platform")) return "train";
+  if (trainNumberIn(notes) || noted.includes("railway") || labelledIn(description, "platform"))
+    return "train";
   return (
     VEHICLES.find((vehicle) => noted.includes(vehicle)) ??
     (ends.every((end) => /\([A-Z]{3}\)/.test(end)) ? "flight" : undefined)
@@ -87,7 +88,9 @@ function journeyOf(entry: CalendarEntry, isFlight: boolean, reading: Finding | u
       ? (coded?.[at] ?? airportNamed(name) ?? airportNamed(headlineRoute(location)[at] ?? ""))
       : undefined;
     const described = [reading?.origin, reading?.destination][at];
-    return described ?? (airport ? airportPlace(airport) : name ? { name } : undefined);
+    if (airport) return airportPlace(airport);
+    const isLabelled = !described?.code && labelledIn(description, "to") !== undefined;
+    return name && (isLabelled || !described) ? { name } : described;
   });
   const notes = openingLines(description).join("\n");
   const number = isFlight
