@@ -19,4 +19,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 300_000, watchman: false };
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000, watchman: false };

@@ -6,6 +6,7 @@ import { transformSync } from "@babel/core";
 const CACHE = "node_modules/.cache/hermes/babel";
 
 const BABEL = {
+  configFile: false,
   sourceType: "unambiguous",
   compact: false,
   caller: { name: "metro", platform: "android", supportsStaticESM: true },

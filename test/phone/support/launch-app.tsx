@@ -42,7 +42,7 @@ export const see = (text) => find(() => screen.getAllByText(text));
 
 export async function press(name, role = "button") {
   const control = await find(() => screen.getAllByRole(role, { name }));
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {
@@ -66,6 +66,6 @@ export async function launchApp({ path, trips = [], prepare, ...overrides } = {}
   useOpenSheets.setState([], true);
   if (path) phone.url = `traveldocs://${path}`;
   render(<App launch={{ ...phoneLaunch, clock: services.clock }} loadApp={() => openRoutedApp(services)} />);
-  await waitFor(() => screen.UNSAFE_getByType(SheetHost), { timeout: 200_000 });
+  await waitFor(() => screen.UNSAFE_getByType(SheetHost), { timeout: 150_000 });
   return { ...services, stored: async () => (await openApp(services)).store.library() };
 }
