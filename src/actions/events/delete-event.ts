@@ -1,3 +1,4 @@
+import { removeEvent } from "../../domain/events/edit-event";
 import type { TripEvent } from "../../domain/records/event";
 import { requireTrip } from "../../domain/records/library";
 import type { Needs } from "../app-context";
@@ -5,9 +6,4 @@ import type { Needs } from "../app-context";
 export const deleteEvent = (
   { store }: Needs<"store">,
   { id, tripId }: Pick<TripEvent, "id" | "tripId">,
-): Promise<void> =>
-  store.commit((library) => {
-    const record = requireTrip(library, tripId);
-    record.events = record.events.filter((event) => event.id !== id);
-    record.alerts = record.alerts.filter((alert) => alert.eventId !== id);
-  });
+): Promise<void> => store.commit((library) => removeEvent(requireTrip(library, tripId), id));

@@ -16,3 +16,9 @@ export function editEvent(
   Object.assign(event, changes, { updatedAt: isoInstant(now) });
   return recomputeAlerts(record, event, now).notice;
 }
+
+/** Takes an event, with its alerts, out of a draft record. Its tickets stay among the trip's documents. */
+export function removeEvent(record: TripRecord, eventId: string): void {
+  record.events = record.events.filter(({ id }) => id !== eventId);
+  record.alerts = record.alerts.filter((alert) => alert.eventId !== eventId);
+}

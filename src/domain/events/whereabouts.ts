@@ -1,6 +1,6 @@
 import { fold } from "../fold";
 import { searchZones } from "../places/zone-search";
-import type { TripRecord } from "../records/library";
+import type { TripEvent } from "../records/event";
 import type { Trip } from "../records/trip";
 import { dateOf, wallOf } from "../time/dates";
 import { isJourney } from "./category";
@@ -12,7 +12,10 @@ function destinationZone({ destination }: Trip): string | undefined {
 }
 
 /** The zone where the trip has the traveler at a wall time, or at the end of a bare date. */
-export function zoneOnTrip({ trip, events }: Pick<TripRecord, "trip" | "events">, wall: string): string {
+export function zoneOnTrip(
+  { trip, events }: { trip: Trip; events: (Timed & Pick<TripEvent, "type" | "kind">)[] },
+  wall: string,
+): string {
   const ordered = inTimeOrder(events);
   const reached = ordered
     .map((event) =>
