@@ -19,7 +19,9 @@ async function withPicture<T>(platform: Platform, bytes: Uint8Array, use: (pictu
   if (stated && stated.width * stated.height > MAX_MEGAPIXELS * MEGAPIXEL) {
     throw new Error(`It has more than ${MAX_MEGAPIXELS} megapixels`);
   }
-  const picture = await platform.decodeImage(bytes);
+  const picture = await platform.decodeImage(bytes).catch(() => {
+    throw new Error("It is damaged, or in a format that this device cannot read");
+  });
   try {
     return await use(picture);
   } finally {

@@ -2,7 +2,7 @@ import type { Size } from "../src/domain/documents/prepared";
 
 export type Picture = CanvasImageSource & Size & { close?(): void };
 
-/** The little that differs between a web worker and Node. */
+/** The little that differs between the web and Node. */
 export interface Platform {
   createCanvas(width: number, height: number): OffscreenCanvas;
   /** Turned as its EXIF orientation says. */

@@ -6,23 +6,19 @@ import { assetPaths } from "../engine/assets";
 
 const ENGINE = join(__dirname, "../engine");
 // The page may run its own scripts and reach nothing else, whatever a file asks for.
-const PAGE_POLICY = "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:";
+const PAGE_POLICY = "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'";
 
-/** `constants` become globals of the script. */
-async function bundle(entry: string, constants: Record<string, unknown> = {}): Promise<string> {
+async function bundle(entry: string, define: Record<string, string> = {}): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [join(ENGINE, "entries", entry)],
+    define,
     bundle: true,
     minify: true,
     write: false,
     target: ["safari16.4", "chrome110"],
     logLevel: "error",
   });
-  // With "<" escaped, no constant can close the script tag around it.
-  const declarations = Object.entries(constants).map(
-    ([name, value]) => `const ${name} = ${JSON.stringify(value).replaceAll("<", "\\u003c")};\n`,
-  );
-  return [...declarations, ...outputFiles.map(({ text }) => text)].join("");
+  return outputFiles.map(({ text }) => text).join("");
 }
 
 /** One zip for each folder of assets, which spares an installing app some 180 requests. */
@@ -50,8 +46,9 @@ export async function buildWebEngine(publicFolder: string): Promise<void> {
 /** Writes the phone's engine: one page that holds all it needs. */
 export async function buildPhoneEngine(file = join(ENGINE, "dist/engine.html")): Promise<void> {
   const packs = (await packAssets()).map(([folder, zip]) => [folder, zip.toString("base64")]);
-  const worker = await bundle("webview-worker.ts", { PACKS_IN_BASE64: Object.fromEntries(packs) });
-  const script = await bundle("webview-page.ts", { WORKER_SOURCE: worker });
+  const script = await bundle("webview-page.ts", {
+    PACKS_IN_BASE64: JSON.stringify(Object.fromEntries(packs)),
+  });
   await mkdir(dirname(file), { recursive: true });
   await writeFile(
     file,

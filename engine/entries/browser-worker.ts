@@ -1,8 +1,11 @@
 import { reasonOf } from "../../src/domain/refusal";
 import { EngineUnavailable } from "../../src/ports/document-engine";
-import { serveInWorker } from "../remote/serve-in-worker";
+import { createEngine } from "../create-engine";
+import { answerWith } from "../remote/answer";
+import type { EngineNews, EngineRequest } from "../remote/protocol";
+import { webPlatform } from "../web-platform";
 
-serveInWorker(async (folder) => {
+async function fetchPack(folder: string): Promise<Uint8Array> {
   try {
     const response = await fetch(`${folder}.zip`);
     if (!response.ok) throw new Error(`status ${response.status}`);
@@ -10,4 +13,12 @@ serveInWorker(async (folder) => {
   } catch (error) {
     throw new EngineUnavailable(`The document reader could not be loaded: ${reasonOf(error)}`);
   }
+}
+
+const answer = answerWith(createEngine(webPlatform(fetchPack)));
+
+addEventListener("message", ({ ports: [port] }) => {
+  if (!port) return;
+  port.onmessage = async ({ data }: MessageEvent<EngineRequest>) => port.postMessage(await answer(data));
+  port.postMessage({ type: "ready" } satisfies EngineNews);
 });

@@ -86,6 +86,8 @@ export async function openPdf(
   } catch (error) {
     await loading.destroy();
     if (error instanceof Error && error.name === "PasswordException") return "locked";
+    if (error instanceof Error && error.name === "InvalidPDFException")
+      throw new Error("It is damaged or incomplete");
     throw error;
   }
 }

@@ -29,15 +29,16 @@ async function examinePages(pdf: PdfDocument, task: Task) {
   for (const page of pdf.pages.keys()) {
     stopIfCancelled(task);
     try {
+      if (page < FIRST_PAGES_RENDERED) pageImages.set(page, await pdf.render(page));
+      texts.push(pageText(await pdf.text(page)));
       const isSearched = page <= (codes.at(-1)?.at ?? -1) + MAX_PAGES_WITHOUT_CODE;
       const found = isSearched ? await pdf.codes(page) : [];
       codes.push(...found.map((code) => ({ ...code, at: page })));
-      if (page < FIRST_PAGES_RENDERED || (found.length > 0 && pageImages.size < MAX_PAGES_RENDERED)) {
+      if (found.length > 0 && !pageImages.has(page) && pageImages.size < MAX_PAGES_RENDERED) {
         pageImages.set(page, await pdf.render(page));
       }
-      texts.push(pageText(await pdf.text(page)));
     } catch (error) {
-      if (page === 0 || error instanceof EngineUnavailable) throw error;
+      if (pageImages.size === 0 || error instanceof EngineUnavailable) throw error;
       // A broken page of small print must not cost the traveler the tickets before it.
       break;
     }

@@ -29,8 +29,11 @@ async function examinePicture({ engine }: Examiner, bytes: Uint8Array): Promise<
 async function examinePasses({ engine, device }: Examiner, bytes: Uint8Array): Promise<Examination> {
   const opened = await openWalletPasses(bytes, device.region().locale);
   const codes: PlacedCode[] = [];
-  for (const [at, { barcode }] of opened.entries()) {
-    if (barcode) codes.push({ ...barcode, at, drawing: await engine.drawCode(barcode) });
+  for (const [at, { barcode, otherBarcodes }] of opened.entries()) {
+    // Any scanner for one two-dimensional format reads the others, but some read only linear codes.
+    const linear = otherBarcodes.find(({ format }) => format === "code128");
+    for (const code of [barcode, linear])
+      if (code) codes.push({ ...code, at, drawing: await engine.drawCode(code) });
   }
   const passes = opened.map(({ pass }) => pass);
   const lines = passes.flatMap(({ organization, description, fields }) => [
