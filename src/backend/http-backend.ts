@@ -12,9 +12,9 @@ const LOOKUP_TIMEOUT_MS = 15_000;
 type Home = { ownOrigin: string } | { builtInUrl: string | undefined };
 
 export function httpBackend(home: Home): Backend {
-  if ("ownOrigin" in home) return { connect: () => connection(home.ownOrigin) };
+  if ("ownOrigin" in home) return { canChooseServer: false, connect: () => connection(home.ownOrigin) };
   const { builtInUrl } = home;
-  return { builtInUrl, connect: (url) => connection(url?.trim() || builtInUrl) };
+  return { canChooseServer: true, builtInUrl, connect: (url) => connection(url?.trim() || builtInUrl) };
 }
 
 function connection(address: string | undefined): ReturnType<Backend["connect"]> {

@@ -15,7 +15,9 @@ import type { Sharing } from "./sharing";
 import type { Shortcuts } from "./shortcuts";
 
 export interface Backend {
-  /** The address that the phone app was built with. A browser has none: it talks only to its own origin. */
+  /** False in a browser, which talks only to its own origin. */
+  canChooseServer: boolean;
+  /** The address that the phone app was built with. */
   builtInUrl?: string;
   /** `url` is the traveler's own choice from Settings, if any. */
   connect(url?: string): RateSource & ItineraryExtractor;

@@ -8,6 +8,8 @@ import { attempt } from "../../ui/sheets/dialogs";
 import { DefaultOffsetSetting } from "../alerts/default-offset-setting";
 import { BackupSettings } from "../backup/backup-settings";
 import { useApp, useLibrary } from "../shell/app-context";
+import { AboutSection } from "./about-section";
+import { ServerSetting } from "./server-setting";
 
 function HomeCurrencySetting() {
   const app = useApp();
@@ -35,6 +37,8 @@ export function SettingsScreen() {
         </RowGroup>
       </Section>
       <BackupSettings />
+      <ServerSetting />
+      <AboutSection />
     </Page>
   );
 }
