@@ -67,6 +67,7 @@ test("the same zip again asks, and Replace first lists what would be lost", asyn
   const app = await wellUsedApp();
   const zip = { "backup.zip": await backupOf(app) };
   await attachTo(app, "oslo", "Upgrade");
+  await app.store.commit(({ settings }) => Object.assign(settings, { homeCurrency: "NOK" }));
   await seed(app);
   await page.goto("/");
 
@@ -79,6 +80,7 @@ test("the same zip again asks, and Replace first lists what would be lost", asyn
   await page.getByRole("radio", { name: "Replace" }).click();
   await press(page, "Continue");
   await expect(sheet(page, "This would be lost")).toContainText("The file “Upgrade.pdf”");
+  await expect(sheet(page, "This would be lost")).toContainText("Changes to the home currency");
   await press(page, "Replace");
   await press(page, "Done");
   await expect(text(page, "Tromsø")).toHaveCount(1);

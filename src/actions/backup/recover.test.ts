@@ -3,11 +3,13 @@ import {
   attachTo,
   backupOf,
   belongings,
+  fill,
   importInto,
   orphans,
   wellUsedApp,
 } from "../../../test/support/backups";
 import { memoryFiles, memoryKeyValues } from "../../../test/support/memory-storage";
+import { anAttachment, aTrip } from "../../../test/support/records";
 import { restart, testApp } from "../../../test/support/test-app";
 import { filesIn } from "../../domain/backup/contents";
 import { withSnapshots } from "../../store/with-snapshots";
@@ -42,6 +44,16 @@ it("keeps a file when the records go back to the moment it was being attached", 
   await attachTo(app, "oslo", "late");
   const again = await restart({ ...app, keyValues: memoryKeyValues(earlier) });
   expect(await again.store.unknownFiles()).toEqual([app.store.library().trips[1].attachments[1].localPath]);
+});
+
+it("lists a large library's files once, and again only when its records were lost", async () => {
+  const app = await testApp();
+  await fill(app, { trips: [aTrip({ attachments: Array.from({ length: 101 }, () => anAttachment()) })] });
+  const list = vi.spyOn(app.files, "list");
+  expect([await inspectStorage(app), await inspectStorage(app)]).toEqual([ALL_WELL, ALL_WELL]);
+  expect(list).toHaveBeenCalledTimes(1);
+  app.keyValues.entries.clear();
+  expect((await inspectStorage(app)).unknownFiles).toHaveLength(101);
 });
 
 it("keeps a file that another trip points to", async () => {

@@ -1,3 +1,4 @@
+import { filesIn } from "../../domain/backup/contents";
 import { sniffFile } from "../../domain/documents/file-type";
 import { newId } from "../../domain/ids";
 import { freshRecord } from "../../domain/records/fresh-record";
@@ -15,14 +16,24 @@ export interface StorageFindings {
   unknownFiles: string[];
 }
 
-export const inspectStorage = async ({
+const FILES_ACCOUNTED_KEY = "files-accounted-for";
+// A phone lists folders on the thread that draws. More files than this are listed only when there is cause.
+const FILES_LISTED_UNASKED = 100;
+
+export async function inspectStorage({
   store,
   keyValues,
-}: Needs<"store" | "keyValues">): Promise<StorageFindings> => ({
-  unknownFiles: await store.unknownFiles(),
-  damagedKeys: store.damaged().map(({ key }) => key),
-  recovery: (await keyValues.get(RECOVERY_KEY)) as Recovery | undefined,
-});
+}: Needs<"store" | "keyValues">): Promise<StorageFindings> {
+  await store.refresh();
+  const [recovery, wereAccounted] = await keyValues.getMany([RECOVERY_KEY, FILES_ACCOUNTED_KEY]);
+  const damagedKeys = store.damaged().map(({ key }) => key);
+  const hasManyFiles = filesIn(store.library()).length > FILES_LISTED_UNASKED;
+  const isTrusted = hasManyFiles && wereAccounted && !recovery && damagedKeys.length === 0;
+  const unknownFiles = isTrusted ? [] : await store.unknownFiles();
+  if (unknownFiles.length > 0) await keyValues.remove([FILES_ACCOUNTED_KEY]);
+  else if (hasManyFiles && !wereAccounted) await keyValues.set(FILES_ACCOUNTED_KEY, "yes").catch(() => {});
+  return { recovery: recovery as Recovery | undefined, damagedKeys, unknownFiles };
+}
 
 export const acknowledgeRecovery = ({ keyValues }: Needs<"keyValues">) => keyValues.remove([RECOVERY_KEY]);
 

@@ -11,10 +11,10 @@ export interface Loss {
   state: string;
 }
 
-/** A trip or personal document that is both here and in the archive. */
+/** Something that is both here and in the archive. */
 export interface Conflict {
   key: string;
-  kind: "trip" | "document";
+  kind: "trip" | "document" | "settings";
   title: string;
   /** What replacing it would cost. */
   losses: Loss[];
@@ -108,6 +108,16 @@ export function findConflicts(library: Contents, arriving: Contents): Conflict[]
       return [{ key: `document:${here.id}`, kind: "document", title: here.title, losses }];
     }),
   ];
+}
+
+/** Settings are no reason to ask, but replacing takes a backup's too. */
+export function settingsConflict(library: Contents, arriving: Contents): Conflict {
+  const itemsOf = (settings: Contents["settings"]): Item[] => [
+    ["currency", "the home currency", [settings?.homeCurrency]],
+    ["offset", "the default alert", [settings?.defaultOffsetMinutes]],
+  ];
+  const losses = lossesOf(itemsOf(library.settings), itemsOf({ ...library.settings, ...arriving.settings }));
+  return { key: "settings", kind: "settings", title: "Settings", losses };
 }
 
 /** A conflict whose replacing would now cost more than the traveler was shown. */

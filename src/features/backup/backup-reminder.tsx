@@ -29,7 +29,7 @@ export function BackupReminder() {
       <Row
         icon={Archive}
         title={trip.startDate > today ? "Back up before you leave" : "Back up your tickets"}
-        subtitle="Your latest changes are only on this device"
+        subtitle="Your latest changes have no copy"
         onPress={() => attempt(() => backUp(app))}
         action={<IconButton icon={X} label="Remind me later" color="muted" onPress={snooze} />}
       />

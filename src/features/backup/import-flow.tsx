@@ -4,7 +4,7 @@ import Luggage from "lucide-react-native/icons/luggage";
 import Settings from "lucide-react-native/icons/settings";
 import type { AppContext } from "../../actions/app-context";
 import { importArchive, inspectArchive, type PendingImport } from "../../actions/backup/import";
-import type { Choice } from "../../domain/backup/conflicts";
+import { type Choice, settingsConflict } from "../../domain/backup/conflicts";
 import { type Contents, isEmpty, tally } from "../../domain/backup/contents";
 import { plural } from "../../domain/plural";
 import { routes } from "../../domain/routes";
@@ -29,7 +29,8 @@ async function choose(app: AppContext, pending: PendingImport): Promise<Choice |
   if (choice !== "replace") return choice;
   const isAllowed =
     conflicts.every(({ kind }) => kind === "trip") || (await mayTouchVault(app, "Replace My documents"));
-  return isAllowed && (await confirmReplacing(conflicts)) ? choice : choose(app, pending);
+  const atStake = [...conflicts, settingsConflict(app.store.library(), contents)];
+  return isAllowed && (await confirmReplacing(atStake)) ? choice : choose(app, pending);
 }
 
 function Arrivals({ contents, onClose }: { contents: Contents; onClose(tripToOpen?: string): void }) {

@@ -69,6 +69,10 @@ export function StorageNotices() {
   // Storage that cannot even be listed makes itself known at the next save.
   const inspect = useCallback(() => void inspectStorage(app).then(setFindings, () => {}), [app]);
   useEffect(inspect, [inspect]);
+  const isShowing =
+    findings && (findings.recovery || findings.damagedKeys.length + findings.unknownFiles.length > 0);
+  // Another tab, or "Delete all data", may deal with what is shown.
+  useEffect(() => (isShowing ? app.store.subscribe(inspect) : undefined), [app, inspect, isShowing]);
   if (!findings) return null;
 
   const { recovery, damagedKeys, unknownFiles } = findings;
