@@ -10,10 +10,9 @@ import { planCommit } from "./plan-commit";
 /** Changes the library in place. It sees the latest records, and throwing from it saves nothing. */
 export type Recipe = (library: Library) => void;
 
-interface StagedFiles {
-  folder: string;
-  marker: string;
-  paths: string[];
+interface Occasion {
+  staged?: { folder: string; marker: string; paths: string[] };
+  isUpkeep?: boolean;
 }
 
 // Freezing would walk every trip on the first save.
@@ -41,13 +40,17 @@ export async function dropUncommitted(ledger: Ledger): Promise<void> {
   if (strays.length > 0) await options.keyValues.remove(strays);
 }
 
-export async function applyRecipe(ledger: Ledger, recipe: Recipe, staged?: StagedFiles): Promise<void> {
+export async function applyRecipe(
+  ledger: Ledger,
+  recipe: Recipe,
+  { staged, isUpkeep }: Occasion = {},
+): Promise<void> {
   const { root, library: before } = ledger;
   const { keyValues, coordinator, clock } = ledger.options;
   const changed = produce(before, (draft) => void recipe(draft));
   if (changed === before) return;
   const touchesRecords = changed.trips !== before.trips || changed.vault !== before.vault;
-  const library = touchesRecords ? { ...changed, changedAt: isoInstant(clock.now()) } : changed;
+  const library = touchesRecords && !isUpkeep ? { ...changed, changedAt: isoInstant(clock.now()) } : changed;
   const revision = root.revision + 1;
   const plan = await planCommit(ledger.parts, library, revision, pacer(clock, {}), staged?.paths);
   try {

@@ -52,7 +52,7 @@ export function runStaging<T>(ledger: Ledger, work: (staging: Staging) => Promis
         if (!isOpen(ledger, folder))
           throw new Refusal("Nothing was saved", "All data was deleted meanwhile.");
         triedToCommit = true;
-        await applyRecipe(ledger, recipe, { folder, marker, paths });
+        await applyRecipe(ledger, recipe, { staged: { folder, marker, paths } });
       }),
   };
 

@@ -44,6 +44,11 @@ export class Store {
     return this.exclusive(() => applyRecipe(this.ledger, recipe));
   }
 
+  /** A commit of what the app works out by itself, which is no reason for a new backup. */
+  commitUpkeep(recipe: Recipe): Promise<void> {
+    return this.exclusive(() => applyRecipe(this.ledger, recipe, { isUpkeep: true }));
+  }
+
   /** Lets `work` bring files in without holding up other edits. */
   stage<T>(work: (staging: Staging) => Promise<T>): Promise<T> {
     return runStaging(this.ledger, work);

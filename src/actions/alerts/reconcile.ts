@@ -47,7 +47,7 @@ async function updateRecords({ store, clock }: AlertNeeds, state: Alert["state"]
   if (outdated.length === 0) return;
   const tripIds = new Set(outdated.map(({ event }) => event.tripId));
   const driftedIds = new Set(outdated.filter(({ hasDrifted }) => hasDrifted).map(({ event }) => event.id));
-  await store.commit((library) => {
+  await store.commitUpkeep((library) => {
     for (const record of library.trips.filter(({ trip }) => tripIds.has(trip.id))) {
       for (const event of record.events) if (driftedIds.has(event.id)) recomputeAlerts(record, event, now);
       for (const alert of record.alerts) if (isUpcoming(alert, now)) alert.state = state;

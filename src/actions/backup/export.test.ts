@@ -142,6 +142,8 @@ it("reminds only of changes since the last backup, when a trip is near, and not 
   await sendBackup(app);
   expect(remindsAt("2027-05-03T09:00:00Z")).toBe(false);
   app.clock.set("2027-05-01T10:00:00Z");
+  await app.store.commitUpkeep(({ trips }) => Object.assign(trips[0].attachments[0], { prepared: true }));
+  expect(hasChangesSinceBackup(app.store.library())).toBe(false);
   await attachTo(app, "oslo", "late");
   expect(hasChangesSinceBackup(app.store.library())).toBe(true);
   expect(remindsAt("2027-05-01T11:00:00Z")).toBe(false);
