@@ -4,6 +4,7 @@ import { createFormat } from "../../domain/format";
 import type { TripEvent } from "../../domain/records/event";
 import type { TripRecord } from "../../domain/records/library";
 import type { Needs } from "../app-context";
+import { sendFile } from "../send-file";
 
 /** Hands one event, or else the whole trip, to the system as an .ics file with its alarms. */
 export async function addToCalendar(
@@ -13,12 +14,6 @@ export async function addToCalendar(
 ): Promise<void> {
   const content = event ? { events: [event], alerts } : { trip, events: inTimeOrder(events), alerts };
   const text = calendarText(content, clock.now(), createFormat(device.region()));
-  const file = await sharing.createFile(`${event?.title || trip.destination}.ics`, "text/calendar");
-  try {
-    await file.write(new TextEncoder().encode(text));
-    await file.finish();
-  } catch (error) {
-    await file.abandon();
-    throw error;
-  }
+  const name = `${event?.title || trip.destination}.ics`;
+  await sendFile({ sharing }, name, "text/calendar", new TextEncoder().encode(text));
 }

@@ -5,8 +5,17 @@ import { currencyDigits } from "./currencies";
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.NumberFormat>();
 
-/** Rounded, half up, to the currency's own digits. */
-export function formatMoney({ amount, currency }: Money, locale: string): string {
+/** Half away from zero, to the currency's own digits: `92.59`. */
+export function roundedAmount({ amount, currency }: Money): string {
+  const digits = currencyDigits(currency);
+  // Rounding first drops the minus of what comes to nothing.
+  return new Big(amount).round(digits).toFixed(digits);
+}
+
+/** A dash stands for an amount that is not known. */
+export function formatMoney(money: Money | undefined, locale: string): string {
+  if (!money) return "—";
+  const { currency } = money;
   const digits = currencyDigits(currency);
   const key = `${locale} ${currency}`;
   const formatter =
@@ -18,5 +27,5 @@ export function formatMoney({ amount, currency }: Money, locale: string): string
       maximumFractionDigits: digits,
     });
   formatters.set(key, formatter);
-  return formatter.format(Number(new Big(amount).toFixed(digits)) || 0);
+  return formatter.format(Number(roundedAmount(money)));
 }

@@ -17,6 +17,7 @@ it.each([
   ["-100", "-100.00", "USD"],
   ["4,90", "4.90", "USD"],
   ["１２００円", "1200", "JPY"],
+  ["\u200f١٬١٥٠٫٣٢", "1150.32", "USD"],
   ["1.250 KWD", "1.250", "KWD"],
 ])("reads %s alike in every locale", (text, amount, currency) => {
   expect(parseAmount(text, english)).toMatchObject({ amount, currency });
@@ -32,9 +33,12 @@ it("keeps the chosen currency when a sign can mean it", () => {
   expect(parseAmount("$5", { ...english, currency: "CAD" })).toMatchObject({ currency: "CAD" });
 });
 
-it.each(["", "abc", "1,2,3", "12.5 JPY", "1e5", "--4", "5 XYZ", "1".repeat(16)])("refuses %j", (text) => {
-  expect(parseAmount(text, english)).toHaveProperty("problem");
-});
+it.each(["", "abc", "1,2,3", "12.5 JPY", "1e5", "--4", "5 XYZ", "12 50", "1".repeat(13)])(
+  "refuses %j",
+  (text) => {
+    expect(parseAmount(text, english)).toHaveProperty("problem");
+  },
+);
 
 it("reads back any amount as a locale prints it", () => {
   const locales = fc.constantFrom(

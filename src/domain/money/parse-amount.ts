@@ -35,10 +35,22 @@ interface Context {
 }
 
 const MAX_TEXT_LENGTH = 40;
-const MAX_WHOLE_DIGITS = 15;
+// With three decimals, these are all the digits that `Intl` prints exactly.
+const MAX_WHOLE_DIGITS = 12;
 const NOT_AN_AMOUNT = { problem: "Enter an amount, such as 39.99" };
 // Groups of three, or India's groups of two before the last three.
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([.,]\d{3})+|[1-9]\d?(,\d\d)+,\d{3})$/;
+// "12 50" may mean 12.50, so a space counts only before a group of three.
+const STRAY_SPACE = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
+
+/** Full-width and Arabic figures become Latin ones. Both sets of Arabic digits start at a multiple of 16. */
+const inLatinFigures = (text: string) =>
+  text
+    .normalize("NFKC")
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, ".")
+    .replace(/٬/g, " ")
+    .replace(/\p{Cf}/gu, "");
 
 function currencyNamed(unit: string, chosen: string): string | undefined {
   if (!unit) return chosen;
@@ -64,8 +76,9 @@ function splitFigure(figure: string, currency: string, decimalMark: string) {
 /** Reads an amount as people type it: `39,99`, `1.150,32`, `1 150,32`, `€12`, `-100`, `1200 JPY`. */
 export function parseAmount(text: string, context: Context): AmountReading {
   if (text.length > MAX_TEXT_LENGTH) return NOT_AN_AMOUNT;
-  const compact = text
-    .normalize("NFKC")
+  const latin = inLatinFigures(text);
+  if (STRAY_SPACE.test(latin)) return NOT_AN_AMOUNT;
+  const compact = latin
     .toUpperCase()
     .replace(/[\s'’]/g, "")
     .replace(/[−–]/g, "-")

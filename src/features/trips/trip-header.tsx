@@ -11,6 +11,7 @@ import { goBack } from "../../ui/navigation";
 import { useFormat } from "../../ui/surroundings";
 import { Heading, Text } from "../../ui/text";
 import { column, space } from "../../ui/theme";
+import { HeaderTotal } from "../costs/header-total";
 import { useApp } from "../shell/app-context";
 import { FavoriteStar } from "./favorite-star";
 import { TripCover } from "./trip-cover";
@@ -52,6 +53,7 @@ export function TripHeader({ record }: { record: TripRecord }) {
           <Text color="onPicture" maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
             {useFormat().dateRange(trip.startDate, trip.endDate)}
           </Text>
+          <HeaderTotal record={record} maxFontSizeMultiplier={LARGEST_TEXT_SCALE} />
         </Inline>
       </Column>
     </View>

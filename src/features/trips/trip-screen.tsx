@@ -5,7 +5,7 @@ import { TabBar } from "../../ui/tab-bar";
 import { useColors } from "../../ui/theme";
 import { TripHeader } from "./trip-header";
 
-const TAB_LABELS: Record<string, string> = { index: "Events", documents: "Documents" };
+const TAB_LABELS: Record<string, string> = { index: "Events", documents: "Documents", costs: "Costs" };
 
 export function TripScreen({ record }: { record: TripRecord }) {
   const sceneStyle = { backgroundColor: useColors().ground };

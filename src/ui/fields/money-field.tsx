@@ -1,13 +1,13 @@
 import { lazy } from "../../domain/lazy";
 import { CURRENCIES } from "../../domain/money/currencies";
 import { formatMoney } from "../../domain/money/format-money";
-import { type MoneyInput, readMoneyInput } from "../../domain/money/money-input";
+import { type MoneyInput, readMoneyInput, withCurrency } from "../../domain/money/money-input";
 import { nameSearch } from "../../domain/places/name-search";
 import { pickBySearch } from "../sheets/search-sheet";
 import { useFormat } from "../surroundings";
 import { type FieldProps, FieldRow } from "./field-frame";
 import { SelectField } from "./select-field";
-import { TextField } from "./text-field";
+import { TextField, type TextFieldProps } from "./text-field";
 
 const COMMON_CURRENCIES = ["EUR", "USD", "GBP", "JPY", "CHF", "CAD", "AUD"];
 
@@ -26,12 +26,18 @@ export const pickCurrency = (title: string): Promise<string | undefined> =>
     describe: ({ code, name }) => ({ key: code, title: name, value: code }),
   }).then((currency) => currency?.code);
 
+interface MoneyFieldProps
+  extends FieldProps<MoneyInput>,
+    Pick<TextFieldProps, "autoFocus" | "onSubmitEditing"> {
+  /** Leaves out the choice of currency. */
+  fixedCurrency?: boolean;
+}
+
 /** An amount with its currency. A currency typed with the amount, as in `€12`, wins over the chosen one. */
-export function MoneyField({ value, onChange, ...field }: FieldProps<MoneyInput> & { autoFocus?: boolean }) {
+export function MoneyField({ value, onChange, fixedCurrency, ...field }: MoneyFieldProps) {
   const { locale } = useFormat();
   const reading = readMoneyInput(value);
   const money = reading && "amount" in reading ? reading : undefined;
-  const withoutUnit = value.text.replace(/[^\d.,\s'’−-]/g, "").trim();
   return (
     <FieldRow>
       <TextField
@@ -43,12 +49,14 @@ export function MoneyField({ value, onChange, ...field }: FieldProps<MoneyInput>
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />
-      <SelectField
-        label="Currency"
-        shown={money?.currency ?? value.currency}
-        pick={() => pickCurrency("Currency")}
-        onChange={(currency) => onChange({ ...value, text: withoutUnit, currency })}
-      />
+      {!fixedCurrency && (
+        <SelectField
+          label="Currency"
+          shown={money?.currency ?? value.currency}
+          pick={() => pickCurrency("Currency")}
+          onChange={(currency) => onChange(withCurrency(value, currency))}
+        />
+      )}
     </FieldRow>
   );
 }
