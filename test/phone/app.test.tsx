@@ -1,8 +1,9 @@
-import { act, fireEvent } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { act, fireEvent, render } from "@testing-library/react-native";
+import { AppRegistry, Platform } from "react-native";
 import { routes } from "../../src/domain/routes";
 import { aFlight, anAttachment, aTrip } from "../support/records";
 import { launchApp, phone, press, screen, see, type } from "./support/launch-app";
+import { CACHE, filesBelow, putFile } from "./support/native-disk";
 
 const lisbon = () => aTrip({ id: "lisbon", events: [aFlight({ id: "flight", bookingRef: "K7Q2ZP" })] });
 
@@ -25,6 +26,16 @@ async function pickNatively(label, wallTime) {
   } else await act(async () => phone.dialog.choose(timestamp));
   return { openedAt: new Date(date).toISOString() };
 }
+
+it("starts from the real entry point, and drops the last run's copies", async () => {
+  putFile(`${CACHE}DocumentPicker/passport.pdf`, [1]);
+  const register = jest.spyOn(AppRegistry, "registerComponent");
+  require("../../phone/index");
+  const Root = register.mock.calls.find(([name]) => name === "main")[1]();
+  render(<Root />);
+  await screen.findByText("No trips yet", {}, { timeout: 150_000 });
+  expect(filesBelow(CACHE)).toEqual([]);
+});
 
 it("goes from an empty app to a trip with a flight, and back to the list", async () => {
   const app = await launchApp();
