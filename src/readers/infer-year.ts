@@ -27,7 +27,7 @@ export const dayOfYear =
 const datesAround = (day: YearlyDay, date: IsoDate) =>
   [-1, 0, 1].flatMap((step) => day(yearOf(date) + step) ?? []);
 
-export const nearestTo = (anchor: IsoDate, dates: IsoDate[]): IsoDate | undefined =>
+const nearestTo = (anchor: IsoDate, dates: IsoDate[]): IsoDate | undefined =>
   [...dates].sort((a, b) => Math.abs(daysBetween(anchor, a)) - Math.abs(daysBetween(anchor, b)))[0];
 
 /** A ticket is issued in its issuer's zone, where it can already be the day after the journey's. */
