@@ -15,6 +15,8 @@ export const LIMITS = {
   nesting: 5,
   parts: 100,
   htmlDepth: 500,
+  /** Characters searched in a calendar entry's description, or in one field of a pass. */
+  fieldLength: 20_000,
   pdfPages: 30,
   bookings: 500,
   seconds: 90,

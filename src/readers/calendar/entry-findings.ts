@@ -2,6 +2,7 @@ import { categoryOf, isJourney } from "../../domain/events/category";
 import type { Finding } from "../../domain/intake/finding";
 import { mergePair } from "../../domain/intake/merge-pair";
 import { addDays, dateOf, daysBetween, hasTime, type IsoDate, timeOf } from "../../domain/time/dates";
+import { LIMITS } from "../limits";
 import { localTime } from "../local-time";
 import { parseLooseJson } from "../loose-json";
 import { markupFindings } from "../markup/markup-findings";
@@ -17,7 +18,10 @@ import { entrySubject } from "./entry-subject";
 /** What the text reader finds in an entry, whose own date settles any doubt about the year or the month. */
 function describedIn({ summary, description, start, end = start }: CalendarEntry, today: IsoDate): Finding[] {
   const date = dateOf(start.wall);
-  return readText(`${summary}\n${date}\n${description}`, { today, sentOn: addDays(date, -1) })
+  return readText(`${summary}\n${date}\n${description.slice(0, LIMITS.fieldLength)}`, {
+    today,
+    sentOn: addDays(date, -1),
+  })
     .filter((found) => daysBetween(date, found.start) >= -1 && daysBetween(end.wall, found.start) <= 1)
     .map(({ doubts = [], ...found }) =>
       statedFinding(found, ...doubts.filter(({ about }) => about !== "year" && about !== "day-month-order")),

@@ -1,6 +1,7 @@
 import type { Doubt } from "../../domain/intake/finding";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { dateOf, type IsoDate, timeOf } from "../../domain/time/dates";
+import { LIMITS } from "../limits";
 import { localTime } from "../local-time";
 import { asLine } from "../spelling";
 import { datesIn, timesIn } from "../text/short-text";
@@ -34,7 +35,12 @@ export const meaningfulFields = ({ fields }: WalletPass): MeaningfulField[] =>
   Object.values(fields)
     .flat()
     .filter(({ value }) => !UNKNOWN_VALUE.test(value))
-    .map((field) => ({ ...field, meanings: meaningsOf(field), isOnBack: fields.back.includes(field) }));
+    .map((field) => ({
+      ...field,
+      value: field.value.slice(0, LIMITS.fieldLength),
+      meanings: meaningsOf(field),
+      isOnBack: fields.back.includes(field),
+    }));
 
 /** Those that mean any of `wanted`, in that order, and none of `unwanted`. */
 export const fieldsMeaning = (
@@ -75,4 +81,6 @@ export const passText = ({ organization, description, fields }: WalletPass): str
     ...Object.values(fields).flatMap((row) =>
       row.map(({ label, value }) => (label ? `${label.replace(/:$/, "")}: ${value}` : value)),
     ),
-  ].join("\n");
+  ]
+    .map((line) => line.slice(0, LIMITS.fieldLength))
+    .join("\n");
