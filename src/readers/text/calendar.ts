@@ -103,7 +103,7 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
         token.weekdays && fitsWeekday(token, candidatesOf(token, order, anchor)[0] ?? anchor) && !token.year,
     );
 
-  return (token) => {
+  const read: Calendar = (token) => {
     const candidates = candidatesOf(token, order, anchor);
     const fitting = candidates.find(
       (date) =>
@@ -129,4 +129,6 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
       ),
     };
   };
+const readings = new Map(page.dates.map((token) => [token, read(token)]));
+return (token) => readings.get(token) as DateReading;
 }

@@ -14,8 +14,7 @@ const scan = (text: string) => scanValues(cleanLines(text), LANGUAGES);
 
 /** A missing year is the one that brings the date nearest to `near`. */
 export function datesIn(text: string, near: IsoDate): DateReading[] {
-  // A bare "7/22" is a date only under a label, which a pass keeps apart from its value.
-  const page = scan(/^\d\d?\/\d\d?\b/.test(text) ? `Date: ${text}` : text);
+  const page = scan(text);
   return page.dates.map(calendarOf({ ...page, languages: languagesOf(page.lines) }, { today: near }));
 }
 

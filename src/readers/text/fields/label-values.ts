@@ -39,9 +39,8 @@ function textsFor(label: Label, line: Line, lines: Line[]): string[] {
     .slice(0, 1);
   const inStep =
     line.isCaption && line.cells.length === 1 ? under(lines[line.index + stackHeight(line, lines)]) : [];
-  return lines[line.index + 1]?.isCaption
-    ? [...texts, ...inStep, ...nearest]
-    : [...texts, ...nearest, ...inStep];
+  const below = lines[line.index + 1]?.isCaption ? [...inStep, ...nearest] : [...nearest, ...inStep];
+return [...texts, ...below];
 }
 
 /** The value of each label with a meaning in some of the page's lines. `read` tells a value from other text. */

@@ -1,5 +1,5 @@
 import { personName } from "../../spelling";
-import { cellAt, cellInColumn, isAfterGap, textOf } from "../layout/rows";
+import { cellAt, cellInColumn, textOf } from "../layout/rows";
 import { groupBy } from "../lists";
 import { type Line, linesBetween, type Page } from "../page";
 import { labelsOn } from "../tokens/labels";
@@ -52,7 +52,7 @@ function namesUnder({ line, label }: Field<unknown>, { lines, languages }: Page)
     ? linesBetween(lines, line.index + 1, line.index + MAX_LIST_LINES)
     : []) {
     const cell = cellInColumn(below, cellAt(line, label));
-    const isSetApart = names.length > 0 && isAfterGap(below, lines);
+    const isSetApart = names.length > 0 && below.isAfterGap;
     const name = cell && !isSetApart && below.airports.length === 0 && nameIn(textOf(below, cell), languages);
     if (!name) break;
     names.push(name);

@@ -1,3 +1,5 @@
+import { checkLimit } from "../text-limits";
+import { LANGUAGES } from "../vocabulary/all-languages";
 import { monthNamed } from "../vocabulary/calendar-names";
 import { english } from "../vocabulary/languages/english";
 
@@ -51,12 +53,25 @@ const runsOn = (line: string, next: string) =>
   /^[^\s*-]/.test(next) &&
   !/^[^:\d]{0,30}:|\t| {2}/.test(next);
 
+/** A date or a time that is set in several sizes of type falls apart into lines: "14", "May", "2027", "8:15", "PM". */
+function completesValue(line: string, next: string): boolean {
+  const [head, tail] = [line.trim(), next.trim()];
+  const isMonth = (word = "") => monthNamed(word, LANGUAGES) !== undefined;
+  if (/^([ap]\.?m\.?|uhr|\+\d)$/i.test(tail)) return /\d$/.test(head);
+  if (/^\d\d?\.?$/.test(head)) return isMonth(/^([^\s\d.]+)\.?( \d{4})?$/.exec(tail)?.[1]);
+  return /^20\d\d$/.test(tail) && isMonth(/^(?:\d\d?\.? )?([^\s\d.]+)\.?$/.exec(head)?.[1]);
+}
+
+const continues = (line: string, next = "") =>
+  runsOn(line, next) || completesValue(line, next) || next.startsWith(":");
+
 const cleanLine = (line: string) =>
   unglue(line.replace(QUOTE_MARKS, "").replace(EMPHASIS, "$1")).replace(DIVIDER, "  ").trimEnd();
 
 /** The lines of a text, with one spelling for each kind of dash, arrow and digit, and with sentences unwrapped. */
 export function cleanLines(text: string): string[] {
-  const lines = text
+  checkLimit(text.length, "characters");
+const lines = text
     .replace(INVISIBLE, "")
     .normalize("NFKC")
     .replace(LINK, " ")
@@ -67,7 +82,7 @@ export function cleanLines(text: string): string[] {
     .flatMap(breakUp)
     .map(cleanLine);
   return lines
-    .map((line, index) => line + (runsOn(line, lines[index + 1] ?? "") ? " " : "\n"))
+    .map((line, index) => line + (continues(line, lines[index + 1]) ? " " : "\n"))
     .join("")
     .split("\n")
     .flatMap(breakUp);

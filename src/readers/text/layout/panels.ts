@@ -2,7 +2,7 @@ import type { Line } from "../page";
 import type { Meaning } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
 import { overlaps } from "../words";
-import { type Cell, isAfterGap } from "./rows";
+import type { Cell } from "./rows";
 
 /** Headings of two blocks that stand side by side. */
 const TWIN_HEADINGS: [Meaning, Meaning][] = [
@@ -35,6 +35,14 @@ function twinsOn(line: Line): [Cell, Cell] | undefined {
   return undefined;
 }
 
+/** Two dates head the panels when the twins come right under them. */
+function twinsUnder(line: Line, lines: Line[]): [Cell, Cell] | undefined {
+  const below = lines[line.index + 1];
+  return below && line.dates.length === 2 && line.cells.length === below.cells.length
+    ? twinsOn(below)
+    : undefined;
+}
+
 /** The lines from `first` down for which the gutter at `edge` stays clear. */
 function bandFrom(lines: Line[], first: number, edge: number): Line[] {
   let last = first;
@@ -62,11 +70,11 @@ export function unfoldPanels(lines: Line[]): string[] | undefined {
   let reached = 0;
   for (const line of lines) {
     if (line.index < reached) continue;
-    const [left, right] = twinsOn(line) ?? [];
+    const [left, right] = twinsOn(line) ?? twinsUnder(line, lines) ?? [];
     const edge = (right?.left ?? 0) - SLACK;
     const band = right ? bandFrom(lines, line.index, edge) : [];
     if (!left || band.length < 2) {
-      if (isAfterGap(line, lines)) texts.push("");
+      if (line.isAfterGap) texts.push("");
       texts.push(line.text);
       continue;
     }

@@ -18,11 +18,14 @@ export interface Row {
   cells: Cell[];
   words: Word[];
   isProse: boolean;
+  isAfterGap: boolean;
 }
 
 const CELL = /\S+(?: \S+)*/g;
 const TAB_WIDTH = 40;
 const PRINT_WIDTH = 1.5;
+/** A paragraph on one line takes as much room as it would in print. */
+const WORDS_PER_LINE = 25;
 const GAP_DEPTH = 1;
 const PROSE_LOWER_CASE_WORDS = 7;
 
@@ -58,7 +61,8 @@ export function rowsOf(lines: string[]): Row[] {
     if (words.length > 0) {
       depth += isAfterGap ? 1 + GAP_DEPTH : 1;
       const isProse = words.filter(isLowerCase).length >= PROSE_LOWER_CASE_WORDS;
-      rows.push({ index: rows.length, depth, text, cells: cellsOf(text, words), words, isProse });
+      rows.push({ index: rows.length, depth, text, cells: cellsOf(text, words), words, isProse, isAfterGap });
+      depth += Math.floor(words.length / WORDS_PER_LINE);
     }
     isAfterGap = words.length === 0;
   }
@@ -78,6 +82,3 @@ export const cellInColumn = (row: Row, cell: Cell): Cell | undefined =>
   row.cells.find((other) => Math.abs(other.left - cell.left) <= 1) ??
   row.cells.find((other) => other.left < cell.right && cell.left < other.right) ??
   row.cells.find((other) => shareColumn(other, cell));
-
-export const isAfterGap = (row: Row, rows: Row[]): boolean =>
-  row.depth - (rows[row.index - 1]?.depth ?? 0) > 1;

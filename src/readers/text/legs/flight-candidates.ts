@@ -28,7 +28,8 @@ const POINTS = {
 const AIRPORT_REACH = { count: 6, lines: 14 };
 const NUMBER_REACH = { count: 2, lines: 18 };
 const DURATION_REACH = 3;
-const MAX_ROUTES = 6;
+const MAX_ROUTES = 12;
+const MAX_TIMES_BETWEEN = 3;
 
 function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<Stop>[] {
   const nearDate = reading.dates[Math.max(0, countBefore(reading.dates, positionOf(anchor)) - 1)];
@@ -41,14 +42,17 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
   )
     .flatMap((line) => line.durations)
     .map(({ minutes }) => minutes);
-  return placePairs(tokensAround(reading.airports, anchor, AIRPORT_REACH), isSameAirport)
-    .map((pair) => {
-      const route = flightRoute(pair, times, date, stated);
-      return { route, rank: route.score + spreadPoints(extentOf(anchor, times.arrives, pair.from, pair.to)) };
-    })
-    .sort((a, b) => b.rank - a.rank)
-    .slice(0, MAX_ROUTES)
-    .map(({ route }) => route);
+  // An airport beyond several other times is another leg's.
+const [first, last] = [anchor, times.arrives ?? anchor].map((token) => countBefore(reading.times, positionOf(token))) as [number, number];
+const airports = tokensAround(reading.airports, anchor, AIRPORT_REACH).filter((airport) => {
+const at = countBefore(reading.times, positionOf(airport));
+return at >= first - MAX_TIMES_BETWEEN && at <= last + 1 + MAX_TIMES_BETWEEN;
+});
+return placePairs(airports, isSameAirport)
+.map((pair) => ({ pair, rank: pair.score + spreadPoints(extentOf(anchor, times.arrives, pair.from, pair.to)) }))
+.sort((a, b) => b.rank - a.rank)
+.slice(0, MAX_ROUTES)
+.map(({ pair }) => flightRoute(pair, times, date, stated));
 }
 
 const isSameAirport = (a: AirportToken, b: AirportToken) => a.airports[0]?.city === b.airports[0]?.city;

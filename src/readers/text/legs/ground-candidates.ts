@@ -27,6 +27,8 @@ const POINTS = {
   leg: -5.5,
   number: 2.5,
   arrow: 1.5,
+  /** Ferry and coach tickets often print no arrival. */
+  datedDeparture: 2,
   /** For each end whose name is on the line of its time. */
   besideTime: 1,
   besideOtherTime: -2,
@@ -35,7 +37,7 @@ const POINTS = {
   otherTopic: -3,
 };
 /** Past these a route's points only break ties, so that well-known stations do not pay for two half legs. */
-const ROUTE_POINTS = { withArrival: 9, withoutArrival: 6, shareBeyond: 0.05 };
+const ROUTE_POINTS = { withArrival: 9, withoutArrival: 4.5, shareBeyond: 0.05 };
 /** With no list of stations and no distances to go by, the layout counts for more than it does for flights. */
 const LAYOUT_WEIGHT = 2;
 const NAME_REACH = { count: 7, lines: 12 };
@@ -75,7 +77,8 @@ function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: To
 }
 
 function ridePoints({ departs, arrives }: ScoredTimes, mode: Mode): number {
-  if (!arrives) return 0;
+  if (!arrives)
+    return departs.line.dates.length > 0 && departs.line.times.length === 1 ? POINTS.datedDeparture : 0;
   const minutes = (arrives.minutes - departs.minutes + DAY_MINUTES) % DAY_MINUTES;
   if (minutes === 0) return -Infinity;
   return minutes > LONG_RIDE_MINUTES && mode !== "ferry" ? POINTS.overlong : 0;

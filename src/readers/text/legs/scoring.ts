@@ -9,6 +9,7 @@ const POINTS = {
   bothTimes: 3,
   labelAgrees: 1,
   labelContradicts: -4,
+  headingContradicts: -2,
   labelledOtherwise: -2,
   mixedNotation: -3,
   passedOver: -1.5,
@@ -44,9 +45,13 @@ export const mayBeOfALeg = (token: Token): boolean =>
 const isLeaving = (token?: Token) => token?.role === "departure" || token?.role === "from";
 const isReaching = (token?: Token) => token?.role === "arrival" || token?.role === "to";
 
+const contradiction = (token?: Token) =>
+  token?.isRoleFromAbove ? POINTS.headingContradicts : POINTS.labelContradicts;
+
 const directionPoints = (start: Token, end?: Token) =>
   (Number(isLeaving(start)) + Number(isReaching(end))) * POINTS.labelAgrees +
-  (Number(isReaching(start)) + Number(isLeaving(end))) * POINTS.labelContradicts +
+  (isReaching(start) ? contradiction(start) : 0) +
+  (isLeaving(end) ? contradiction(end) : 0) +
   [start, end].filter((token) => isLabelledOtherwise(token) && token?.role !== "previous").length *
     POINTS.labelledOtherwise;
 

@@ -40,11 +40,11 @@ export function distinctiveKeys(airport: Airport, name = airport.name): string[]
   return keysOf(name).filter((key) => !GENERIC_WORDS.has(key) && !isCity(key));
 }
 
-const byCity = lazy(() => groupBy(allAirports(), (airport) => airport.city));
+export const airportsByCity = lazy(() => groupBy(allAirports(), (airport) => airport.city));
 
 /** With those that have closed, which old bookings still name. */
 const airportsOfCity = (airport: Airport) =>
-  (byCity().get(airport.city) ?? []).filter((other) => servesSameCity(airport, other));
+  (airportsByCity().get(airport.city) ?? []).filter((other) => servesSameCity(airport, other));
 
 const index = lazy(() => {
   const phrases = new PhraseIndex<{ airport: Airport; isCity: boolean }>();

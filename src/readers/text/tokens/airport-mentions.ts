@@ -1,7 +1,7 @@
 import { type Airport, airportByCode } from "../../../domain/places/airports";
 import { cellAt, textOf } from "../layout/rows";
 import type { AirportToken, Line } from "../page";
-import { airportNamesIn, LARGE, SCHEDULED } from "../places/airport-index";
+import { airportNamesIn, airportsByCity, LARGE, SCHEDULED } from "../places/airport-index";
 import { isCapitalised, overlaps, type Span, type Word } from "../words";
 import { inLineOrder, isUnread } from "./claim";
 
@@ -38,6 +38,19 @@ function namedIn(line: Line): Mention[] {
     });
 }
 
+/** The smallest towns share their names with too much else to count away from a flight number or a time. */
+function airfieldsIn(line: Line, names: Mention[]): Mention[] {
+  if (line.services.length + line.times.length === 0) return [];
+  return line.words.flatMap(({ text, start, end }) => {
+    const airports = airportsByCity().get(text);
+    const isFree =
+      airports &&
+      isUnread(line, { start, end }) &&
+      ![...names, ...line.labels].some((other) => overlaps(other, { start, end }));
+    return isFree ? { line, start, end, airports, strength: STRENGTH.faint } : [];
+  });
+}
+
 /** 0 for a code that counts only if a name beside it vouches for it. */
 function codeStrength(line: Line, word: Word, airport: Airport): number {
   const isBracketed = /^[([].{3}[)\]]$/.test(line.text.slice(Math.max(0, word.start - 1), word.end + 1));
@@ -68,7 +81,15 @@ function codesIn(line: Line, names: Mention[]): Mention[] {
     const [first, second] = [word.text.slice(0, 3), word.text.slice(3)].map(airportByCode);
     if (first && word.text.length === 3) return [mention(first, word.start, codeStrength(line, word, first))];
     // Reservation systems run the two codes together: LHRJFK.
-    if (!first || !second || line.dates.length === 0 || line.services.length === 0) return [];
+    if (
+      !first ||
+      !second ||
+      first.size + second.size < LARGE ||
+      isInLabel(line, word) ||
+      line.dates.length === 0 ||
+      line.services.length === 0
+    )
+      return [];
     return [
       mention(first, word.start, STRENGTH.largeCode),
       mention(second, word.start + 3, STRENGTH.largeCode),
@@ -79,5 +100,5 @@ function codesIn(line: Line, names: Mention[]): Mention[] {
 /** Every code, city and airport name on a line, each taken by itself. */
 export function airportMentionsOn(line: Line): Mention[] {
   const names = namedIn(line);
-  return inLineOrder([...names, ...codesIn(line, names)]);
+  return inLineOrder([...names, ...airfieldsIn(line, names), ...codesIn(line, names)]);
 }

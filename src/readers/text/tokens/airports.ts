@@ -46,7 +46,8 @@ function pinsDown(other: Mention, mention: Mention): boolean {
   const [airport] = other.airports;
   if (other === mention || !airport || other.airports.length > 1) return false;
   if (mention.airports.includes(airport) && other.isCode) return true;
-  const isCloser = other.isCode ? other.strength > 0 : other.start > mention.start && mention.isCity === true;
+  if (!mention.airports.includes(airport) && textBetween(mention, other).includes(" - ")) return false;
+const isCloser = other.isCode ? other.strength > 0 : other.start > mention.start && mention.isCity === true;
   return (
     isCloser && areOnePlace(mention, other) && mention.airports.some((own) => servesSameCity(own, airport))
   );

@@ -5,6 +5,8 @@ import { overlaps } from "../words";
 import { isSmallWord, labelsOn } from "./labels";
 
 const MAX_CAPTION_LENGTH = 90;
+/** For one that ends in a colon or is in two languages, whose words need not all be known. */
+const MAX_CAPTION_WORDS = 8;
 /** A cell with more is a row of headings whose columns were lost. */
 const MAX_CAPTION_LABELS = 2;
 export const MAX_STACKED_CAPTIONS = 10;
@@ -25,7 +27,8 @@ export function isCaption(line: Line, cell: Cell): boolean {
   if (text.length > MAX_CAPTION_LENGTH || /\d|: ?\S/.test(text)) return false;
   const labels = labelsOn(line, cell);
   const known = cell.words.filter((word) => labels.some((label) => overlaps(label, word)));
-  const isMostlyKnown = known.length * 2 > cell.words.length || /[:/]/.test(text);
+  const isMostlyKnown =
+    known.length * 2 > cell.words.length || (/[:/]/.test(text) && cell.words.length <= MAX_CAPTION_WORDS);
   return isMostlyKnown && !labels.every((label) => isSmallWord(label) || means(label, "station"));
 }
 

@@ -142,3 +142,9 @@ export function claimDates(line: Line, languages: Language[]): DateToken[] {
     .flatMap(withRange)
     .map((date) => withWeekday(date, languages));
 }
+
+/** "8/3" is a date after all where a short text has no other. */
+export const claimLooseDates = (line: Line): DateToken[] =>
+  claim(line, WITHOUT_YEAR, ([first, , mark, second]) =>
+    mark === "/" ? dateInFigures(Number(first), Number(second), mark) : undefined,
+  );

@@ -1,4 +1,4 @@
-import { cellAt, cellInColumn, isAfterGap, textOf } from "../layout/rows";
+import { cellAt, cellInColumn, textOf } from "../layout/rows";
 import { type Line, linesBetween, type Token } from "../page";
 import type { Role } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
@@ -89,6 +89,19 @@ function roleByArrow({ line, start, end }: Token, kind: Kind): Role | undefined 
   return /→\s*$/.test(line.text.slice(0, start)) ? "to" : undefined;
 }
 
+/** Some passes print a row of values with their labels underneath. */
+function roleUnder(token: Token, kind: Kind, lines: Line[]): Role | undefined {
+  const { index, cells } = token.line;
+  const [above, below, further] = [lines[index - 1], lines[index + 1], lines[index + 2]];
+  const isOwn = below?.isCaption && !above?.isCaption && further?.cells.length !== below.cells.length;
+  const cell =
+    isOwn &&
+    cells.length >= MIN_TABLE_COLUMNS &&
+    cells.length === below.cells.length &&
+    cellInColumn(below, cellAt(token.line, token));
+  return cell ? roleAmong(labelsOn(below, cell), kind) : undefined;
+}
+
 function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | undefined {
   const own = cellAt(token.line, token);
   const { index, cells } = token.line;
@@ -124,7 +137,7 @@ function roleOfBlock(token: Token, kind: Kind, lines: Line[]): Role | undefined 
     token.line.index - 1,
   ).reverse()) {
     const [label] = line.labels;
-    if (line[kind].length > 0 || line.isCaption || isAfterGap(lines[line.index + 1] as Line, lines)) break;
+    if (line[kind].length > 0 || line.isCaption || lines[line.index + 1]?.isAfterGap) break;
     if (!label || label.start !== line.words[0]?.start || !/^( ?:|\t| {2})/.test(line.text.slice(label.end)))
       continue;
     const role = roleAmong([label], kind);
@@ -143,9 +156,14 @@ function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | undefined 
     token.line.cells.length >= above.captions.length;
   if (!above || isByColumn) return undefined;
   const isLone = above.captions.length === 1;
-  const roles = above.captions.flatMap((labels) => (isLone ? roleAmong : captionRole)(labels, kind) ?? []);
+  const roles = above.captions
+    .flatMap((labels) => (isLone ? roleAmong : captionRole)(labels, kind) ?? [])
+    // A heading in two languages is one heading.
+    .filter((role, index, all) => role !== all[index - 1]);
   const since = linesBetween(lines, above.last.index + 1, token.line.index);
-  const role = roles[since.flatMap((line): Token[] => line[kind]).indexOf(token)];
+  // A line with its own flight or train is a whole row, so the count starts over.
+const row = token.line.services.length > 0 ? [token.line] : since;
+const role = roles[row.flatMap((line): Token[] => line[kind]).indexOf(token)];
   if (!role || (isLone && token.line[kind].length > 1 && token.line.cells.length > 1)) return undefined;
   const unrelated = since.filter(
     (line) => line.dates.length + line.times.length === 0 && line !== token.line,
@@ -174,7 +192,8 @@ export function assignRoles(lines: Line[]): void {
         const beside = roleAfter(token, kind) ?? roleBefore(token, kind) ?? roleByArrow(token, kind);
         const isVague = beside === undefined || beside === "date" || beside === "time";
         const above = isVague
-          ? (roleInColumn(token, kind, lines) ??
+          ? (roleUnder(token, kind, lines) ??
+            roleInColumn(token, kind, lines) ??
             roleOfBlock(token, kind, lines) ??
             roleInOrder(token, kind, lines))
           : undefined;
@@ -184,7 +203,7 @@ export function assignRoles(lines: Line[]): void {
     }
     for (const date of line.dates) {
       if (isMailDate(line, lines)) date.role = "issued";
-      if (date.role !== "issued" && date.role !== "aside") continue;
+      if (date.role !== "issued" && (date.role !== "aside" || date.isRoleFromAbove)) continue;
       const time = line.times.find(({ start }) => start >= date.end && start - date.end <= MAX_TIME_GAP);
       if (time && time.role !== "departure") time.role = date.role;
     }

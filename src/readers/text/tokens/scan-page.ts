@@ -1,3 +1,4 @@
+import { checkLimit } from "../text-limits";
 import { rowsOf } from "../layout/rows";
 import { type Line, linesBetween, type Page, type Tokens } from "../page";
 import type { Language } from "../vocabulary/language";
@@ -5,7 +6,7 @@ import { labelsIn, languagesOf } from "../vocabulary/lexicon";
 import { findAirports } from "./airports";
 import { isCaptionLine } from "./captions";
 import { inLineOrder, strikeOut } from "./claim";
-import { claimDates } from "./dates";
+import { claimDates, claimLooseDates } from "./dates";
 import { isMerePreposition } from "./labels";
 import { findNames } from "./names";
 import { claimPrices } from "./prices";
@@ -15,6 +16,10 @@ import { claimDurations, claimTimes } from "./times";
 
 /** A station is looked for only this many lines from a time. */
 const NAME_REACH = 8;
+
+const MESSAGE_LINES = 8;
+
+const noTokens = (): Tokens => ({ dates: [], times: [], durations: [], prices: [], services: [], airports: [], names: [] });
 
 const tokensOf = (lines: Line[]): Tokens => ({
   dates: lines.flatMap((line) => line.dates),
@@ -54,16 +59,11 @@ function claimValues(lines: Line[], languages: Language[]): void {
 
 /** Recognises the labels, dates, times, prices and numbers. The languages are found, unless they are given. */
 export function scanValues(texts: string[], given?: Language[]): Page {
-  const rows = rowsOf(texts);
+  checkLimit(texts.filter(Boolean).length, "lines");
+const rows = rowsOf(texts);
   const languages = given ?? languagesOf(rows);
   const lines = rows.map((row) => {
-    const line = {
-      ...row,
-      ...tokensOf([]),
-      labels: labelsIn(row, languages),
-      unread: row.text,
-      isCaption: false,
-    };
+    const line: Line = Object.assign(row, noTokens(), { labels: labelsIn(row, languages), unread: row.text, isCaption: false });
     line.labels = line.labels.map((label) =>
       isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
     );
@@ -71,14 +71,18 @@ export function scanValues(texts: string[], given?: Language[]): Page {
     return line;
   });
   claimValues(lines, languages);
+  if (lines.length <= MESSAGE_LINES && lines.every(({ dates }) => dates.length === 0)) {
+    for (const line of lines) line.dates = claimLooseDates(line);
+  }
   return { lines, languages, ...tokensOf(lines) };
 }
 
 /** Also recognises the places, and what each thing is labelled as. Nothing when the page has no date. */
 export function scanPage(texts: string[]): Page | undefined {
-  const { lines, languages, dates } = scanValues(texts);
+  const { lines, languages, dates, times, services } = scanValues(texts);
   if (dates.length === 0) return undefined;
-  for (const airport of findAirports(lines)) airport.line.airports.push(airport);
+  checkLimit(dates.length + times.length + services.length, "values");
+for (const airport of findAirports(lines)) airport.line.airports.push(airport);
   for (const line of lines) {
     const near = linesBetween(lines, line.index - NAME_REACH, line.index + NAME_REACH);
     if (near.some(({ times }) => times.length > 0)) line.names = findNames(line);

@@ -89,6 +89,10 @@ const isCodeshare = (line: Line, span: Span) =>
   line.times.length === 0 &&
   !means(labelOf(line, span), "flight");
 
+/** In "LH400 / UA8841", the second is a codeshare, or a later leg that is set out further down. */
+const continuesList = ({ line, start }: ServiceToken, before?: ServiceToken) =>
+  before && /^ ?[/,+&(] ?$/.test(line.text.slice(before.end, start));
+
 /** LH 717, which may also be a train: IC 148. */
 const claimCoded = (line: Line, { above }: Surroundings): ServiceToken[] =>
   claim(line, CODE_AND_NUMBER, ([code = "", gap, digits = ""], span) => {
@@ -137,5 +141,5 @@ function claimWorded(line: Line, { above, airline }: Surroundings): ServiceToken
 
 export const claimServices = (line: Line, surroundings: Surroundings): ServiceToken[] =>
   inLineOrder([...claimCoded(line, surroundings), ...claimWorded(line, surroundings)]).filter(
-    (service) => !isCodeshare(line, service),
+    (service, index, all) => !isCodeshare(line, service) && !continuesList(service, all[index - 1]),
   );

@@ -28,6 +28,9 @@ const NOON = /\b(?:12 )?(?:noon|midday)\b/gi;
 /** 0855, #0640 and 600P. */
 const BARE = /(?<![^\s#*/-])#?(\d\d?)(\d\d)(?:([APN])M?| ?hrs?)?(?![^\s+#*¥/-])/gi;
 const TERSE_DATE = /\d ?[A-Z]{3}(?![A-Z])/;
+const BARE_PAIR = /(?<!\S|\d{4} )[0-2]\d[0-5]\d(?:\s{1,20}| ?- ?)[0-2]\d[0-5]\d(?!\S| \d)/;
+/** Two figures with a dash or a flight number between them are no prices. */
+const DOTTED_PAIR = /\d\.\d\d\s{0,20}(?:[-→]|[A-Z][A-Z\d] ?\d{2,4})\s{0,20}\d\d?\.\d\d/;
 const DAYS_LATER = /^ {0,2}[([]? ?(?:[+¥#] ?|J\+)([12])(?![\d:]| \d{3})/;
 const RANGE_LINK = /^(?: [Uu]hr)? ?(?:-|→|to|until|and|bis|à|a|alle|às|tot|till?|do) ?$/;
 const NOTATIONS: Record<string, TimeToken["notation"]> = { ":": "colon", ".": "dot" };
@@ -48,7 +51,9 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
     isLabelled(line, span, "departure", "arrival", "boarding", "closing", "time", "checkIn", "checkOut") &&
     !isLabelled(line, span, "flight", "train");
   const followsDate = (span: Span) => line.dates.some((date) => date.end < span.start);
-  const isTerse = line.dates.some((date) => TERSE_DATE.test(textOf(line, date)));
+  const isTerse = line.dates.some(
+    (date) => TERSE_DATE.test(textOf(line, date)) || BARE_PAIR.test(line.unread),
+  );
   // In German, "12:30 am Montag" is not half past midnight.
   const endsInWord = ({ end }: Span) =>
     line.labels.some((label) => label.end === end && textOf(line, label) === "am");
@@ -59,7 +64,15 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
       const hasClockWord =
         isLabelled(line, span, "clock") ||
         means(labelOn(line, { start: span.end, end: span.end + 2 }), "clock");
-      if (mark === "." && usesColons && !half && !hasClockWord && !isAnnounced(span)) return undefined;
+      if (
+        mark === "." &&
+        usesColons &&
+        !DOTTED_PAIR.test(line.text) &&
+        !half &&
+        !hasClockWord &&
+        !isAnnounced(span)
+      )
+        return undefined;
       return clockTime(Number(hours), Number(minutes), half ? "colon" : (NOTATIONS[mark] ?? "letter"), half);
     }),
     ...claim(line, WHOLE_HOUR, ([hours, half, clockWord], span) =>
@@ -74,7 +87,7 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
     ),
     ...claim(line, NOON, () => clockTime(12, 0, "colon")),
     ...claim(line, BARE, ([hours = "", minutes, half], span) => {
-      const isFlightNumber = /\b([A-Z]{2}|[A-Z]\d) {0,2}$/.test(line.text.slice(0, span.start));
+      const isFlightNumber = /\b([A-Z]{2}|[A-Z]\d|\d[A-Z]) {0,2}$/.test(line.text.slice(0, span.start));
       const isMarked = /hrs?$/i.test(textOf(line, span));
       const isExpected = isMarked || (isTerse && !isFlightNumber) || isAnnounced(span);
       return isExpected && (half || hours.length === 2)
