@@ -129,6 +129,6 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
       ),
     };
   };
-const readings = new Map(page.dates.map((token) => [token, read(token)]));
-return (token) => readings.get(token) as DateReading;
+  const readings = new Map(page.dates.map((token) => [token, read(token)]));
+  return (token) => readings.get(token) as DateReading;
 }

@@ -30,62 +30,74 @@ import { topicsOf } from "./topics";
 const CONFIDENCE = 0.75;
 
 interface Layout {
-reading: Reading;
-legs: Leg[];
-score: number;
+  reading: Reading;
+  legs: Leg[];
+  score: number;
 }
 
 function layoutOf(texts: string[] | undefined, context: ReadingContext): Layout | undefined {
-const page = texts && scanPage(texts);
-if (!page) return undefined;
-const reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
-const legs = chooseLegs(reading);
-return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
+  const page = texts && scanPage(texts);
+  if (!page) return undefined;
+  const reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
+  const legs = chooseLegs(reading);
+  return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
 }
 
 /** The page read line by line, or panel by panel where that makes better legs. */
 function bestLayout(texts: string[], context: ReadingContext): Layout | undefined {
-const across = layoutOf(texts, context) ?? layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context);
-const unfolded = across && layoutOf(unfoldPanels(across.reading.lines), context);
-return across && unfolded && unfolded.score > across.score ? unfolded : across;
+  const across =
+    layoutOf(texts, context) ??
+    layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context);
+  const unfolded = across && layoutOf(unfoldPanels(across.reading.lines), context);
+  return across && unfolded && unfolded.score > across.score ? unfolded : across;
 }
 
 /** In the order of the page. */
 function draftsOf({ reading, legs }: Layout, references: Reference[]): Draft[] {
-const journeys = legDrafts(legs, reading);
-const sure = journeys.filter(({ doubts }) => doubts.every(({ about }) => about !== "reading"));
-const taken = new Set(sure.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
-const stays = stayDrafts(reading, (line) => !taken.has(line));
-const outings = sure.length + stays.length === 0 ? outingDrafts(reading, references.length > 0) : [];
-return outings.length > 0 ? outings : [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
+  const journeys = legDrafts(legs, reading);
+  const sure = journeys.filter(({ doubts }) => doubts.every(({ about }) => about !== "reading"));
+  const taken = new Set(sure.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
+  const stays = stayDrafts(reading, (line) => !taken.has(line));
+  const outings = sure.length + stays.length === 0 ? outingDrafts(reading, references.length > 0) : [];
+  return outings.length > 0 ? outings : [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
 }
 
 const withoutUnknowns = <T extends object>(fields: T) =>
-Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
 
 function withFields(drafts: Draft[], lines: Line[], references: Reference[]): Draft[] {
-const assigned = referencesOf(drafts, references);
-const listedSeatOf = listedSeats(lines);
-return drafts.map((draft, index) => {
-const section = sectionOf(draft, drafts[index - 1], drafts[index + 1], lines);
-const details = isStay(draft.finding) ? {} : boardingDetails(draft, section, lines);
-const finding = withoutUnknowns({ ...draft.finding, ...details, seat: details.seat ?? listedSeatOf(draft) });
-return { ...draft, finding, reference: assigned[index] };
-});
+  const assigned = referencesOf(drafts, references);
+  const listedSeatOf = listedSeats(lines);
+  return drafts.map((draft, index) => {
+    const section = sectionOf(draft, drafts[index - 1], drafts[index + 1], lines);
+    const details = isStay(draft.finding) ? {} : boardingDetails(draft, section, lines);
+    const finding = withoutUnknowns({
+      ...draft.finding,
+      ...details,
+      seat: details.seat ?? listedSeatOf(draft),
+    });
+    return { ...draft, finding, reference: assigned[index] };
+  });
 }
 
 /** The legs, stays and events in a text, or in the pages of a PDF. Throws a Refusal when it is past a limit. */
 export function readText(source: string | TextRun[][], context: ReadingContext): Finding[] {
-const text = typeof source === "string" ? source : source.map(pageText).join("\n\n");
-const layout = bestLayout(cleanLines(text), context);
-if (!layout) return [];
-const { lines } = layout.reading;
-const references = referencesIn(lines);
-const drafts = withFields(draftsOf(layout, references), lines, references);
-const travelers = travelersIn(layout.reading);
-return inTravelOrder(withoutRepeats(withChanges(drafts, lines))).map((draft, index) => {
-const cost = index === 0 ? totalOf(lines) : undefined;
-const finding: Finding = { ...draft.finding, bookingRef: draft.reference?.code, travelers, cost, confidence: CONFIDENCE };
-return draft.doubts.reduce(withDoubt, withoutUnknowns(finding));
-});
+  const text = typeof source === "string" ? source : source.map(pageText).join("\n\n");
+  const layout = bestLayout(cleanLines(text), context);
+  if (!layout) return [];
+  const { lines } = layout.reading;
+  const references = referencesIn(lines);
+  const drafts = withFields(draftsOf(layout, references), lines, references);
+  const travelers = travelersIn(layout.reading);
+  return inTravelOrder(withoutRepeats(withChanges(drafts, lines))).map((draft, index) => {
+    const cost = index === 0 ? totalOf(lines) : undefined;
+    const finding: Finding = {
+      ...draft.finding,
+      bookingRef: draft.reference?.code,
+      travelers,
+      cost,
+      confidence: CONFIDENCE,
+    };
+    return draft.doubts.reduce(withDoubt, withoutUnknowns(finding));
+  });
 }

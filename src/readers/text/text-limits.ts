@@ -3,9 +3,16 @@ import { Refusal } from "../../domain/refusal";
 /** Each is a few times what forty full pages of tickets come to. */
 export const TEXT_LIMITS = { characters: 1_000_000, lines: 10_000, values: 3_000 };
 
-const UNITS = { characters: "characters", lines: "lines", values: "dates, times and flight or train numbers" };
+const UNITS = {
+  characters: "characters",
+  lines: "lines",
+  values: "dates, times and flight or train numbers",
+};
 
 export function checkLimit(count: number, limit: keyof typeof TEXT_LIMITS): void {
-if (count <= TEXT_LIMITS[limit]) return;
-throw new Refusal("This text is too long to read", `It has more than ${TEXT_LIMITS[limit]} ${UNITS[limit]}.`);
+  if (count <= TEXT_LIMITS[limit]) return;
+  throw new Refusal(
+    "This text is too long to read",
+    `It has more than ${TEXT_LIMITS[limit]} ${UNITS[limit]}.`,
+  );
 }

@@ -40,7 +40,7 @@ function textsFor(label: Label, line: Line, lines: Line[]): string[] {
   const inStep =
     line.isCaption && line.cells.length === 1 ? under(lines[line.index + stackHeight(line, lines)]) : [];
   const below = lines[line.index + 1]?.isCaption ? [...inStep, ...nearest] : [...nearest, ...inStep];
-return [...texts, ...below];
+  return [...texts, ...below];
 }
 
 /** The value of each label with a meaning in some of the page's lines. `read` tells a value from other text. */

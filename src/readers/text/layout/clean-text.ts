@@ -71,7 +71,7 @@ const cleanLine = (line: string) =>
 /** The lines of a text, with one spelling for each kind of dash, arrow and digit, and with sentences unwrapped. */
 export function cleanLines(text: string): string[] {
   checkLimit(text.length, "characters");
-const lines = text
+  const lines = text
     .replace(INVISIBLE, "")
     .normalize("NFKC")
     .replace(LINK, " ")

@@ -43,16 +43,21 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
     .flatMap((line) => line.durations)
     .map(({ minutes }) => minutes);
   // An airport beyond several other times is another leg's.
-const [first, last] = [anchor, times.arrives ?? anchor].map((token) => countBefore(reading.times, positionOf(token))) as [number, number];
-const airports = tokensAround(reading.airports, anchor, AIRPORT_REACH).filter((airport) => {
-const at = countBefore(reading.times, positionOf(airport));
-return at >= first - MAX_TIMES_BETWEEN && at <= last + 1 + MAX_TIMES_BETWEEN;
-});
-return placePairs(airports, isSameAirport)
-.map((pair) => ({ pair, rank: pair.score + spreadPoints(extentOf(anchor, times.arrives, pair.from, pair.to)) }))
-.sort((a, b) => b.rank - a.rank)
-.slice(0, MAX_ROUTES)
-.map(({ pair }) => flightRoute(pair, times, date, stated));
+  const [first, last] = [anchor, times.arrives ?? anchor].map((token) =>
+    countBefore(reading.times, positionOf(token)),
+  ) as [number, number];
+  const airports = tokensAround(reading.airports, anchor, AIRPORT_REACH).filter((airport) => {
+    const at = countBefore(reading.times, positionOf(airport));
+    return at >= first - MAX_TIMES_BETWEEN && at <= last + 1 + MAX_TIMES_BETWEEN;
+  });
+  return placePairs(airports, isSameAirport)
+    .map((pair) => ({
+      pair,
+      rank: pair.score + spreadPoints(extentOf(anchor, times.arrives, pair.from, pair.to)),
+    }))
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, MAX_ROUTES)
+    .map(({ pair }) => flightRoute(pair, times, date, stated));
 }
 
 const isSameAirport = (a: AirportToken, b: AirportToken) => a.airports[0]?.city === b.airports[0]?.city;

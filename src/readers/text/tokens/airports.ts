@@ -47,7 +47,7 @@ function pinsDown(other: Mention, mention: Mention): boolean {
   if (other === mention || !airport || other.airports.length > 1) return false;
   if (mention.airports.includes(airport) && other.isCode) return true;
   if (!mention.airports.includes(airport) && textBetween(mention, other).includes(" - ")) return false;
-const isCloser = other.isCode ? other.strength > 0 : other.start > mention.start && mention.isCity === true;
+  const isCloser = other.isCode ? other.strength > 0 : other.start > mention.start && mention.isCity === true;
   return (
     isCloser && areOnePlace(mention, other) && mention.airports.some((own) => servesSameCity(own, airport))
   );

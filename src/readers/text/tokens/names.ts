@@ -51,8 +51,9 @@ function phrasesOf(line: Line, cell: Cell): Word[][] {
     const before = cell.words[index - 1];
     const gap = line.unread.slice(before?.end ?? word.start, word.start);
     const endsSentence = gap === ". " && (before?.text.length ?? 0) > 3;
-    const joinsTowns = gap === "-" && [phrases.at(-1)?.[0], word].every((end) => end && zonesOfPlace(end.text).length > 0);
-const isBreak = breaksName(line, word, before);
+    const joinsTowns =
+      gap === "-" && [phrases.at(-1)?.[0], word].every((end) => end && zonesOfPlace(end.text).length > 0);
+    const isBreak = breaksName(line, word, before);
     if (isBreak || endsSentence || joinsTowns || NAME_BREAK.test(gap)) phrases.push([]);
     if (!isBreak) phrases.at(-1)?.push(word);
   });

@@ -162,8 +162,8 @@ function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | undefined 
     .filter((role, index, all) => role !== all[index - 1]);
   const since = linesBetween(lines, above.last.index + 1, token.line.index);
   // A line with its own flight or train is a whole row, so the count starts over.
-const row = token.line.services.length > 0 ? [token.line] : since;
-const role = roles[row.flatMap((line): Token[] => line[kind]).indexOf(token)];
+  const row = token.line.services.length > 0 ? [token.line] : since;
+  const role = roles[row.flatMap((line): Token[] => line[kind]).indexOf(token)];
   if (!role || (isLone && token.line[kind].length > 1 && token.line.cells.length > 1)) return undefined;
   const unrelated = since.filter(
     (line) => line.dates.length + line.times.length === 0 && line !== token.line,

@@ -1,6 +1,6 @@
-import { checkLimit } from "../text-limits";
 import { rowsOf } from "../layout/rows";
 import { type Line, linesBetween, type Page, type Tokens } from "../page";
+import { checkLimit } from "../text-limits";
 import type { Language } from "../vocabulary/language";
 import { labelsIn, languagesOf } from "../vocabulary/lexicon";
 import { findAirports } from "./airports";
@@ -19,7 +19,15 @@ const NAME_REACH = 8;
 
 const MESSAGE_LINES = 8;
 
-const noTokens = (): Tokens => ({ dates: [], times: [], durations: [], prices: [], services: [], airports: [], names: [] });
+const noTokens = (): Tokens => ({
+  dates: [],
+  times: [],
+  durations: [],
+  prices: [],
+  services: [],
+  airports: [],
+  names: [],
+});
 
 const tokensOf = (lines: Line[]): Tokens => ({
   dates: lines.flatMap((line) => line.dates),
@@ -60,10 +68,14 @@ function claimValues(lines: Line[], languages: Language[]): void {
 /** Recognises the labels, dates, times, prices and numbers. The languages are found, unless they are given. */
 export function scanValues(texts: string[], given?: Language[]): Page {
   checkLimit(texts.filter(Boolean).length, "lines");
-const rows = rowsOf(texts);
+  const rows = rowsOf(texts);
   const languages = given ?? languagesOf(rows);
   const lines = rows.map((row) => {
-    const line: Line = Object.assign(row, noTokens(), { labels: labelsIn(row, languages), unread: row.text, isCaption: false });
+    const line: Line = Object.assign(row, noTokens(), {
+      labels: labelsIn(row, languages),
+      unread: row.text,
+      isCaption: false,
+    });
     line.labels = line.labels.map((label) =>
       isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
     );
@@ -82,7 +94,7 @@ export function scanPage(texts: string[]): Page | undefined {
   const { lines, languages, dates, times, services } = scanValues(texts);
   if (dates.length === 0) return undefined;
   checkLimit(dates.length + times.length + services.length, "values");
-for (const airport of findAirports(lines)) airport.line.airports.push(airport);
+  for (const airport of findAirports(lines)) airport.line.airports.push(airport);
   for (const line of lines) {
     const near = linesBetween(lines, line.index - NAME_REACH, line.index + NAME_REACH);
     if (near.some(({ times }) => times.length > 0)) line.names = findNames(line);
