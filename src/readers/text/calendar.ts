@@ -25,6 +25,8 @@ type Order = "day-first" | "month-first";
 /** A trip that began a few days ago is likelier than one a year ahead. */
 const PAST_DAY_COST = 6;
 const LOOSE_YEAR_REACH = 2;
+/** A receipt or a change may be sent when part of the trip is over. */
+const RECEIPT_DELAY_DAYS = 21;
 const YEAR_DAYS = 366;
 /** Wide enough to hold a 29 February. */
 const YEAR_STEPS = [0, 1, -1, 2, -2];
@@ -91,10 +93,10 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
   const dated = page.dates.filter((token) => printedYear(token, received));
   const dateOfToken = (token?: DateToken) => token && candidatesOf(token, order, received)[0];
   // Nothing is sold more than a year ahead, so any full date of the booking settles the years of the rest.
+  const bookedOn = dateOfToken(dated.find(({ role }) => role === "issued")) ?? sentOn;
   const stated =
-    dateOfToken(dated.find(({ role }) => role === "issued")) ??
-    dated.map(dateOfToken).find((date) => date && Math.abs(daysBetween(received, date)) < YEAR_DAYS) ??
-    sentOn;
+    bookedOn ??
+    dated.map(dateOfToken).find((date) => date && Math.abs(daysBetween(received, date)) < YEAR_DAYS);
   const anchor = stated ?? today;
   const isAnchorBorneOut =
     stated ||
@@ -104,7 +106,12 @@ export function calendarOf(page: Page, { today, sentOn }: ReadingContext): Calen
     );
 
   const read: Calendar = (token) => {
-    const candidates = candidatesOf(token, order, anchor);
+    const all = candidatesOf(token, order, anchor);
+    // Nothing is booked for a day that has passed.
+    const candidates =
+      bookedOn && all.length > 1
+        ? all.filter((date) => daysBetween(bookedOn, date) >= -RECEIPT_DELAY_DAYS)
+        : all;
     const fitting = candidates.find(
       (date) =>
         fitsWeekday(token, date) &&

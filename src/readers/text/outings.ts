@@ -5,7 +5,7 @@ import { addressNear, labelledText, linesNear, venueNear } from "./fields/addres
 import { titleNear } from "./fields/title";
 import { cheapest } from "./lists";
 import { type DateToken, type Line, linesApart, positionOf, type TimeToken, tokensAround } from "./page";
-import { zoneOfPlace } from "./places/zone-of-place";
+import { venueZone } from "./places/venue-zone";
 import { mentions } from "./tokens/labels";
 import { endOfRange } from "./tokens/times";
 import { TOPICS } from "./topics";
@@ -90,8 +90,9 @@ export function outingDrafts(reading: Reading, hasReference: boolean): Draft[] {
   if (!isBooked(kind, moment, lines, { hasReference, days })) return [];
 
   const place = placeOf(kind, moment, lines);
-  const zone = zoneOfPlace(place.address ?? "") ?? zoneOfPlace(place.locationText ?? "");
-  const { date, doubts } = calendar(moment.date);
+  const { zone, doubts: zoneDoubts } = venueZone(place);
+  const { date, doubts: dateDoubts } = calendar(moment.date);
+  const doubts = [...dateDoubts, ...zoneDoubts];
   const end = endOf(moment, reading);
   const finding: Draft["finding"] = {
     ...(kind === "restaurant" ? { type: "other", kind } : { type: kind }),

@@ -3,7 +3,7 @@ import { type Draft, isOfTheTrip, type Reading, wallTime } from "./draft";
 import { addressNear, labelledText, linesNear } from "./fields/address";
 import { titleNear } from "./fields/title";
 import { textOf } from "./layout/rows";
-import { cheapest } from "./lists";
+import { cheapest, present } from "./lists";
 import {
   type DateToken,
   inSameColumn,
@@ -14,7 +14,7 @@ import {
   type TimeToken,
   tokensAround,
 } from "./page";
-import { zoneOfPlace } from "./places/zone-of-place";
+import { venueZone } from "./places/venue-zone";
 import { mentions } from "./tokens/labels";
 import { endOfRange } from "./tokens/times";
 import { TOPICS } from "./topics";
@@ -150,7 +150,10 @@ export function stayDrafts(reading: Reading, isFree: (line: Line) => boolean): D
     const from = timeOf(begins, ends, ROLES[kind].begins[0], reading);
     const until = timeOf(ends ?? begins, begins, ROLES[kind].ends[0], reading);
     const place = placeOf(stay, reading);
-    const zone = zoneOfPlace(place.address ?? "") ?? zoneOfPlace(place.locationText ?? "");
+    // A hire car's desk goes by the name of its place.
+    const { zone, doubts } = venueZone(
+      kind === "car" ? { address: present(place.address, place.locationText).join(" ") } : place,
+    );
     return {
       finding: {
         ...(kind === "car" ? { type: "other", kind } : { type: kind }),
@@ -163,7 +166,7 @@ export function stayDrafts(reading: Reading, isFree: (line: Line) => boolean): D
         ),
         endZone: zone,
       },
-      doubts: start.doubts.length > 0 || !ends ? start.doubts : reading.calendar(ends).doubts,
+      doubts: [...start.doubts, ...doubts],
       firstLine: begins.line.index,
       lastLine: (ends ?? begins).line.index,
     };

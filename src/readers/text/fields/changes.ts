@@ -1,7 +1,7 @@
 import { type Draft, linesFrom, routeOf } from "../draft";
 import { cheapest } from "../lists";
 import type { Line } from "../page";
-import { labelsOn } from "../tokens/labels";
+import { labelsOn, mentions } from "../tokens/labels";
 import type { Meaning } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
 import { overlaps } from "../words";
@@ -48,6 +48,7 @@ function underHeadings(drafts: Draft[], lines: Line[]): Record<Heading, Draft[]>
 
 /** The drafts that the word "cancelled" on a line speaks of: those it names, the one beside it, or all. */
 function cancelledBy(line: Line, drafts: Draft[]): Draft[] {
+  if (mentions(line, "seat")) return [];
   const numbers = line.services.flatMap((service) => Object.values(service.numbers));
   if (numbers.length > 0) return drafts.filter(({ finding }) => numbers.includes(finding.number ?? ""));
   const reach = line.isProse ? 0 : STATUS_REACH;

@@ -2,7 +2,7 @@ import { textOf } from "../layout/rows";
 import { cheapest, groupBy } from "../lists";
 import type { Line } from "../page";
 import { isUnread } from "../tokens/claim";
-import { isSmallWord, labelOn, mentions } from "../tokens/labels";
+import { isLabelled, isSmallWord, labelOn, mentions } from "../tokens/labels";
 import type { Meaning } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
 import { isCapitalised, keyOf, type Word } from "../words";
@@ -90,7 +90,7 @@ function capitalisedRuns(line: Line): Word[][] {
         isCapitalised(words.slice(index).find(({ text }) => !JOINING.includes(text))?.text ?? "");
       const belongs =
         isUnread(line, word) &&
-        (isCapitalised(word.text) || isJoining) &&
+        (isCapitalised(word.text) || isJoining || (index === 0 && means(labelOn(line, word), "hotel"))) &&
         !means(labelOn(line, word), ...PAPERWORK);
       const isSetOff = /[,:!?(【】]| - |\. /.test(line.text.slice(words[index - 1]?.end, word.start));
       if (belongs && !isSetOff) run.push(word);
@@ -112,8 +112,9 @@ function titleOf(words: Word[], line: Line, lines: Line[], kind: Meaning) {
     !means(lead, "subject", "booking") &&
     /:|\t| {2}/.test(line.text.slice(lead.end, span.start));
   const isPartOfCode = /\d/.test(line.text.charAt(span.start - 1) + line.text.charAt(span.end));
+  const isReference = isLabelled(line, span, "reference");
   const isGreeting = line.text.endsWith(",");
-  if (isOtherField || isPartOfCode || isGreeting || (before && addressOn(line))) return [];
+  if (isOtherField || isPartOfCode || isReference || isGreeting || (before && addressOn(line))) return [];
   const points =
     (words.some((word) => means(labelOn(line, word), kind)) ? POINTS.kindWord : 0) +
     (before && INTRODUCING.includes(before.key) ? POINTS.introduced : 0) +

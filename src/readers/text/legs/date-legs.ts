@@ -2,10 +2,10 @@ import type { Doubt } from "../../../domain/intake/finding";
 import { addDays, daysBetween, type IsoDate } from "../../../domain/time/dates";
 import type { Calendar, DateReading } from "../calendar";
 import type { Reading } from "../draft";
-import { cheapest } from "../lists";
+import { cheapest, groupBy } from "../lists";
 import { type DateToken, inSameColumn, linesApart, positionOf, type Token, tokensAround } from "../page";
 import { type FlightTime, flightTime } from "./flight-time";
-import type { Leg } from "./leg";
+import { type Leg, shapeOf } from "./leg";
 import { isLabelledOtherwise, MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
 
 export interface DatedLeg extends Leg {
@@ -17,6 +17,7 @@ export interface DatedLeg extends Leg {
 
 /** In lines of distance. */
 const COST = {
+  sameLine: -9,
   after: 0.1,
   below: 0.5,
   pastLeg: 2,
@@ -24,7 +25,9 @@ const COST = {
   prose: 4,
   labelled: -1.5,
   otherLabel: 8,
-  placedAsBefore: -4,
+  underArrival: 1.5,
+  perWordOfDifference: 0.75,
+  placedAsBefore: -8,
   perCharacter: 0.001,
 };
 const DATE_REACH = { count: 6, lines: 80 };
@@ -35,7 +38,11 @@ const anchorOf = (leg: Leg): Token => leg.departs ?? leg.service ?? leg.first;
 
 function distanceCost(date: DateToken, time: Token): number {
   if (date.line === time.line) {
-    return Math.abs(time.start - date.start) * COST.perCharacter + (date.start > time.start ? COST.after : 0);
+    return (
+      COST.sameLine +
+      Math.abs(time.start - date.start) * COST.perCharacter +
+      (date.start > time.start ? COST.after : 0)
+    );
   }
   const lines = date.line.depth - time.line.depth;
   return (
@@ -52,7 +59,8 @@ function departureCost(date: DateToken, leg: Leg, usualOffset?: number): number 
   return (
     distanceCost(date, anchor) +
     (date.role === "departure" ? COST.labelled : 0) +
-    (date.role === "arrival" || isLabelledOtherwise(date) ? COST.otherLabel : 0) +
+    (date.role === "arrival" ? (date.isRoleFromAbove ? COST.underArrival : COST.otherLabel) : 0) +
+    (isLabelledOtherwise(date) ? COST.otherLabel : 0) +
     (date.line.index > leg.last.line.index ? COST.pastLeg : 0) +
     (date.line.index - anchor.line.index === usualOffset ? COST.placedAsBefore : 0)
   );
@@ -82,12 +90,10 @@ function departureDateAmong(
   const nearest = cheapest(dates, (date) => departureCost(date, leg, usualOffset));
   const twin = nearest && dates[dates.indexOf(nearest) - 1];
   if (!nearest || !twin || nearest.role === "departure") return nearest;
-  // Where both dates come before both times, the nearer one is the arrival's.
-  const anchor = anchorOf(leg);
-  const standTogether =
-    positionOf(nearest) < positionOf(anchor) &&
-    linesApart(twin, nearest) <= Number(nearest.line !== anchor.line);
-  return standTogether && arrivalOf(leg, calendar(twin).date).arrivalDate === calendar(nearest).date
+  // Of an overnight leg's two dates, the arrival's may be the nearer.
+  return linesApart(twin, nearest) <= TRAILING_LINES &&
+    calendar(twin).date !== calendar(nearest).date &&
+    arrivalOf(leg, calendar(twin).date).arrivalDate === calendar(nearest).date
     ? twin
     : nearest;
 }
@@ -123,6 +129,43 @@ function followingOn(leg: Leg, before: DatedLeg): DateReading {
   };
 }
 
+/** For legs that are printed alike, the number of lines from its departure at which every one has a date. */
+function sharedOffsets(legs: Leg[], dates: DateToken[]): Map<Leg, number> {
+  const shared = new Map<Leg, number>();
+  for (const alike of groupBy(legs, (leg) => shapeOf(leg).order).values()) {
+    const placings = alike.flatMap((leg) =>
+      tokensAround(dates, anchorOf(leg), DATE_REACH)
+        .filter(
+          ({ line }) =>
+            line.index >= leg.first.line.index - TRAILING_LINES &&
+            line.index <= leg.last.line.index + TRAILING_LINES,
+        )
+        .map((date) => ({
+          leg,
+          offset: date.line.index - anchorOf(leg).line.index,
+          cost: departureCost(date, leg),
+          words: date.line.words.length,
+        })),
+    );
+    const [offset] =
+      cheapest(
+        groupBy(placings, ({ offset }) => offset),
+        ([, found]) => {
+          if (new Set(found.map(({ leg }) => leg)).size < alike.length) return Infinity;
+          // A sentence above the first leg may hold a date just where the others have their neighbours'.
+          const words = found.map((placing) => placing.words).sort((a, b) => a - b);
+          const difference = (words.at(-1) ?? 0) - (words[0] ?? 0);
+          return (
+            found.reduce((sum, { cost }) => sum + cost, 0) / found.length +
+            Math.min(difference * COST.perWordOfDifference, COST.prose)
+          );
+        },
+      ) ?? [];
+    if (offset !== undefined && alike.length > 1) for (const leg of alike) shared.set(leg, offset);
+  }
+  return shared;
+}
+
 /** Gives each leg its days, from the top of the page down. A leg for which there is no date is left out. */
 export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedLeg[] {
   const ofLegs = all.filter(mayBeOfALeg);
@@ -130,6 +173,7 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
   const dates = ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued");
   const dated: DatedLeg[] = [];
   const used = new Set<DateToken | undefined>();
+  const shared = sharedOffsets(legs, dates);
   let usualOffset: number | undefined;
   let trailingLines = legs.length > 1 ? TRAILING_LINES : DATE_REACH.lines;
   legs.forEach((leg, index) => {
@@ -143,8 +187,10 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
         positionOf(date) < closing &&
         (date.line !== before?.last.line || date.line === leg.first.line),
     );
+    usualOffset = shared.get(leg) ?? usualOffset;
+    const lastLine = leg.last.line.index + (shared.has(leg) ? TRAILING_LINES : trailingLines);
     const own = departureDateAmong(
-      near.filter((date) => date.line.index <= leg.last.line.index + trailingLines),
+      near.filter((date) => date.line.index <= lastLine),
       leg,
       calendar,
       usualOffset,

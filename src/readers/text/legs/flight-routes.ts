@@ -7,7 +7,7 @@ import { flightTime } from "./flight-time";
 import type { Stop, Times } from "./leg";
 import { type PlacePair, parallelPoints } from "./scoring";
 
-const POINTS = { plausibleTime: 3, implausibleTime: -2, statedDuration: 1.5 };
+const POINTS = { plausibleTime: 3, implausibleTime: -2, impossibleTime: -3, statedDuration: 1.5 };
 
 /** One airport for each of the cities that share a name. */
 const namesakesOf = ({ airports }: AirportToken) =>
@@ -44,13 +44,14 @@ export function flightRoute(
   if (!from || !to || !departs || !arrives) return { from: stopAt(from), to: stopAt(to), score };
   const options = namesakesOf(from).flatMap((origin) =>
     namesakesOf(to).map((destination) => {
-      const { isPlausible, minutes } = flightTime(
+      const { isPlausible, isTooFast, minutes } = flightTime(
         { airport: origin, minutes: departs.minutes },
         { airport: destination, minutes: arrives.minutes },
         date,
       );
       const points =
         (isPlausible ? POINTS.plausibleTime : POINTS.implausibleTime) +
+        (isTooFast ? POINTS.impossibleTime : 0) +
         (stated.includes(minutes) ? POINTS.statedDuration : 0);
       return { ends: [origin, destination], points };
     }),

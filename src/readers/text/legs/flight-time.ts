@@ -13,6 +13,8 @@ export interface FlightTime {
   /** From the day of departure to the day of arrival, each by its own clocks. */
   daysLater: number;
   isPlausible: boolean;
+  /** A stop on the way can explain a slow flight, but nothing explains this. */
+  isTooFast: boolean;
 }
 
 interface End {
@@ -20,12 +22,16 @@ interface End {
   minutes: number;
 }
 
-/** A direct flight between two airports could take this long. */
-export function isPlausibleFlight(from: Airport, to: Airport, minutes: number): boolean {
+function judge(from: Airport, to: Airport, minutes: number) {
   const kilometres = kilometresBetween(from, to);
   const minutesAt = (pace: typeof FASTEST) => pace.groundMinutes + kilometres / pace.kilometresAMinute;
-  return minutes >= minutesAt(FASTEST) && minutes <= minutesAt(SLOWEST);
+  const isTooFast = minutes < minutesAt(FASTEST);
+  return { isTooFast, isPlausible: !isTooFast && minutes <= minutesAt(SLOWEST) };
 }
+
+/** A direct flight between two airports could take this long. */
+export const isPlausibleFlight = (from: Airport, to: Airport, minutes: number): boolean =>
+  judge(from, to, minutes).isPlausible;
 
 /** The shortest flight that leaves and lands at these local times. */
 export function flightTime(from: End, to: End, date: IsoDate): FlightTime {
@@ -34,5 +40,5 @@ export function flightTime(from: End, to: End, date: IsoDate): FlightTime {
   const sameDay = to.minutes - from.minutes - clockChange;
   const daysLater = Math.floor(-sameDay / DAY_MINUTES) + 1;
   const minutes = sameDay + daysLater * DAY_MINUTES;
-  return { minutes, daysLater, isPlausible: isPlausibleFlight(from.airport, to.airport, minutes) };
+  return { minutes, daysLater, ...judge(from.airport, to.airport, minutes) };
 }

@@ -1,6 +1,6 @@
+import { lazy } from "../../../domain/lazy";
 import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
-import { cheapest } from "../lists";
 import {
   linesApart,
   MODES,
@@ -13,7 +13,7 @@ import {
 import { mentions } from "../tokens/labels";
 import { DAY_MINUTES } from "../tokens/times";
 import { TOPICS } from "../topics";
-import { extentOf, type Leg } from "./leg";
+import { extentOf, type Leg, type Stop } from "./leg";
 import {
   mayBeOfALeg,
   type PlacePair,
@@ -33,6 +33,7 @@ const POINTS = {
   besideTime: 1,
   besideOtherTime: -2,
   perLineFromTime: -0.2,
+  perHour: -0.1,
   overlong: -2.5,
   otherTopic: -3,
 };
@@ -41,6 +42,7 @@ const ROUTE_POINTS = { withArrival: 9, withoutArrival: 4.5, shareBeyond: 0.05 };
 /** With no list of stations and no distances to go by, the layout counts for more than it does for flights. */
 const LAYOUT_WEIGHT = 2;
 const NAME_REACH = { count: 7, lines: 12 };
+const MAX_ROUTES = 5;
 const NUMBER_REACH = { count: 2, lines: 8 };
 /** Few trains or buses run longer, so the times are likelier in the wrong order. */
 const LONG_RIDE_MINUTES = 17 * 60;
@@ -81,10 +83,31 @@ function ridePoints({ departs, arrives }: ScoredTimes, mode: Mode): number {
     return departs.line.dates.length > 0 && departs.line.times.length === 1 ? POINTS.datedDeparture : 0;
   const minutes = (arrives.minutes - departs.minutes + DAY_MINUTES) % DAY_MINUTES;
   if (minutes === 0) return -Infinity;
-  return minutes > LONG_RIDE_MINUTES && mode !== "ferry" ? POINTS.overlong : 0;
+  if (mode === "ferry") return 0;
+  return minutes > LONG_RIDE_MINUTES ? POINTS.overlong : (minutes / 60) * POINTS.perHour;
 }
 
 const modeOf = (service?: ServiceToken) => GROUND_MODES.find((mode) => service?.numbers[mode]);
+
+function routesNear(reading: Reading, times: ScoredTimes): PlacePair<Stop>[] {
+  const { departs, arrives } = times;
+  const others = tokensAround(reading.times, departs, NAME_REACH).filter(
+    (time) => time.line !== departs.line && time.line !== arrives?.line && mayBeOfALeg(time),
+  );
+  const stopAt = (token?: PlaceToken) => token && { token, name: nameOf(token) };
+  return placePairs(tokensAround(reading.names, departs, NAME_REACH), isSameName)
+    .filter(({ from, to }) => from && to)
+    .map((pair) => ({ pair, score: routePoints(pair, times, others) }))
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_ROUTES)
+    .map(({ pair, score }) => ({ from: stopAt(pair.from), to: stopAt(pair.to), score }));
+}
+
+/** The mode of a ride that has no number: what its own line says, or else the text around it. */
+function modeAt({ line }: Token, reading: Reading): Mode | undefined {
+  const topic = reading.topicAt(line, MODES);
+  return topic === "flight" ? undefined : (GROUND_MODES.find((mode) => mentions(line, mode)) ?? topic);
+}
 
 /**
  * Every likely way to make a ride of a pair of times. Its stations are no part of its extent, since a timetable
@@ -98,37 +121,27 @@ export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
   );
   return pairs.flatMap((times) => {
     const { departs, arrives } = times;
-    const topic =
-      (reading.topicAt(departs.line, MODES) !== "flight" &&
-        GROUND_MODES.find((mode) => mentions(departs.line, mode))) ||
-      reading.topicAt(departs.line, MODES);
-    const services = [
-      ...tokensAround(numbers, departs, NUMBER_REACH),
-      ...(topic && topic !== "flight" ? [undefined] : []),
-    ];
-    if (services.length === 0) return [];
-    const others = tokensAround(reading.times, departs, NAME_REACH).filter(
-      (time) => time.line !== departs.line && time.line !== arrives?.line && mayBeOfALeg(time),
-    );
-    const route = cheapest(
-      placePairs(tokensAround(reading.names, departs, NAME_REACH), isSameName),
-      (pair) => -routePoints(pair, times, others),
-    );
-    if (!route?.from || !route.to) return [];
-    const [from, to] = [route.from, route.to].map((token) => ({ token, name: nameOf(token) }));
+    const services = [...tokensAround(numbers, departs, NUMBER_REACH), undefined];
+    const routes = lazy(() => routesNear(reading, times));
     const isOffTopic = ["hotel", "car", "restaurant"].includes(reading.topicAt(departs.line, TOPICS) ?? "");
-    return services.flatMap((service): Leg | [] => {
-      const mode = modeOf(service) ?? topic;
+    return services.flatMap((service): Leg[] => {
+      const mode = modeOf(service) ?? modeAt(departs, reading);
       if (!mode) return [];
       const extent = extentOf(departs, arrives, service);
-      const score =
-        POINTS.leg +
-        times.score +
-        routePoints(route, times, others) +
-        ridePoints(times, mode) +
-        spreadPoints(extent) +
-        (service ? POINTS.number : isOffTopic ? POINTS.otherTopic : 0);
-      return score > 0 ? { mode, departs, arrives, service, from, to, ...extent, score } : [];
+      const numberPoints = service ? POINTS.number : Number(isOffTopic) * POINTS.otherTopic;
+      const points = POINTS.leg + times.score + numberPoints + ridePoints(times, mode) + spreadPoints(extent);
+      return routes()
+        .filter(({ score }) => points + score > 0)
+        .map(({ from, to, score }) => ({
+          mode,
+          departs,
+          arrives,
+          service,
+          from,
+          to,
+          ...extent,
+          score: points + score,
+        }));
     });
   });
 }

@@ -45,3 +45,17 @@ export function extentOf(anchor: Token, ...others: (Token | undefined)[]): Exten
   }
   return extent;
 }
+
+const PARTS = ["service", "from", "departs", "to", "arrives"] as const;
+
+/** How a leg is printed: the order of its parts, and that order with the line of each. */
+export function shapeOf(leg: Leg): { order: string; lines: string } {
+  const parts = PARTS.flatMap((name) => {
+    const part = leg[name];
+    return part ? { name, token: "token" in part ? part.token : part } : [];
+  }).sort((a, b) => positionOf(a.token) - positionOf(b.token));
+  return {
+    order: parts.map(({ name }) => name).join(),
+    lines: parts.map(({ name, token }) => name + (token.line.index - leg.first.line.index)).join(),
+  };
+}

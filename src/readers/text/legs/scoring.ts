@@ -1,12 +1,15 @@
 import { daysBetween } from "../../../domain/time/dates";
 import { isOfTheTrip, type Reading } from "../draft";
 import { inSameColumn, linesApart, type PlaceToken, positionOf, type TimeToken, type Token } from "../page";
+import { isLabelled } from "../tokens/labels";
+import { MAX_TIME_GAP } from "../tokens/times";
 import type { Role } from "../vocabulary/language";
 import type { Extent, Times } from "./leg";
 
 /** What speaks for and against a reading, whatever its mode. */
 const POINTS = {
   bothTimes: 3,
+  timesOnOneLine: 0.5,
   labelAgrees: 1,
   labelContradicts: -4,
   headingContradicts: -2,
@@ -35,8 +38,15 @@ export interface PlacePair<T> {
   score: number;
 }
 
+/** "Until 3 May, 23:59", but not the end of "10:00 until 12:00". */
+function isDeadline(token: Token): boolean {
+  const { line } = token;
+  const date = line.dates.find(({ end }) => end <= token.start && token.start - end <= MAX_TIME_GAP);
+  return isLabelled(line, date ?? token, "until") && line.times.every(({ start }) => start >= token.start);
+}
+
 export const isLabelledOtherwise = (token?: Token): boolean =>
-  token !== undefined && (!isOfTheTrip(token) || NOT_OF_A_LEG.includes(token.role));
+  token !== undefined && (!isOfTheTrip(token) || NOT_OF_A_LEG.includes(token.role) || isDeadline(token));
 
 /** A label further up counts against a time without ruling it out, unless it says that it is for boarding. */
 export const mayBeOfALeg = (token: Token): boolean =>
@@ -78,7 +88,11 @@ export function timePairs({ times: all, calendar }: Reading): ScoredTimes[] {
         return [];
       const notation = departs.notation === arrives.notation ? 0 : POINTS.mixedNotation;
       const score =
-        POINTS.bothTimes + directionPoints(departs, arrives) + notation + passed * POINTS.passedOver;
+        POINTS.bothTimes +
+        directionPoints(departs, arrives) +
+        notation +
+        passed * POINTS.passedOver +
+        (departs.line === arrives.line ? POINTS.timesOnOneLine : 0);
       return { departs, arrives, score };
     }),
   ]);

@@ -6,7 +6,7 @@ export const TOWNS: Record<string, string> = {
   "Europe/Amsterdam":
     "Utrecht, Den Haag, The Hague, Arnhem, Nijmegen, Leiden, Haarlem, Delft, Breda, Zwolle, Amersfoort, Schiphol, IJmuiden, Hoek van Holland, Hook of Holland",
   "Europe/Berlin":
-    "Aachen, Augsburg, Bamberg, Bielefeld, Bochum, Bonn, Braunschweig, Chemnitz, Darmstadt, Duisburg, Essen, Flensburg, Freiburg, Fulda, Göttingen, Halle, Heidelberg, Ingolstadt, Jena, Karlsruhe, Kassel, Kiel, Koblenz, Konstanz, Magdeburg, Mainz, Mannheim, Münster, Oldenburg, Osnabrück, Passau, Potsdam, Regensburg, Rostock, Travemünde, Trier, Ulm, Wiesbaden, Wolfsburg, Wuppertal, Würzburg",
+    "Aachen, Augsburg, Bamberg, Bielefeld, Bochum, Bonn, Braunschweig, Chemnitz, Darmstadt, Duisburg, Erfurt, Essen, Flensburg, Freiburg, Fulda, Göttingen, Halle, Heidelberg, Ingolstadt, Jena, Karlsruhe, Kassel, Kiel, Koblenz, Konstanz, Magdeburg, Mainz, Mannheim, Münster, Oldenburg, Osnabrück, Passau, Potsdam, Regensburg, Rostock, Travemünde, Trier, Ulm, Wiesbaden, Wolfsburg, Wuppertal, Würzburg",
   "Europe/Brussels": "Gent, Ghent, Brugge, Bruges, Leuven, Namur, Mechelen",
   "Europe/Copenhagen": "Odense, Aarhus, Roskilde, Kolding, Fredericia, Helsingør, Frederikshavn, Hirtshals",
   "Europe/Dublin": "Galway, Limerick, Rosslare",
@@ -53,4 +53,15 @@ export const COUNTRY_NAMES: Record<string, string> = {
   SE: "Sverige, Schweden, Suède",
   TR: "Türkiye, Türkei",
   US: "USA, États-Unis, Estados Unidos",
+};
+
+/** A state that is split is listed first under the zone of most of its people. Tennessee is split too evenly. */
+export const US_STATES: Record<string, string> = {
+  "America/New_York": "CT DC DE FL GA IN KY MA MD ME MI NC NH NJ NY OH PA RI SC VA VT WV",
+  "America/Chicago": "AL AR FL IA IL IN KS KY LA MN MO MS ND NE OK SD TX WI",
+  "America/Denver": "CO ID MT ND NE NM SD TX UT WY",
+  "America/Phoenix": "AZ",
+  "America/Los_Angeles": "CA ID NV OR WA",
+  "America/Anchorage": "AK",
+  "Pacific/Honolulu": "HI",
 };

@@ -2,11 +2,20 @@ import { rawTimeZones } from "@vvo/tzdb";
 import { lazy } from "../../../domain/lazy";
 import { zonesOfCountry } from "../../../domain/time/zones";
 import { PhraseIndex } from "../phrase-index";
-import { entriesOf, isCapitalised, keysOf, type Span, wordsOf } from "../words";
+import { entriesOf, isCapitalised, keysOf, type Span, type Word, wordsOf } from "../words";
 import { airportNamesIn, LARGE } from "./airport-index";
-import { COUNTRY_NAMES, TOWNS } from "./towns";
+import { COUNTRY_NAMES, TOWNS, US_STATES } from "./towns";
 
-const towns = lazy(() => {
+interface Town extends Span {
+  zone: string;
+  /** On the scale of airports' sizes. */
+  rank: number;
+}
+
+const MINOR = 1;
+const STATE_AND_ZIP = /\b([A-Z]{2}),? \d{5}(?:-\d{4})?(?:,? (?:US|USA|United States.*))?$/;
+
+const listedTowns = lazy(() => {
   const index = new PhraseIndex<string>();
   for (const [zone, names] of Object.entries(TOWNS)) {
     for (const name of entriesOf(names)) index.add(keysOf(name), zone);
@@ -26,44 +35,48 @@ const countries = lazy(() => {
   return index;
 });
 
-const ownZones = (country: string) =>
-  rawTimeZones.filter(({ countryCode }) => countryCode === country).map(({ name }) => name);
+/** The York of New York. */
+const isPartOfLonger = (name: Span, towns: Span[]) =>
+  towns.some(
+    (town) =>
+      town.start <= name.start && town.end >= name.end && town.end - town.start > name.end - name.start,
+  );
 
-/** The zones that the towns named in a text may be in, the likeliest first. */
-export function zonesOfPlace(text: string): string[] {
-  const words = wordsOf(text);
-  const isName = (span: Span) => isCapitalised(text.slice(span.start));
-  const listed = towns()
+function townsIn(text: string, words: Word[]): Town[] {
+  const listed = listedTowns()
     .find(text, words)
-    .flatMap(({ values, ...span }) =>
-      values.map((zone) => ({ ...span, zone, rank: zone in TOWNS ? LARGE : 1 })),
+    .flatMap(({ values, start, end }) =>
+      values.map((zone) => ({ start, end, zone, rank: zone in TOWNS ? LARGE : MINOR })),
     );
-  const served = airportNamesIn(text, words).flatMap(({ airports, isCity, ...span }) =>
+  const served = airportNamesIn(text, words).flatMap(({ airports, isCity, start, end }) =>
     airports
       .filter(({ size }) => isCity || size === LARGE)
-      .map(({ zone, size }) => ({ ...span, zone, rank: isCity ? size : 1 })),
+      .map(({ zone, size }) => ({ start, end, zone, rank: isCity ? size : MINOR })),
   );
-  const named = [...listed, ...served].filter(isName);
-  const isPartOfLonger = (town: Span) =>
-    named.some(
-      (other) =>
-        other.start <= town.start && other.end >= town.end && other.end - other.start > town.end - town.start,
-    );
+  const named = [...listed, ...served].filter(({ start }) => isCapitalised(text.charAt(start)));
   // A station begins with its town. An address ends with it, and its street may be named after another.
   const direction = /\d/.test(text) ? -1 : 1;
-  const zones = named
-    .filter((town) => !isPartOfLonger(town))
-    .sort((a, b) => b.rank - a.rank || direction * (a.start - b.start))
-    .map(({ zone }) => zone);
-  const country = countries()
-    .find(text, words)
-    .filter((name) => isName(name) && !/[A-Za-z]/.test(text.slice(name.end)) && !isPartOfLonger(name))[0]
-    ?.values[0];
-  if (!country) return [...new Set(zones)];
-  const inCountry = zones.filter((zone) => zonesOfCountry(country).includes(zone));
-  if (inCountry.length > 0) return [...new Set(inCountry)];
-  return ownZones(country).length === 1 && zones.length === 0 ? ownZones(country) : [];
+  return named
+    .filter((town) => !isPartOfLonger(town, named))
+    .sort((a, b) => b.rank - a.rank || direction * (a.start - b.start));
 }
 
-/** The time zone of a station, city or address. */
+/** The zones that a station, city or address may be in, the likeliest first. */
+export function zonesOfPlace(text: string): string[] {
+  const state = STATE_AND_ZIP.exec(text)?.[1];
+  const stateZones = state ? Object.keys(US_STATES).filter((zone) => US_STATES[zone]?.includes(state)) : [];
+  const words = wordsOf(text);
+  const towns = townsIn(text, words);
+  const zones = [...new Set(towns.map(({ zone }) => zone))];
+  if (stateZones.length > 0)
+    return [...zones.filter((zone) => stateZones.includes(zone)), ...stateZones].slice(0, 1);
+  const country = countries()
+    .find(text, words)
+    .find((name) => !/[A-Za-z]/.test(text.slice(name.end)) && !isPartOfLonger(name, towns))?.values[0];
+  if (!country) return zones;
+  if (zones.length > 0) return zones.filter((zone) => zonesOfCountry(country).includes(zone));
+  const ownZones = rawTimeZones.filter(({ countryCode }) => countryCode === country).map(({ name }) => name);
+  return ownZones.length === 1 ? ownZones : [];
+}
+
 export const zoneOfPlace = (text: string): string | undefined => zonesOfPlace(text)[0];

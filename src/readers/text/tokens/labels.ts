@@ -1,10 +1,9 @@
 import { textOf } from "../layout/rows";
 import type { Line } from "../page";
-import type { Meaning } from "../vocabulary/language";
+import { type Meaning, SMALL_WORDS } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
 import { overlaps, type Span } from "../words";
 
-const SMALL_WORDS: Meaning[] = ["filler", "clock", "conditional"];
 const PUNCTUATION = /^[\s.:#°/()'\]】-]*$/;
 
 export const isSmallWord = (label: Label): boolean =>

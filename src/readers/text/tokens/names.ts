@@ -52,7 +52,9 @@ function phrasesOf(line: Line, cell: Cell): Word[][] {
     const gap = line.unread.slice(before?.end ?? word.start, word.start);
     const endsSentence = gap === ". " && (before?.text.length ?? 0) > 3;
     const joinsTowns =
-      gap === "-" && [phrases.at(-1)?.[0], word].every((end) => end && zonesOfPlace(end.text).length > 0);
+      (gap === "-" || (before && means(labelOn(line, before), "station"))) &&
+      !means(labelOn(line, word), "station") &&
+      [phrases.at(-1)?.[0], word].every((end) => end && zonesOfPlace(end.text).length > 0);
     const isBreak = breaksName(line, word, before);
     if (isBreak || endsSentence || joinsTowns || NAME_BREAK.test(gap)) phrases.push([]);
     if (!isBreak) phrases.at(-1)?.push(word);
@@ -73,6 +75,8 @@ function nameOf(line: Line, phrase: Word[]): PlaceToken[] {
   );
   if (!first || !last || !hasOwnWord || last.end - first.start > MAX_NAME_LENGTH) return [];
   const written = line.text.slice(first.start, last.end);
+  // That is an address.
+  if (/,.*,/.test(written)) return [];
   const closing = /\([^)]*$/.test(written) ? ")" : /\.[a-z]$/i.test(written) ? "." : undefined;
   const span = { start: first.start, end: last.end + Number(line.text.charAt(last.end) === closing) };
   const strength =

@@ -1,11 +1,14 @@
 import { cellAt, cellInColumn, textOf } from "../layout/rows";
 import { type Line, linesBetween, type Token } from "../page";
+import { LANGUAGES } from "../vocabulary/all-languages";
+import { weekdaysNamed } from "../vocabulary/calendar-names";
 import type { Role } from "../vocabulary/language";
 import { type Label, means } from "../vocabulary/lexicon";
-import { isJapanese, overlaps } from "../words";
+import { isJapanese, overlaps, type Word } from "../words";
 import { areOpposites, captionsAbove, isCaption } from "./captions";
 import { isUnread } from "./claim";
-import { labelsLeadingTo, labelsOn } from "./labels";
+import { isLabelled, labelsLeadingTo, labelsOn } from "./labels";
+import { MAX_TIME_GAP } from "./times";
 
 const KINDS = ["dates", "times", "airports", "names"] as const;
 type Kind = (typeof KINDS)[number];
@@ -37,8 +40,6 @@ const WORD_REACH = { heading: 12, other: 6, place: 3 };
 const LINE_REACH = { heading: 4, other: 2, table: 8, timetable: 60 };
 const MIN_TABLE_COLUMNS = 3;
 const COLUMN_SLACK = 4;
-/** Room for ", at " between a date and its time. */
-const MAX_TIME_GAP = 8;
 
 const roleAmong = (labels: Label[], kind: Kind) =>
   ROLES[kind].find((role) => labels.some((label) => label.meanings.includes(role)));
@@ -81,6 +82,19 @@ function roleBefore(token: Token, kind: Kind): Role | undefined {
     (isCaption(line, cell) &&
       unread.every((word) => overlaps(word, cell) || overlaps(word, cellAt(line, token))));
   return isOwnValue && unread.length <= WORD_REACH.other ? role : undefined;
+}
+
+/** "Mon-Fri 08:00 - 18:00". */
+function roleOfHours({ line }: Token, kind: Kind): Role | undefined {
+  if (kind !== "times" || line.dates.length > 0) return undefined;
+  const isWeekday = (word?: Word) =>
+    word && word.text.length > 1 && weekdaysNamed(word.text, LANGUAGES).length > 0;
+  const opensRange = (word: Word, index: number) =>
+    isWeekday(word) &&
+    (/^\.? ?-/.test(line.text.slice(word.end))
+      ? isWeekday(line.words[index + 1])
+      : word.text.length > 3 && isWeekday(line.words[index + 2]));
+  return line.words.some(opensRange) && line.services.length === 0 ? "aside" : undefined;
 }
 
 function roleByArrow({ line, start, end }: Token, kind: Kind): Role | undefined {
@@ -130,7 +144,12 @@ function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | undefined
 
 /** "Depart: Chicago" also governs the date and time on the lines that continue it. */
 function roleOfBlock(token: Token, kind: Kind, lines: Line[]): Role | undefined {
-  if (ROLES[kind] === OF_A_PLACE || token.line[kind].length > 1) return undefined;
+  if (
+    ROLES[kind] === OF_A_PLACE ||
+    token.line[kind].length > 1 ||
+    isLabelled(token.line, token, "date", "time")
+  )
+    return undefined;
   for (const line of linesBetween(
     lines,
     token.line.index - LINE_REACH.heading,
@@ -189,7 +208,11 @@ export function assignRoles(lines: Line[]): void {
   for (const line of lines) {
     for (const kind of KINDS) {
       for (const token of line[kind]) {
-        const beside = roleAfter(token, kind) ?? roleBefore(token, kind) ?? roleByArrow(token, kind);
+        const beside =
+          roleOfHours(token, kind) ??
+          roleAfter(token, kind) ??
+          roleBefore(token, kind) ??
+          roleByArrow(token, kind);
         const isVague = beside === undefined || beside === "date" || beside === "time";
         const above = isVague
           ? (roleUnder(token, kind, lines) ??

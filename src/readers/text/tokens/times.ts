@@ -6,6 +6,8 @@ import { claim, inLineOrder } from "./claim";
 import { isLabelled, labelOn } from "./labels";
 
 export const DAY_MINUTES = 24 * 60;
+/** Room for ", at " between a date and its time. */
+export const MAX_TIME_GAP = 8;
 
 const WORD_END = `(?![${LETTERS}])`;
 const HALF_DAY = `(?: ?([AaPp])\\.? ?[Mm]${WORD_END}\\.?|([AaPp])\\b)`;

@@ -76,12 +76,17 @@ type Wording =
   /** Part of a venue's name. */
   | "hall"
   | "honorific"
+  /** Makes a deadline of the date or time that follows. */
+  | "until"
   /** Comes before or after a time of day. */
   | "clock"
   /** Small or routine words, which are never a name by themselves. */
   | "filler";
 
 export type Meaning = Role | Field | Subject | Wording;
+
+/** Grammar, which labels nothing by itself. */
+export const SMALL_WORDS: Meaning[] = ["filler", "clock", "conditional", "until"];
 
 /** Every text is a list with commas between its entries. Case, accents and punctuation do not count. */
 export interface Language {

@@ -51,6 +51,7 @@ export const danish: Language = {
     subject: "emne",
     cancelled: "aflyst, annulleret, afbestilt",
     conditional: "hvis, kan, ikke",
+    until: "senest",
     booking: "bestilling, bekræftet, bekræftelse",
     station: "h, hovedbanegård, lufthavn",
     clock: "kl",

@@ -55,6 +55,7 @@ export const dutch: Language = {
     cancelled: "geannuleerd",
     conditional: "als, indien, kan, kunt, niet, worden",
     end: "einde",
+    until: "uiterlijk",
     booking: "boeking, reservering, bevestigd, bevestiging",
     station: "centraal, luchthaven",
     honorific: "dhr, mevr, mevrouw",

@@ -71,15 +71,17 @@ export const english: Language = {
     operatedBy: "operated by, operated as, codeshare, sold as",
     subject: "subject",
     cancelled: "cancelled, canceled, cancellation confirmation, cancellation confirmed, cancellation number",
-    conditional: "if, can, cannot, may, will, would, should, must, not, unless, in case, in the event, when",
+    conditional:
+      "if, can, cannot, may, will, would, should, must, not, unless, in case, in the event, when, or, be",
     hall: "hall, theatre, theater, arena, stadium, museum, cinema, opera, academy, auditorium, gallery, convention center, convention centre",
     end: "end, ends",
+    until: "until, before, no later than",
     booking: "booking, booked, reservation, reserved, confirmation, confirmed, order",
     station:
       "station, central, airport, international, intl, parkway, street, st, cross, port, harbour, harbor, pier, coach station, bus station, bus terminal, bus stop, ferry terminal",
     honorific: "mr, mrs, ms, miss, mstr, dr",
     clock: "at, hrs, o'clock",
     filler:
-      "the, your, our, is, on, in, of, for, and, by, with, via, no, nr, number, code, id, details, information, info, summary, local, scheduled, estimated, status, class, economy, business, first class, standard, premium, adult, adults, child, direct, stop, stops, change, changes, route, journey, trip, baggage, cabin, carrier, service, operator, window, aisle, single, one way, dear, thank you, thanks, please, after, before, until",
+      "the, your, our, is, on, in, of, for, and, by, with, via, no, nr, number, code, id, details, information, info, summary, local, scheduled, estimated, status, class, economy, business, first class, standard, premium, adult, adults, child, direct, stop, stops, change, changes, route, journey, trip, baggage, cabin, carrier, service, operator, window, aisle, single, one way, dear, thank you, thanks, please, after",
   },
 };

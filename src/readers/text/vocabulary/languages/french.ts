@@ -54,14 +54,15 @@ export const french: Language = {
     operatedBy: "opéré par, effectué par",
     subject: "objet",
     cancelled: "annulé, annulée, confirmation d'annulation",
-    conditional: "si, peut, peuvent, pas, sera, en cas",
+    conditional: "si, peut, peuvent, pas, sera, en cas, ou, être",
     hall: "stade, musée, zénith",
     end: "fin",
+    until: "avant, jusqu'à, jusqu'au",
     booking: "confirmée, confirmé, commande",
     station: "gare, aéroport, gare routière, ville, tgv",
     honorific: "monsieur, madame, mme",
     clock: "à",
     filler:
-      "le, la, les, du, au, votre, vos, est, pour, et, n, numéro, classe, adulte, à partir de, avant, jusqu'à, trajet, voyage",
+      "le, la, les, du, au, votre, vos, est, pour, et, n, numéro, classe, adulte, à partir de, trajet, voyage",
   },
 };

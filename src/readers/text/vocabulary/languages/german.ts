@@ -58,14 +58,15 @@ export const german: Language = {
     operatedBy: "durchgeführt von",
     subject: "betreff",
     cancelled: "storniert, annulliert, gestrichen, abgesagt, fällt aus, stornierungsbestätigung",
-    conditional: "wenn, falls, kann, können, nicht, werden, sollte",
+    conditional: "wenn, falls, kann, können, nicht, werden, sollte, oder",
     hall: "halle, stadion, oper, philharmonie, kino",
     end: "ende",
+    until: "bis, bis zum, spätestens",
     booking: "buchung, gebucht, reservierung, reserviert, bestätigt, buchungsbestätigung, bestellung",
     station: "hbf, hb, hauptbahnhof, bahnhof, bf, flughafen, zob, busbahnhof",
     honorific: "herr, frau",
     clock: "um, uhr",
     filler:
-      "am, den, der, die, das, ihr, ihre, für, mit, und, im, bis, über, lautet, ist, klasse, halt, erwachsener, erwachsene, umstieg, nummer, einfache fahrt",
+      "am, den, der, die, das, ihr, ihre, für, mit, und, im, über, lautet, ist, klasse, halt, erwachsener, erwachsene, umstieg, nummer, einfache fahrt",
   },
 };

@@ -58,11 +58,11 @@ export const italian: Language = {
     conditional: "se, può, non, sarà, in caso",
     hall: "teatro, stadio, museo, musei, galleria",
     end: "fine",
+    until: "entro, fino al",
     booking: "prenotazione, confermata, conferma, acquisto",
     station: "centrale, termini, aeroporto, porto, autostazione",
     honorific: "sig, signor, signora",
     clock: "ore, alle, dalle",
-    filler:
-      "il, di, del, tuo, tua, è, n, numero, classe, adulto, entro, viaggio, stazione, servizio, gentile",
+    filler: "il, di, del, tuo, tua, è, n, numero, classe, adulto, viaggio, stazione, servizio, gentile",
   },
 };

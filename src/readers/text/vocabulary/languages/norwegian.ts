@@ -55,6 +55,7 @@ export const norwegian: Language = {
     subject: "emne",
     cancelled: "kansellert, innstilt, avbestilt, avlyst",
     conditional: "hvis, dersom, kan, ikke",
+    until: "senest",
     booking: "bestilling, bekreftet, bekreftelse",
     station: "s, stasjon, lufthavn, bussterminal",
     clock: "kl",

@@ -54,10 +54,11 @@ export const portuguese: Language = {
     subject: "assunto",
     cancelled: "cancelado, cancelada",
     conditional: "se, pode, poderá, não, será, caso",
+    until: "até",
     booking: "reserva, confirmada, confirmação, compra",
     station: "estação, aeroporto, rodoviária",
     honorific: "sr, sra",
     clock: "às",
-    filler: "o, do, da, em, seu, sua, é, dia, n, número, classe, adulto, até, viagem, a partir das",
+    filler: "o, do, da, em, seu, sua, é, dia, n, número, classe, adulto, viagem, a partir das",
   },
 };

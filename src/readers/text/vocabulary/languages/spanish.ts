@@ -56,11 +56,12 @@ export const spanish: Language = {
     conditional: "si, puede, podrá, será, en caso",
     hall: "teatro, estadio, museo, auditorio",
     end: "fin",
+    until: "hasta, antes de, antes del",
     booking: "reserva, confirmada, confirmación, compra",
     station: "estación, aeropuerto, puerto, estación de autobuses",
     honorific: "sr, sra",
     clock: "a las, horas",
     filler:
-      "el, la, del, tu, su, es, en, para, y, con, número, clase, turista, adulto, billete, hasta, a partir de, viaje",
+      "el, la, del, tu, su, es, en, para, y, con, número, clase, turista, adulto, billete, a partir de, viaje",
   },
 };

@@ -56,6 +56,7 @@ export const swedish: Language = {
     subject: "ämne",
     cancelled: "avbokad, avbokats, inställd, inställt, avbokningsbekräftelse",
     conditional: "om, kan, inte, ej",
+    until: "senast",
     booking: "bokning, bokat, bekräftad, bokningsbekräftelse",
     station: "c, centralstation, resecentrum, flygplats, bussterminal",
     clock: "kl, klockan",
