@@ -72,7 +72,7 @@ function placeOf(kind: Kind, { date }: Moment, lines: Line[]) {
   const title = titleNear(near, lines, kind);
   const locationText =
     kind === "restaurant" ? title : (labelledText(near, lines, "venue") ?? venueNear(near));
-  return { title, locationText, address: addressNear(near, lines) };
+  return { title: title ?? locationText, locationText, address: addressNear(near, lines) };
 }
 
 /** The one concert, visit or table that a text confirms. */

@@ -22,7 +22,7 @@ import { outingDrafts } from "./outings";
 import { type Line, linesBetween } from "./page";
 import { pageText } from "./page-text";
 import { withoutRepeats } from "./repeats";
-import { stayDrafts } from "./stays";
+import { stayDrafts } from "./stays/stay-drafts";
 import { scanPage } from "./tokens/scan-page";
 import { topicsOf } from "./topics";
 
@@ -57,7 +57,7 @@ function draftsOf({ reading, legs }: Layout, references: Reference[]): Draft[] {
   const journeys = legDrafts(legs, reading);
   const sure = journeys.filter(({ doubts }) => doubts.every(({ about }) => about !== "reading"));
   const taken = new Set(sure.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
-  const stays = stayDrafts(reading, (line) => !taken.has(line));
+  const stays = stayDrafts(reading, taken);
   const outings = sure.length + stays.length === 0 ? outingDrafts(reading, references.length > 0) : [];
   return outings.length > 0 ? outings : [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
 }

@@ -50,12 +50,12 @@ function withoutScraps(drafts: Draft[]): Draft[] {
   const numbers = new Set(whole.map(({ finding }) => finding.number));
   const routes = new Set(whole.map(routeOf));
   return drafts.filter((draft) => {
-    const { number, origin, destination } = draft.finding;
+    const { number, end, origin, destination } = draft.finding;
     if (!isJourney(draft.finding) || isWhole(draft)) return true;
     // A hotel's directions and a hire car's "arriving on" name trains and flights too.
     if (whole.length === 0)
       return !hasStay || draft.doubts.every(({ about }) => about !== "reading" && about !== "place");
-    return number && origin && destination && !numbers.has(number) && !routes.has(routeOf(draft));
+    return number && (end || (origin && destination)) && !numbers.has(number) && !routes.has(routeOf(draft));
   });
 }
 

@@ -9,7 +9,7 @@ const SIGNS = {
   train: ["train", "railway", "platform"],
   bus: ["bus"],
   ferry: ["ferry"],
-  hotel: ["hotel", "lodging", "checkOut"],
+  hotel: ["hotel", "lodging", "nights", "checkOut"],
   car: ["car", "pickUp", "dropOff"],
   restaurant: ["restaurant"],
   event: ["event", "admission", "hall", "doors", "row"],
@@ -27,9 +27,13 @@ const FADE = 0.8;
 const BACKGROUND = 0.05;
 /** Small print mentions everything. */
 const PROSE_WEIGHT = 0.3;
+/** Trains, buses and hire cars go to airports too. */
+const AIRPORT_WEIGHT = 0.4;
 
 function weightOn(line: Line, topic: Topic): number {
-  const words = line.labels.filter((label) => means(label, ...SIGNS[topic])).length;
+  const words = line.labels
+    .filter((label) => means(label, ...SIGNS[topic]))
+    .reduce((sum, label) => sum + (topic === "flight" && means(label, "station") ? AIRPORT_WEIGHT : 1), 0);
   const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
   const codes =
     topic === "flight"

@@ -28,12 +28,12 @@ function standsAlone({ line, label }: Field<unknown>): boolean {
 export const labelledText = (near: Line[], lines: Line[], meaning: Meaning): string | undefined =>
   fieldsIn(near, lines, meaning, (text) => {
     const value = text.replace(/^name:? ?/i, "");
-    return value.length <= MAX_LENGTH && !/:$|@/.test(value) ? value : undefined;
+    return value.length <= MAX_LENGTH && !/:$|@|^#/.test(value) ? value : undefined;
   }).find(standsAlone)?.value;
 
 export function addressOn(line: Line): string | undefined {
   if (line.isProse || line.dates.length + line.times.length + line.prices.length > 0) return undefined;
-  if (mentions(line, "lodging", "seat", "row", "reference", "order", "traveler")) return undefined;
+  if (mentions(line, "lodging", "nights", "seat", "row", "reference", "order", "traveler")) return undefined;
   return line.cells
     .map((cell) => textOf(line, cell))
     .find(

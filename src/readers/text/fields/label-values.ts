@@ -30,6 +30,8 @@ function textsFor(label: Label, line: Line, lines: Line[]): string[] {
   if (!isCaption(line, cell) && texts[0] && !rest.endsWith(":")) return texts;
   const next = line.cells[line.cells.indexOf(cell) + 1];
   if (next && !(line.isCaption && isCaption(line, next))) texts.push(textOf(line, next));
+  // In a list of label and value, what is below a label is the next label.
+  if (next && line.cells.length === 2 && !line.isCaption && cell.left === 0) return texts;
   const under = (below?: Line) => {
     const found = below && cellInColumn(below, cell);
     return found ? [textOf(below, found)] : [];

@@ -15,6 +15,8 @@ const POINTS = {
   aboveAddress: 2,
   repeat: 0.75,
   loneWord: -1,
+  headline: 1,
+  venue: -3,
   perLine: -0.05,
 };
 const MAX_REPEATS = 3;
@@ -56,6 +58,8 @@ const JOINING = [
   "an",
   "der",
   "and",
+  "v",
+  "vs",
   "zum",
   "zur",
 ];
@@ -120,6 +124,8 @@ function titleOf(words: Word[], line: Line, lines: Line[], kind: Meaning) {
     (before && INTRODUCING.includes(before.key) ? POINTS.introduced : 0) +
     (words.length === line.words.length ? POINTS.wholeLine : 0) +
     (below && kind !== "event" && addressOn(below) && !addressOn(line) ? POINTS.aboveAddress : 0) +
+    (line.index === 0 ? POINTS.headline : 0) +
+    (kind === "event" && mentions(line, "hall") ? POINTS.venue : 0) +
     (words.length === 1 ? POINTS.loneWord : 0);
   return { text: textOf(line, span), line, points };
 }

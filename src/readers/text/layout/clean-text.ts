@@ -18,6 +18,7 @@ const GLUED_DAY_AND_HOUR = /\b([A-Z][a-z]{2,8}) (\d{2,4})(:\d\d ?[AP]M)/g;
 /** Mailers wrap at about 72 characters. */
 const WRAPPED_LINE = /^(?=.{55,80}$)\S+(?: \S+){8,}$/;
 const LOWER_CASE_WORD = / [a-zà-ÿ]+(?= )/g;
+const DOUBLE_SPACED_SHARE = 0.9;
 const MIN_LOWER_CASE_WORDS = 4;
 
 /** Copying a web page runs its elements together: "May 36:00 PM". A day that the line has already named decides. */
@@ -68,10 +69,19 @@ const continues = (line: string, next = "") =>
 const cleanLine = (line: string) =>
   unglue(line.replace(QUOTE_MARKS, "").replace(EMPHASIS, "$1")).replace(DIVIDER, "  ").trimEnd();
 
+/** Some converters put a blank line after every line, and then it sets nothing apart. */
+function singleSpacedLines(lines: string[]): string[] {
+  const isBeforeBlank = (index: number) => Boolean(lines[index]) && !lines[index + 1];
+  const isDoubleSpaced =
+    lines.filter((_, index) => isBeforeBlank(index)).length >=
+    DOUBLE_SPACED_SHARE * lines.filter(Boolean).length;
+  return isDoubleSpaced ? lines.filter((_, index) => !isBeforeBlank(index - 1)) : lines;
+}
+
 /** The lines of a text, with one spelling for each kind of dash, arrow and digit, and with sentences unwrapped. */
 export function cleanLines(text: string): string[] {
   checkLimit(text.length, "characters");
-  const lines = text
+  const spaced = text
     .replace(INVISIBLE, "")
     .normalize("NFKC")
     .replace(LINK, " ")
@@ -81,6 +91,7 @@ export function cleanLines(text: string): string[] {
     .split(/\r\n|[\n\r\f\u2028\u2029]/)
     .flatMap(breakUp)
     .map(cleanLine);
+  const lines = singleSpacedLines(spaced);
   return lines
     .map((line, index) => line + (continues(line, lines[index + 1]) ? " " : "\n"))
     .join("")

@@ -51,7 +51,11 @@ function bandFrom(lines: Line[], first: number, edge: number): Line[] {
     line && line.index - last <= MAX_ONE_SIDED_LINES;
     line = lines[line.index + 1]
   ) {
-    if (line.cells.some((cell) => cell.left < edge && cell.right > edge + 2 * SLACK)) break;
+    if (
+      (line.isProse && line.cells.length === 1) ||
+      line.cells.some((cell) => cell.left < edge && cell.right > edge + 2 * SLACK)
+    )
+      break;
     if (line.cells.some((cell) => cell.left >= edge)) last = line.index;
   }
   return lines.slice(first, last + 1);

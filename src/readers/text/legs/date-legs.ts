@@ -4,8 +4,9 @@ import type { Calendar, DateReading } from "../calendar";
 import type { Reading } from "../draft";
 import { cheapest, groupBy } from "../lists";
 import { type DateToken, inSameColumn, linesApart, positionOf, type Token, tokensAround } from "../page";
+import { keysOf } from "../words";
 import { type FlightTime, flightTime } from "./flight-time";
-import { type Leg, shapeOf } from "./leg";
+import { type Leg, type Stop, shapeOf } from "./leg";
 import { isLabelledOtherwise, MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
 
 export interface DatedLeg extends Leg {
@@ -33,6 +34,8 @@ const COST = {
 const DATE_REACH = { count: 6, lines: 80 };
 /** How far past its last token a leg's date may stand, where other legs follow. */
 const TRAILING_LINES = 6;
+
+const NO_DATE: Doubt = { about: "reading", reason: "No date was found for this leg, so its day is a guess." };
 
 const anchorOf = (leg: Leg): Token => leg.departs ?? leg.service ?? leg.first;
 
@@ -114,19 +117,18 @@ function arrivalDateAmong(
 }
 
 /** A leg with no date of its own leaves on the day of its summary, or as soon as it can after the leg before. */
-function followingOn(leg: Leg, before: DatedLeg): DateReading {
+function followingOn(leg: Leg, before: DatedLeg): DateReading | undefined {
   const doubts = before.dateDoubts;
   if (leg.departs?.minutes === before.departs?.minutes || leg.from?.name === before.from?.name)
     return { date: before.date, doubts };
   const isNextDay = (leg.departs?.minutes ?? Infinity) < ((before.arrives ?? before.departs)?.minutes ?? 0);
   const date = addDays(before.arrivalDate, Number(isNextDay));
+  const townOf = (stop?: Stop) => keysOf(stop?.name ?? "")[0];
+  const connects = townOf(leg.from) === townOf(before.to);
+  // With no date, no number and no link to the journey, these are other times, such as opening hours.
+  if (!connects && !leg.service && leg.departs?.role !== "departure") return undefined;
   const isWayBack = leg.to?.name === before.from?.name;
-  return {
-    date,
-    doubts: isWayBack
-      ? [{ about: "reading", reason: "No date was found for the way back, so its day is a guess." }]
-      : doubts,
-  };
+  return { date, doubts: connects && !isWayBack ? doubts : [NO_DATE] };
 }
 
 /** For legs that are printed alike, the number of lines from its departure at which every one has a date. */

@@ -60,7 +60,8 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
     .map(({ pair }) => flightRoute(pair, times, date, stated));
 }
 
-const isSameAirport = (a: AirportToken, b: AirportToken) => a.airports[0]?.city === b.airports[0]?.city;
+const isSameAirport = (a: AirportToken, b: AirportToken) =>
+  a.airports[0]?.city === b.airports[0]?.city || a.airports.some((airport) => b.airports.includes(airport));
 
 function numberPoints(
   service: ServiceToken | undefined,

@@ -44,7 +44,7 @@ export function flightRoute(
   if (!from || !to || !departs || !arrives) return { from: stopAt(from), to: stopAt(to), score };
   const options = namesakesOf(from).flatMap((origin) =>
     namesakesOf(to).map((destination) => {
-      const { isPlausible, isTooFast, minutes } = flightTime(
+      const { isPlausible, isTooFast, minutes, oddness } = flightTime(
         { airport: origin, minutes: departs.minutes },
         { airport: destination, minutes: arrives.minutes },
         date,
@@ -53,15 +53,15 @@ export function flightRoute(
         (isPlausible ? POINTS.plausibleTime : POINTS.implausibleTime) +
         (isTooFast ? POINTS.impossibleTime : 0) +
         (stated.includes(minutes) ? POINTS.statedDuration : 0);
-      return { ends: [origin, destination], points };
+      return { ends: [origin, destination], points, oddness };
     }),
   );
-  const best = cheapest(options, ({ points }) => -points) as (typeof options)[number];
+  const best = cheapest(options, ({ points, oddness }) => oddness - points) as (typeof options)[number];
   const possible = options.filter(({ points }) => points === best.points).flatMap(({ ends }) => ends);
   const ruledOut = options.flatMap(({ ends }) => ends).filter((airport) => !possible.includes(airport));
   return {
     from: stopAt(from, best.ends[0], ruledOut),
     to: stopAt(to, best.ends[1], ruledOut),
-    score: score + best.points,
+    score: score + best.points - best.oddness,
   };
 }

@@ -4,8 +4,9 @@ import { offsetAt } from "../../../domain/time/zones";
 import { kilometresBetween } from "../places/airport-index";
 import { DAY_MINUTES } from "../tokens/times";
 
-/** Gate to gate: with a jet stream behind, and with padding, head winds and closed airspace. */
+/** Gate to gate: with a jet stream behind, as usual, and with padding, head winds and closed airspace. */
 const FASTEST = { groundMinutes: 10, kilometresAMinute: 18 };
+const USUAL = { groundMinutes: 40, kilometresAMinute: 13.5 };
 const SLOWEST = { groundMinutes: 80, kilometresAMinute: 10.5 };
 
 export interface FlightTime {
@@ -15,6 +16,8 @@ export interface FlightTime {
   isPlausible: boolean;
   /** A stop on the way can explain a slow flight, but nothing explains this. */
   isTooFast: boolean;
+  /** From 0, at the usual time for the distance, up to 1. */
+  oddness: number;
 }
 
 interface End {
@@ -26,7 +29,11 @@ function judge(from: Airport, to: Airport, minutes: number) {
   const kilometres = kilometresBetween(from, to);
   const minutesAt = (pace: typeof FASTEST) => pace.groundMinutes + kilometres / pace.kilometresAMinute;
   const isTooFast = minutes < minutesAt(FASTEST);
-  return { isTooFast, isPlausible: !isTooFast && minutes <= minutesAt(SLOWEST) };
+  return {
+    oddness: Math.min(1, Math.abs(minutes / minutesAt(USUAL) - 1)),
+    isTooFast,
+    isPlausible: !isTooFast && minutes <= minutesAt(SLOWEST),
+  };
 }
 
 /** A direct flight between two airports could take this long. */

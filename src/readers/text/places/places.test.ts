@@ -4,7 +4,7 @@ import { isKnownZone } from "../../../domain/time/zones";
 import { airportNamed } from "./airport-named";
 import { AIRPORT_NAMES, CITY_NAMES } from "./other-names";
 import { TOWNS } from "./towns";
-import { zoneOfPlace } from "./zone-of-place";
+import { townIn, zoneOfPlace } from "./zone-of-place";
 
 test.each([
   ["LHR", "LHR"],
@@ -29,9 +29,15 @@ test.each([
   ["300 King Street, London, Canada", "America/Toronto"],
   ["12 Main St, Cambridge, MA 02142", "America/New_York"],
   ["468 Fore St, Portland, ME 04101", "America/New_York"],
+  ["Blacksburg, VA, US", "America/New_York"],
+  ["Nuuksio, FI", "Europe/Helsinki"],
   ["Lower Slaughter", undefined],
 ])("%s is in %s", (text, zone) => {
   expect(zoneOfPlace(text)).toBe(zone);
+});
+
+test("the town is picked out of a station or an address", () => {
+  expect(["Porto Campanhã", "Avenida de Roma 12, 1000-265 Lisboa"].map(townIn)).toEqual(["Porto", "Lisboa"]);
 });
 
 test("the tables name only airports and zones that exist", () => {

@@ -55,10 +55,10 @@ export const COUNTRY_NAMES: Record<string, string> = {
   US: "USA, États-Unis, Estados Unidos",
 };
 
-/** A state that is split is listed first under the zone of most of its people. Tennessee is split too evenly. */
+/** A state that is split is listed under both of its zones. */
 export const US_STATES: Record<string, string> = {
-  "America/New_York": "CT DC DE FL GA IN KY MA MD ME MI NC NH NJ NY OH PA RI SC VA VT WV",
-  "America/Chicago": "AL AR FL IA IL IN KS KY LA MN MO MS ND NE OK SD TX WI",
+  "America/New_York": "CT DC DE FL GA IN KY MA MD ME MI NC NH NJ NY OH PA RI SC TN VA VT WV",
+  "America/Chicago": "AL AR FL IA IL IN KS KY LA MN MO MS ND NE OK SD TN TX WI",
   "America/Denver": "CO ID MT ND NE NM SD TX UT WY",
   "America/Phoenix": "AZ",
   "America/Los_Angeles": "CA ID NV OR WA",

@@ -13,7 +13,9 @@ interface Town extends Span {
 }
 
 const MINOR = 1;
-const STATE_AND_ZIP = /\b([A-Z]{2}),? \d{5}(?:-\d{4})?(?:,? (?:US|USA|United States.*))?$/;
+/** "MA 02142" or "VA, US". */
+const US_STATE = /\b([A-Z]{2})(?=.)(?:,? \d{5}(?:-\d{4})?)?(?:,? (?:US|USA|United States.*))?$/;
+const COUNTRY_CODE = /, ([A-Z]{2})$/;
 
 const listedTowns = lazy(() => {
   const index = new PhraseIndex<string>();
@@ -61,18 +63,29 @@ function townsIn(text: string, words: Word[]): Town[] {
     .sort((a, b) => b.rank - a.rank || direction * (a.start - b.start));
 }
 
+const zonesOfState = (state?: string) =>
+  state ? Object.keys(US_STATES).filter((zone) => US_STATES[zone]?.includes(state)) : [];
+
 /** The zones that a station, city or address may be in, the likeliest first. */
 export function zonesOfPlace(text: string): string[] {
-  const state = STATE_AND_ZIP.exec(text)?.[1];
-  const stateZones = state ? Object.keys(US_STATES).filter((zone) => US_STATES[zone]?.includes(state)) : [];
+  const stateZones = zonesOfState(US_STATE.exec(text)?.[1]);
   const words = wordsOf(text);
   const towns = townsIn(text, words);
   const zones = [...new Set(towns.map(({ zone }) => zone))];
   if (stateZones.length > 0)
-    return [...zones.filter((zone) => stateZones.includes(zone)), ...stateZones].slice(0, 1);
-  const country = countries()
-    .find(text, words)
-    .find((name) => !/[A-Za-z]/.test(text.slice(name.end)) && !isPartOfLonger(name, towns))?.values[0];
+    return stateZones.length === 1
+      ? stateZones
+      : zones
+          .filter((zone) => zonesOfCountry("US").includes(zone))
+          .sort((a, b) => Number(stateZones.includes(b)) - Number(stateZones.includes(a)));
+  const code = COUNTRY_CODE.exec(text)?.[1];
+  // CA is California as often as it is Canada.
+  const country =
+    code && code !== "UK" && zones.length === 0 && zonesOfState(code).length === 0
+      ? code
+      : countries()
+          .find(text, words)
+          .find((name) => !/[A-Za-z]/.test(text.slice(name.end)) && !isPartOfLonger(name, towns))?.values[0];
   if (!country) return zones;
   if (zones.length > 0) return zones.filter((zone) => zonesOfCountry(country).includes(zone));
   const ownZones = rawTimeZones.filter(({ countryCode }) => countryCode === country).map(({ name }) => name);
@@ -80,3 +93,9 @@ export function zonesOfPlace(text: string): string[] {
 }
 
 export const zoneOfPlace = (text: string): string | undefined => zonesOfPlace(text)[0];
+
+/** "Porto" for "Porto Campanhã". */
+export function townIn(text: string): string | undefined {
+  const [town] = townsIn(text, wordsOf(text));
+  return town && text.slice(town.start, town.end);
+}

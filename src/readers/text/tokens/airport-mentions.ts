@@ -4,6 +4,7 @@ import type { AirportToken, Line } from "../page";
 import { airportNamesIn, airportsByCity, LARGE, SCHEDULED } from "../places/airport-index";
 import { isCapitalised, overlaps, type Span, type Word } from "../words";
 import { inLineOrder, isUnread } from "./claim";
+import { mentions } from "./labels";
 
 export interface Mention extends AirportToken {
   isCity?: boolean;
@@ -27,6 +28,14 @@ const isInLabel = (line: Line, span: Span) =>
 const isCode = (text: string) => /^[A-Z]{3}$/.test(text) && (airportByCode(text)?.size ?? 0) >= SCHEDULED;
 
 function namedIn(line: Line): Mention[] {
+  // People are called Charlotte and Austin too.
+  if (
+    mentions(line, "traveler", "honorific") &&
+    !mentions(line, "from", "to") &&
+    line.cells.length <= 2 &&
+    !/\d/.test(line.text)
+  )
+    return [];
   const words = line.words.filter((word) => isUnread(line, word));
   return airportNamesIn(line.text, words)
     .filter((name) => isCapitalised(textOf(line, name)) && !isInLabel(line, name))

@@ -17,6 +17,7 @@ import { STRUCK } from "./claim";
 
 const NEARBY = { count: 8, lines: 3 };
 const OWN_NAME_REACH = { words: 6, lines: 2 };
+const AIRPORT_WORD = /^ (airport|international|intl)\b/i;
 const SHORT_WORD = 3;
 
 /** The airport of a city whose own name comes next to the city's, or under it. */
@@ -30,6 +31,14 @@ function byOwnName(city: Mention, lines: Line[]): Airport | undefined {
   ].flatMap((side) => side.slice(0, OWN_NAME_REACH.words));
   return cheapest(city.airports, (airport) => {
     const keys = distinctiveKeys(airport).filter((key) => key.length > SHORT_WORD);
+    // "Istanbul Airport" is the one that has no other name.
+    if (
+      keys.length === 0 &&
+      airport === city.airports[0] &&
+      AIRPORT_WORD.test(city.line.text.slice(city.end)) &&
+      city.airports.every((other) => servesSameCity(airport, other))
+    )
+      return words.length;
     const at = words.findIndex((word) => keys.includes(word.key) && isCapitalised(word.text));
     return at < 0 ? Infinity : at;
   });

@@ -89,3 +89,6 @@ function nameOf(line: Line, phrase: Word[]): PlaceToken[] {
 /** The capitalised phrases that are left once values and labels are taken out. No list holds every station. */
 export const findNames = (line: Line): PlaceToken[] =>
   line.cells.flatMap((cell) => phrasesOf(line, cell)).flatMap((phrase) => nameOf(line, phrase));
+
+/** It has a town or a word such as "station" in it. */
+export const isKnownPlace = (name: PlaceToken): boolean => name.strength > STRENGTH.any;

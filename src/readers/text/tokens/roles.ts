@@ -187,7 +187,7 @@ function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | undefined 
   const unrelated = since.filter(
     (line) => line.dates.length + line.times.length === 0 && line !== token.line,
   );
-  const reach = HEADING.includes(role) ? LINE_REACH.heading : 0;
+  const reach = HEADING.includes(role) ? LINE_REACH.heading : Number(role === "checkIn" && kind === "dates");
   return unrelated.length < above.captions.length + reach ? role : undefined;
 }
 
@@ -197,6 +197,7 @@ function isMailDate(line: Line, lines: Line[]): boolean {
     /^\s*[^\s:]+ ?:/.test(text),
   );
   const isInHeader =
+    fields.includes(line) &&
     means(line.labels[0], "date") &&
     fields.some(({ labels }) => means(labels[0], "subject")) &&
     fields.some(({ text }) => text.includes("@"));

@@ -3,7 +3,7 @@ import type { DurationToken, Line, TimeToken } from "../page";
 import { means } from "../vocabulary/lexicon";
 import { LETTERS, type Span } from "../words";
 import { claim, inLineOrder } from "./claim";
-import { isLabelled, labelOn } from "./labels";
+import { isLabelled, labelOn, mentions } from "./labels";
 
 export const DAY_MINUTES = 24 * 60;
 /** Room for ", at " between a date and its time. */
@@ -90,7 +90,8 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
     ...claim(line, NOON, () => clockTime(12, 0, "colon")),
     ...claim(line, BARE, ([hours = "", minutes, half], span) => {
       const isFlightNumber = /\b([A-Z]{2}|[A-Z]\d|\d[A-Z]) {0,2}$/.test(line.text.slice(0, span.start));
-      const isMarked = /hrs?$/i.test(textOf(line, span));
+      const isMarked =
+        /hrs?$|m$/i.test(textOf(line, span)) || (half && mentions(line, "departure", "arrival"));
       const isExpected = isMarked || (isTerse && !isFlightNumber) || isAnnounced(span);
       return isExpected && (half || hours.length === 2)
         ? clockTime(Number(hours), Number(minutes), "bare", half)

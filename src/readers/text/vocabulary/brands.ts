@@ -8,7 +8,7 @@ export const BRANDS = {
     "Airbnb, Vrbo, Hilton, Hampton, DoubleTree, Marriott, Courtyard, Sheraton, Westin, Hyatt, InterContinental, Crowne Plaza, Radisson, ibis, Novotel, Mercure, Sofitel, Best Western, Scandic, Travelodge, Meliá, citizenM",
   car: "Hertz, Europcar, Sixt, Alamo, Thrifty, Goldcar",
   train:
-    "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, PKP, Polregio, Shinkansen, JR, IRCTC",
+    "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, RegioJet, Leo Express, PKP, Polregio, Shinkansen, JR, IRCTC",
   bus: "FlixBus, Greyhound, Megabus, National Express, BlaBlaCar Bus, Eurolines, ALSA, Rede Expressos, Itabus, Lux Express, OnniBus, Citylink, Peter Pan, Ecolines",
   ferry:
     "DFDS, Stena Line, Tallink, Silja, Viking Line, Color Line, Fjord Line, Finnlines, Scandlines, TT-Line, Eckerö Line, Baleària, Grimaldi, Moby, Tirrenia, GNV, Jadrolinija, Seajets",

@@ -41,6 +41,7 @@ type Field =
   /** A number that only looks like a reference. */
   | "otherNumber"
   | "traveler"
+  | "nights"
   | "venue"
   | "address"
   | "total"

@@ -19,9 +19,8 @@ interface Worded {
 /** Shorter words mean other things in other languages: "tag" is a train in Swedish and a day in German. */
 const UNMISTAKABLE_LENGTH = 7;
 const TELLING_LENGTH = 3;
-/** A language is in use when it has this many phrases in the text, and this share of the leader's. */
-const MIN_PHRASES = 2;
-const MIN_SHARE = 0.4;
+/** A language is in use with this share of the leading one's phrases. Beside English small print, a few are enough. */
+const IN_USE = { share: 0.4, atLeast: 2, besideEnglish: 5 };
 
 const lexicon = lazy(() => {
   const index = new PhraseIndex<{ meaning: Meaning; language: Language }>();
@@ -45,7 +44,10 @@ export function labelsIn({ text, words }: Worded, languages: Language[]): Label[
     .find(text, words)
     .map(({ start, end, values }) => {
       const spoken = values.filter(({ language }) => languages.includes(language));
-      const senses = spoken.length === 0 && end - start >= UNMISTAKABLE_LENGTH ? values : spoken;
+      const senses =
+        spoken.length === 0 && (end - start >= UNMISTAKABLE_LENGTH || isJapanese(text.charAt(start)))
+          ? values
+          : spoken;
       return { start, end, meanings: [...new Set(senses.map(({ meaning }) => meaning))] };
     })
     .filter(({ meanings }) => meanings.length > 0);
@@ -58,11 +60,18 @@ export function languagesOf(lines: Worded[]): Language[] {
     for (const { start, end, values } of lexicon().find(text, words)) {
       const phrase = text.slice(start, end).toLowerCase();
       if (phrase.length < TELLING_LENGTH && !isJapanese(phrase)) continue;
-      for (const { language } of values) phrasesSeen.get(language)?.add(phrase);
+      const speakers = values.map(({ language }) => language);
+      for (const language of speakers.includes(english) ? [english] : speakers)
+        phrasesSeen.get(language)?.add(phrase);
     }
   }
   const count = (language: Language) => phrasesSeen.get(language)?.size ?? 0;
-  const needed = Math.max(MIN_PHRASES, MIN_SHARE * Math.max(...LANGUAGES.map(count)));
+  const leader = Math.max(...LANGUAGES.filter((language) => language !== english).map(count));
+  const needed = Math.max(
+    IN_USE.atLeast,
+    IN_USE.share * leader,
+    Math.min(IN_USE.besideEnglish, IN_USE.share * count(english)),
+  );
   return LANGUAGES.filter((language) => language === english || count(language) >= needed).sort(
     (a, b) => count(b) - count(a),
   );

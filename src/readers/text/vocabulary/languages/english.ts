@@ -13,7 +13,7 @@ export const english: Language = {
     to: "to, destination",
     boarding: "boarding, boards, board at, gate opens, be at the gate, at gate",
     closing:
-      "gate closes, gate closure, gate closing, gate close, closes, boarding ends, boarding closes, latest check-in, last check-in, check-in closes, check-in opens, check-in deadline, check-in by, bag drop, baggage drop, arrive by, be at the airport, arrive at the airport, arrive at the station",
+      "gate closes, gate closure, gate closing, gate close, closes, boarding ends, boarding closes, latest check-in, last check-in, check-in closes, check-in opens, check-in deadline, check-in by, bag drop, baggage drop, arrive by, be at the airport, arrive at the airport, arrive at the station, gates close",
     checkIn: "check-in, checkin, checking in",
     checkOut: "check-out, checkout, checking out",
     pickUp: "pick-up, pickup, collection, collect",
@@ -27,7 +27,7 @@ export const english: Language = {
     issued:
       "issued, issue date, date of issue, booking date, date of booking, booked on, reservation date, order date, ordered on, order placed, purchase date, date of purchase, purchased, invoice date, payment date, transaction date, paid on, printed, sent, created, generated, confirmation date",
     aside:
-      "valid, validity, expires, expiry, birth, born, dob, cancellation, cancel, refund, refundable, due, charged, opening hours, open from, open daily, office hours, customer service, call centre, call center, reception, breakfast, time limit, deadline, nvb, nva, expiration, hours of operation",
+      "valid, validity, expires, expiry, birth, born, dob, cancellation, cancel, refund, refundable, due, charged, opening hours, open from, open daily, office hours, customer service, call centre, call center, reception, breakfast, time limit, deadline, nvb, nva, expiration, hours of operation, call us, contact us, hotline, helpline",
     previous:
       "previous, previously, original, originally, old, instead of, was scheduled, changed from, moved from",
     replacement: "new, updated, revised, rebooked, alternative, rescheduled",
@@ -42,13 +42,14 @@ export const english: Language = {
     ferry: "ferry, ferries, sailing, vessel, ship, crossing, ferry terminal, foot passenger",
     hotel:
       "hotel, hotels, hostel, inn, resort, suites, apartment, apartments, guesthouse, guest house, lodge, motel, villa, ryokan, property, accommodation, campsite",
-    lodging: "room, rooms, night, nights, stay, host, hosted by",
+    lodging: "room, rooms, stay, host, hosted by",
+    nights: "night, nights",
     car: "car rental, rental car, car hire, hire car, rent a car, rental, or similar, vehicle, car",
     restaurant: "restaurant, table, table for, party of, party size, diners, dinner reservation, covers",
     event: "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour",
     admission: "ticket, tickets, admission, admit, section, standing",
     gate: "gate",
-    platform: "platform, track, plat, bay",
+    platform: "platform, track, plat, bay, platf",
     terminal: "terminal, departure terminal",
     arrivalTerminal: "arrival terminal",
     seat: "seat, seats",
