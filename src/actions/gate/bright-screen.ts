@@ -5,6 +5,11 @@ import type { Needs } from "../app-context";
 // One ticket can open over another, and the first may let go only after the second has taken hold.
 const holdsByScreen = new WeakMap<Screen, Set<symbol>>();
 
+function settle(screen: Screen, isBright = Boolean(holdsByScreen.get(screen)?.size)): void {
+  // The ticket must show whether or not the screen obeys.
+  (isBright ? screen.brighten() : screen.restore()).catch(() => {});
+}
+
 /** Keeps the screen bright and awake, while the app is in the foreground, until the returned function is called. */
 export function keepScreenBright({ screen, device }: Needs<"screen" | "device">): Unsubscribe {
   const holds = holdsByScreen.get(screen) ?? new Set();
@@ -14,8 +19,7 @@ export function keepScreenBright({ screen, device }: Needs<"screen" | "device">)
   function setHeld(isHeld: boolean): void {
     if (isHeld) holds.add(hold);
     else holds.delete(hold);
-    // The ticket must show whether or not the screen obeys.
-    (holds.size > 0 ? screen.brighten() : screen.restore()).catch(() => {});
+    settle(screen);
   }
 
   setHeld(true);
@@ -24,4 +28,10 @@ export function keepScreenBright({ screen, device }: Needs<"screen" | "device">)
     stopListening();
     setHeld(false);
   };
+}
+
+/** For what covers the app without sending it to the background, as the in-app browser of iOS does. */
+export function withUsualBrightness({ screen }: Needs<"screen">, cover: () => Promise<void>): Promise<void> {
+  settle(screen, false);
+  return cover().finally(() => settle(screen));
 }

@@ -1,29 +1,23 @@
 import { createHash } from "node:crypto";
 import { expect, test, vi } from "vitest";
-import { nodeEngine } from "../../../engine/node";
 import { bcbpOf } from "../../../test/support/booking-files";
-import { incomingFile } from "../../../test/support/fake-exchange";
-import { aFlight, anEvent, aTrip } from "../../../test/support/records";
-import { restart, testApp } from "../../../test/support/test-app";
+import { aFlight, anEvent } from "../../../test/support/records";
+import { appWithTrip, attachTickets } from "../../../test/support/ticketed-trip";
+import { restart } from "../../../test/support/test-app";
 import { aCode, boardingPkpass } from "../../../test/support/tickets";
 import { cardAtGlance } from "../../domain/gate/glance";
 import { GLANCE_KEY } from "../../domain/gate/glance-key";
 import { ticketsFor } from "../../domain/tickets/ticket";
 import { addDays } from "../../domain/time/dates";
-import { attachDocuments } from "../documents/attach-documents";
 import { deleteDocument } from "../documents/edit-documents";
 import { loadPrepared } from "../documents/load-prepared";
 import { setBearer } from "./edit-tickets";
 
 const AT_THE_GATE = "2027-05-10T10:00Z";
-const engine = nodeEngine();
 
-const appWith = (...events) => testApp({ engine, trips: [aTrip({ id: "trip", events })] });
+const appWith = (...events) => appWithTrip(events);
 
-async function attachPass(app, eventId, code) {
-  const file = incomingFile("ticket.pkpass", boardingPkpass(code));
-  return (await attachDocuments(app, { holderId: "trip", eventId }, [file])).attached[0];
-}
+const attachPass = async (app, eventId, code) => (await attachTickets(app, { "ticket.pkpass": boardingPkpass(code) }, eventId))[0];
 
 async function firstPaint(app, when) {
   const text = await app.keyValues.get(GLANCE_KEY);
