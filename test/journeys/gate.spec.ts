@@ -10,7 +10,15 @@ test.use({ now: "2027-05-10T09:00:00Z" });
 
 const FIRST_LEG = boardingPassCode();
 const SECOND_LEG = boardingPassCode({ from: "LIS", to: "FNC", flight: "1699", seat: "003C" });
-const HOTEL = { id: "hotel", type: "hotel", title: "Casa do Farol", startAt: "2027-05-10", endAt: "2027-05-14", address: "Rua do Farol 18, Funchal", bookingRef: "CF-2291" };
+const HOTEL = {
+  id: "hotel",
+  type: "hotel",
+  title: "Casa do Farol",
+  startAt: "2027-05-10",
+  endAt: "2027-05-14",
+  address: "Rua do Farol 18, Funchal",
+  bookingRef: "CF-2291",
+};
 
 /** Berlin to Madeira by way of Lisbon, with both passes in one PDF. It was last saved in January. */
 async function tripToMadeira() {
@@ -28,7 +36,9 @@ async function tripToMadeira() {
       endAt: "2027-05-10T19:15:00+01:00",
     }),
   ]);
-  const [{ id }] = await attachTickets(app, { "passes.pdf": await ticketPdf([{ codes: [FIRST_LEG, SECOND_LEG] }]) });
+  const [{ id }] = await attachTickets(app, {
+    "passes.pdf": await ticketPdf([{ codes: [FIRST_LEG, SECOND_LEG] }]),
+  });
   await app.store.commit(({ trips }) => trips[0].events[2].ticketIds.push(id));
   return app;
 }
@@ -48,8 +58,15 @@ async function launchCold(page) {
   return letIn;
 }
 
-for (const viewport of [{ width: 390, height: 844 }, { width: 1280, height: 800 }]) {
-  test(`the first paint scans, and nothing moves when the app arrives, ${viewport.width} wide`, async ({ page, seed, context }) => {
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 1280, height: 800 },
+]) {
+  test(`the first paint scans, and nothing moves when the app arrives, ${viewport.width} wide`, async ({
+    page,
+    seed,
+    context,
+  }) => {
     await page.setViewportSize(viewport);
     await seed(await tripToMadeira());
     const device = await context.newCDPSession(page);
@@ -57,7 +74,11 @@ for (const viewport of [{ width: 390, height: 844 }, { width: 1280, height: 800 
     const letIn = await launchCold(page);
     await expectToScan(page, FIRST_LEG);
     await expect(button(page, "Add trip")).toBeHidden();
-    const parts = [heading(page, "Trips"), button(page, /Open ticket/), page.getByRole("img", { name: "Ticket code" })];
+    const parts = [
+      heading(page, "Trips"),
+      button(page, /Open ticket/),
+      page.getByRole("img", { name: "Ticket code" }),
+    ];
     const places = () => Promise.all(parts.map((part) => part.boundingBox()));
     const before = await places();
     expect(before[0].y).toBeGreaterThan(47);
@@ -65,7 +86,10 @@ for (const viewport of [{ width: 390, height: 844 }, { width: 1280, height: 800 
     await page.evaluate(() => {
       window.fewestCodes = 1;
       new MutationObserver(() => {
-        window.fewestCodes = Math.min(window.fewestCodes, document.querySelectorAll('[aria-label="Ticket code"]').length);
+        window.fewestCodes = Math.min(
+          window.fewestCodes,
+          document.querySelectorAll('[aria-label="Ticket code"]').length,
+        );
       }).observe(document.body, { childList: true, subtree: true });
     });
     letIn();
@@ -75,7 +99,10 @@ for (const viewport of [{ width: 390, height: 844 }, { width: 1280, height: 800 
   });
 }
 
-test("a cold launch in a layover shows the connection, and a tap before the app has loaded opens it", async ({ page, seed }) => {
+test("a cold launch in a layover shows the connection, and a tap before the app has loaded opens it", async ({
+  page,
+  seed,
+}) => {
   await seed(await tripToMadeira());
   await page.clock.setSystemTime("2027-05-10T15:00:00Z");
   const letIn = await launchCold(page);
@@ -111,7 +138,10 @@ test("a cold launch shows an edit and a deletion made just before it", async ({ 
   await page.goto(routes.event("trip", "flight"));
   await press(page, "Event actions");
   await press(page, "Delete");
-  await page.getByRole("dialog", { name: /^Delete/ }).getByRole("button", { name: "Delete" }).click();
+  await page
+    .getByRole("dialog", { name: /^Delete/ })
+    .getByRole("button", { name: "Delete" })
+    .click();
   await expect(heading(page, "Lisbon")).toBeVisible();
   await expect(text(page, "BER")).toBeHidden();
   await launchCold(page);
@@ -136,7 +166,10 @@ test("a driver is shown the address or the reference in huge type, turned round"
   expect(await scaleOnScreen(sign.getByText(HOTEL.bookingRef))).toBe(-1);
 });
 
-test("a trip is ready to go offline once its missing ticket is marked as held in another app", async ({ page, seed }) => {
+test("a trip is ready to go offline once its missing ticket is marked as held in another app", async ({
+  page,
+  seed,
+}) => {
   await seed(await appWithTrip());
   await page.goto(routes.trip("trip"));
   await press(page, "Not ready to go offline 1 journey with no ticket");

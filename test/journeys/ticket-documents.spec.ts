@@ -12,11 +12,15 @@ import { expectToScan, openTickets, scaleOnScreen, sideways, swipeOn, touch } fr
 
 const pageImage = (page, number) => page.getByLabel(`Page ${number}`, { exact: true });
 
-test("after a browser restart with no network, a PDF never opened before renders and turns", async ({ server }, { outputDir }) => {
+test("after a browser restart with no network, a PDF never opened before renders and turns", async ({
+  server,
+}, { outputDir }) => {
   const code = { ...boardingPassCode(), width: 300 };
   const conditions = Array(9).fill({ lines: ["Conditions of carriage"] });
   const app = await appWithTrip();
-  await attachTickets(app, { "ticket.pdf": await ticketPdf([{ lines: ["Boarding pass"], codes: [code] }, ...conditions]) });
+  await attachTickets(app, {
+    "ticket.pdf": await ticketPdf([{ lines: ["Boarding pass"], codes: [code] }, ...conditions]),
+  });
 
   const online = await launchWithProfile(`${outputDir}/profile`);
   await seedBrowser(online.pages()[0], server.url, app);
@@ -56,7 +60,10 @@ test("200 pages scrolled fast never hold more than a few pictures", async ({ pag
   await expect(pageImage(page, 200)).toBeInViewport();
 });
 
-test("a picture zooms by pinch and by button, and a drag then moves it and not the deck", async ({ page, seed }) => {
+test("a picture zooms by pinch and by button, and a drag then moves it and not the deck", async ({
+  page,
+  seed,
+}) => {
   await openTickets({ page, seed }, { "screenshot.png": await screenshotPng(), "notes.txt": "Bring a coat" });
   await press(page, "Original");
   const picture = page.getByLabel("screenshot.png");
@@ -78,11 +85,16 @@ test("a picture zooms by pinch and by button, and a drag then moves it and not t
 test("mail, pages and long texts show as text, and nothing in them runs or loads", async ({ page, seed }) => {
   const requests = [];
   page.on("request", (request) => requests.push(request.url()));
-  await openTickets({ page, seed }, {
-    "booking.html": '<html><body><p>Room 12 is yours</p><img src="/tracker"><script>fetch("/tracker")</script></body></html>',
-    "booking.eml": "From: desk@example.com\r\nSubject: Your stay\r\nMIME-Version: 1.0\r\n\r\nBreakfast is at eight\r\n",
-    "conditions.txt": Array.from({ length: 100_000 }, (_, line) => `Condition ${line + 1}.`).join("\n"),
-  });
+  await openTickets(
+    { page, seed },
+    {
+      "booking.html":
+        '<html><body><p>Room 12 is yours</p><img src="/tracker"><script>fetch("/tracker")</script></body></html>',
+      "booking.eml":
+        "From: desk@example.com\r\nSubject: Your stay\r\nMIME-Version: 1.0\r\n\r\nBreakfast is at eight\r\n",
+      "conditions.txt": Array.from({ length: 100_000 }, (_, line) => `Condition ${line + 1}.`).join("\n"),
+    },
+  );
   for (const words of ["Room 12 is yours", "Breakfast is at eight", "Condition 1."]) {
     await expect(page.getByText(words)).toBeVisible();
     await page.keyboard.press("ArrowRight");
@@ -102,7 +114,12 @@ test("an Office file and a PDF that cannot be drawn go to another app", async ({
   await expect(heading(page, "This file cannot be shown")).toBeVisible();
 });
 
-test("a link says that it needs a connection, and opens when there is one", async ({ page, seed, context, server }) => {
+test("a link says that it needs a connection, and opens when there is one", async ({
+  page,
+  seed,
+  context,
+  server,
+}) => {
   await openTickets({ page, seed }, { link: { url: `${server.url}/healthz` } });
   await expect(heading(page, "This link needs a connection")).toBeVisible();
   const [opened] = await Promise.all([context.waitForEvent("page"), press(page, "Open link")]);

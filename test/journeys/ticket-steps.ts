@@ -18,8 +18,15 @@ export async function touch(page, ...fingers) {
   const device = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEPS; step++) {
     const along = (from, to) => from + ((to - from) * step) / STEPS;
-    const touchPoints = fingers.map(([from, to], id) => ({ id, x: along(from[0], to[0]), y: along(from[1], to[1]) }));
-    await device.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+    const touchPoints = fingers.map(([from, to], id) => ({
+      id,
+      x: along(from[0], to[0]),
+      y: along(from[1], to[1]),
+    }));
+    await device.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints,
+    });
   }
   await device.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await device.detach();

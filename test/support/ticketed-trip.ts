@@ -13,8 +13,13 @@ export const appWithTrip = (events = [aFlight({ id: "flight" })], { trips = [], 
 
 /** Attaches `{ name: content }` or `{ name: { url } }` to an event. Each attachment comes back with its `route`. */
 export async function attachTickets(app, files, eventId = "flight") {
-  const documents = Object.entries(files).map(([name, content]) => (content.url ? content : incomingFile(name, content)));
+  const documents = Object.entries(files).map(([name, content]) =>
+    content.url ? content : incomingFile(name, content),
+  );
   const { attached, refused } = await attachDocuments(app, { holderId: "trip", eventId }, documents);
   if (refused.length > 0) throw refused[0].refusal;
-  return attached.map((attachment) => ({ ...attachment, route: routes.ticket("trip", attachment.id, eventId) }));
+  return attached.map((attachment) => ({
+    ...attachment,
+    route: routes.ticket("trip", attachment.id, eventId),
+  }));
 }

@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 import { expect, test, vi } from "vitest";
 import { bcbpOf } from "../../../test/support/booking-files";
 import { aFlight, anEvent } from "../../../test/support/records";
-import { appWithTrip, attachTickets } from "../../../test/support/ticketed-trip";
 import { restart } from "../../../test/support/test-app";
+import { appWithTrip, attachTickets } from "../../../test/support/ticketed-trip";
 import { aCode, boardingPkpass } from "../../../test/support/tickets";
 import { cardAtGlance } from "../../domain/gate/glance";
 import { GLANCE_KEY } from "../../domain/gate/glance-key";
@@ -17,7 +17,8 @@ const AT_THE_GATE = "2027-05-10T10:00Z";
 
 const appWith = (...events) => appWithTrip(events);
 
-const attachPass = async (app, eventId, code) => (await attachTickets(app, { "ticket.pkpass": boardingPkpass(code) }, eventId))[0];
+const attachPass = async (app, eventId, code) =>
+  (await attachTickets(app, { "ticket.pkpass": boardingPkpass(code) }, eventId))[0];
 
 async function firstPaint(app, when) {
   const text = await app.keyValues.get(GLANCE_KEY);

@@ -1,7 +1,7 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Link from "lucide-react-native/icons/link";
-import { hostOf } from "../../domain/documents/link";
 import { openLink } from "../../actions/gate/open-link";
+import { hostOf } from "../../domain/documents/link";
 import { Button } from "../../ui/button";
 import { attempt } from "../../ui/sheets/dialogs";
 import { useApp } from "../shell/app-context";
