@@ -1,3 +1,4 @@
+import { GLANCE_KEY } from "../../src/domain/gate/glance-key";
 import { routes } from "../../src/domain/routes";
 import { aFlight, anEvent } from "../support/records";
 import { appWithTrip, attachTickets } from "../support/ticketed-trip";
@@ -45,7 +46,7 @@ async function tripToMadeira() {
 
 /** Opens the app with all but its first bundle held back. Resolves to a function that lets the rest in. */
 async function launchCold(page) {
-  let letIn;
+  let letIn = () => {};
   const isLetIn = new Promise((resolve) => {
     letIn = resolve;
   });
@@ -146,6 +147,15 @@ test("a cold launch shows an edit and a deletion made just before it", async ({ 
   await expect(text(page, "BER")).toBeHidden();
   await launchCold(page);
   await expectToScan(page, SECOND_LEG);
+});
+
+test("a damaged first-paint record does not keep the app from opening", async ({ page, seed }) => {
+  const app = await tripToMadeira();
+  await app.keyValues.set(GLANCE_KEY, (await app.keyValues.get(GLANCE_KEY)).replaceAll("startAt", "lost"));
+  await seed(app);
+  await page.goto("/");
+  await expect(button(page, "Add trip")).toBeVisible();
+  await expectToScan(page, FIRST_LEG);
 });
 
 test("the shortcut opens the next ticket", async ({ page, seed }) => {

@@ -7,7 +7,7 @@ import { seedBrowser } from "../support/seed-browser";
 import { appWithTrip, attachTickets } from "../support/ticketed-trip";
 import { boardingPassCode, longPdf, screenshotPng, ticketPdf } from "../support/tickets";
 import { expect, launchWithProfile, readyForOffline, test } from "./harness";
-import { button, heading, press, text } from "./steps";
+import { button, chooseFiles, heading, press, text } from "./steps";
 import { expectToScan, openTickets, scaleOnScreen, sideways, swipeOn, touch } from "./ticket-steps";
 
 const pageImage = (page, number) => page.getByLabel(`Page ${number}`, { exact: true });
@@ -128,6 +128,11 @@ test("a link says that it needs a connection, and opens when there is one", asyn
   await context.setOffline(true);
   await press(page, "Open link");
   await expect(heading(page, "You are offline")).toBeVisible();
+  await press(page, "OK");
+
+  await press(page, "Attach a saved copy");
+  await chooseFiles(page, /^File/, { "booking.txt": "Table for two" });
+  await expect(text(page, "Table for two")).toBeVisible();
 });
 
 test("no trip's address shows a scan from My documents", async ({ page, seed }) => {

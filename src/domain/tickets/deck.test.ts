@@ -38,10 +38,13 @@ test("one PDF with both directions gives each flight its own passes first", () =
   expect(captions(record, record.events[1])).toEqual([...back, ...out]);
 });
 
-test("the trip's other documents follow, each once, and its cover only when that was opened", () => {
+test("the trip's other documents follow, each once, and its cover or a receipt only when that was opened", () => {
   const record = aTrip({
     coverAttachmentId: "cover",
-    attachments: ["cover", "map", "voucher", "pass"].map((id) => anAttachment({ id, fileName: id })),
+    expenses: [{ receiptId: "receipt" }],
+    attachments: ["cover", "receipt", "map", "voucher", "pass"].map((id) =>
+      anAttachment({ id, fileName: id }),
+    ),
     events: [anEvent({ ticketIds: ["voucher", "pass"] }), aFlight({ ticketIds: ["pass"] })],
   });
   expect(captions(record)).toEqual(["pass", "voucher", "map"]);

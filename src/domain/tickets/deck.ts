@@ -17,9 +17,11 @@ export function tripDeck(record: TripRecord, { attachmentId, eventId }: Opening)
   const linked = [...events.slice(first), ...events.slice(0, first)].flatMap((event) =>
     ticketsFor(record, event),
   );
-  const documents = record.attachments.filter(
-    ({ id }) => id !== record.trip.coverAttachmentId || id === attachmentId,
-  );
+  const keptOut = new Set([
+    record.trip.coverAttachmentId,
+    ...record.expenses.map(({ receiptId }) => receiptId),
+  ]);
+  const documents = record.attachments.filter(({ id }) => id === attachmentId || !keptOut.has(id));
   const deck = new Map<string, Ticket>();
   for (const ticket of [...linked, ...documents.flatMap(ticketsIn)]) {
     if (!deck.has(ticket.key)) deck.set(ticket.key, ticket);

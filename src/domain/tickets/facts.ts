@@ -1,12 +1,8 @@
 import { categoryOf } from "../events/category";
+import type { Fact } from "../events/facts";
 import { END_NAMES, gateName } from "../events/wording";
 import type { Format } from "../format";
 import type { TripEvent } from "../records/event";
-
-export interface Fact {
-  label: string;
-  value: string;
-}
 
 export const FACT_FIELDS = [
   "type",

@@ -1,8 +1,9 @@
+import type { Fact } from "../events/facts";
 import type { Format } from "../format";
 import { isCurrency } from "../money/currencies";
 import { formatMoney } from "../money/format-money";
 import { wallMs } from "../time/dates";
-import type { Fact } from "./facts";
+import { stampAt } from "../time/zones";
 import type { PassField, WalletPass } from "./wallet-pass";
 
 export type PassColours = Required<WalletPass["colours"]>;
@@ -32,15 +33,17 @@ export function passColours({ colours }: WalletPass): PassColours {
   return { background, foreground, label: legible(colours.label, foreground) };
 }
 
-function fieldText({ value, shows, currency }: PassField, format: Format): string {
+function fieldText({ value, shows, isUtc, currency }: PassField, format: Format, zone: string): string {
   if (currency)
     return isCurrency(currency)
       ? formatMoney({ amount: value, currency }, format.locale)
       : `${value} ${currency}`;
   if (!shows || Number.isNaN(wallMs(value))) return value;
-  if (shows === "time") return format.time(value) ?? value;
-  return shows === "date" ? format.date(value) : format.dayAndTime(value);
+  const at = isUtc ? stampAt(wallMs(value), zone) : value;
+  if (shows === "time") return format.time(at) ?? value;
+  return shows === "date" ? format.date(at) : format.dayAndTime(at);
 }
 
-export const passFacts = (fields: PassField[], format: Format): Fact[] =>
-  fields.map((field) => ({ label: field.label ?? "", value: fieldText(field, format) }));
+/** A time that the issuer wrote in UTC is shown in `zone`, and any other as it was written. */
+export const passFacts = (fields: PassField[], format: Format, zone: string): Fact[] =>
+  fields.map((field) => ({ label: field.label ?? "", value: fieldText(field, format, zone) }));

@@ -10,7 +10,7 @@ import { Icon } from "../../ui/icon";
 import { Column, Inline, useIsWide } from "../../ui/layout";
 import { Tappable, type TappableProps } from "../../ui/tappable";
 import { Text } from "../../ui/text";
-import { LIST_PANE_WIDTH, makeStyles, radius, space } from "../../ui/theme";
+import { COLUMN_WIDTH, LIST_PANE_WIDTH, makeStyles, radius, space } from "../../ui/theme";
 import { CodePicture } from "../tickets/code-picture";
 import { FactGrid } from "../tickets/fact-grid";
 
@@ -36,7 +36,7 @@ function statusOf({ event, start }: GateCard, now: Instant): string {
 export function NextCardView({ card, drawing, now, format, ...press }: NextCardViewProps) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const listWidth = useIsWide() ? LIST_PANE_WIDTH : window.width;
+  const listWidth = useIsWide() ? LIST_PANE_WIDTH : Math.min(window.width, COLUMN_WIDTH);
   const { event, traveler, codeCount } = card;
   const { origin, destination } = event;
   const journey = origin && destination && `${placeLabel(origin)} → ${placeLabel(destination)}`;

@@ -23,6 +23,7 @@ interface CodeFaceProps {
   ticket: Ticket;
   drawing: CodeDrawing;
   pass?: WalletPass;
+  zone: string;
   isTurned: boolean;
 }
 
@@ -42,7 +43,7 @@ function Particulars({ ticket: { event, label, traveler, seat } }: { ticket: Tic
 }
 
 /** The code comes first, since it is the top of a phone that goes under a scanner. */
-export function CodeFace({ ticket, drawing, pass, isTurned }: CodeFaceProps) {
+export function CodeFace({ ticket, drawing, pass, zone, isTurned }: CodeFaceProps) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const code = (
@@ -54,7 +55,13 @@ export function CodeFace({ ticket, drawing, pass, isTurned }: CodeFaceProps) {
   );
   return (
     <ScrollView tabIndex={0} style={turnedIf(isTurned)}>
-      {pass ? <PassFront pass={pass}>{code}</PassFront> : code}
+      {pass ? (
+        <PassFront pass={pass} zone={zone}>
+          {code}
+        </PassFront>
+      ) : (
+        code
+      )}
       <Particulars ticket={ticket} />
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import type { Fact } from "../../domain/tickets/facts";
+import type { Fact } from "../../domain/events/facts";
 import { Column } from "../../ui/layout";
 import { Text, type TextProps } from "../../ui/text";
 import { space } from "../../ui/theme";

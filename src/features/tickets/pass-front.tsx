@@ -40,11 +40,19 @@ const PassImage = memo(function PassImage({
 });
 
 /** A Wallet pass in its issuer's colours. `children` is its code. */
-export function PassFront({ pass, children }: { pass: WalletPass; children?: ReactNode }) {
+export function PassFront({
+  pass,
+  zone,
+  children,
+}: {
+  pass: WalletPass;
+  zone: string;
+  children?: ReactNode;
+}) {
   const format = useFormat();
   const colours = passColours(pass);
   const ink = { color: colours.foreground };
-  const factsOf = (fields: PassField[]) => passFacts(fields, format);
+  const factsOf = (fields: PassField[]) => passFacts(fields, format, zone);
   const primary = factsOf(pass.fields.primary);
   const [origin, destination] = primary;
   const Transit = pass.transit && primary.length === 2 && TRANSIT_GLYPHS[pass.transit];

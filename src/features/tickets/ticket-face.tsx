@@ -5,6 +5,7 @@ import { loadPrepared } from "../../actions/documents/load-prepared";
 import { knownDrawing } from "../../actions/gate/code-drawings";
 import type { Ticket } from "../../domain/tickets/ticket";
 import { Busy } from "../../ui/empty-state";
+import { useSurroundings } from "../../ui/surroundings";
 import { useApp } from "../shell/app-context";
 import { CodeFace } from "./code-face";
 import { LinkView } from "./link-view";
@@ -22,7 +23,9 @@ interface TicketFaceProps {
 
 function FileFace({ ticket, showsOriginal, isTurned }: TicketFaceProps) {
   const app = useApp();
-  const { attachment, label } = ticket;
+  const { timeZone } = useSurroundings();
+  const { attachment, label, event } = ticket;
+  const zone = event?.startTimeZone ?? timeZone;
   const { value: prepared, error } = useLoaded(
     useCallback(() => loadPrepared(app, attachment), [app, attachment]),
   );
@@ -38,6 +41,7 @@ function FileFace({ ticket, showsOriginal, isTurned }: TicketFaceProps) {
         ticket={ticket}
         drawing={drawing}
         pass={prepared?.passes[at]}
+        zone={zone}
         isTurned={isTurned}
       />
     );
@@ -49,7 +53,7 @@ function FileFace({ ticket, showsOriginal, isTurned }: TicketFaceProps) {
     const passes = prepared.passes.filter(
       (_, index) => index === at || !prepared.codes.some((other) => other.at === index),
     );
-    return <PassDetails key={ticket.key} passes={passes} isTurned={isTurned} />;
+    return <PassDetails key={ticket.key} passes={passes} zone={zone} isTurned={isTurned} />;
   }
   if (prepared.pages.length === 0)
     return <TextView key={ticket.key} attachment={attachment} isTurned={isTurned} />;
@@ -64,10 +68,10 @@ function FileFace({ ticket, showsOriginal, isTurned }: TicketFaceProps) {
   );
 }
 
-export function TicketFace(props: TicketFaceProps) {
+export function TicketFace({ onShow, ...props }: TicketFaceProps & { onShow(attachmentId: string): void }) {
   const { attachment } = props.ticket;
   const { kind, url, fileName } = attachment;
-  if (kind === "url" && url) return <LinkView url={url} />;
+  if (kind === "url" && url) return <LinkView ticket={props.ticket} url={url} onCopyAttached={onShow} />;
   if (kind !== "office" && kind !== "zip") return <FileFace {...props} />;
   return (
     <ShareInstead

@@ -37,10 +37,12 @@ interface TicketViewerProps {
 // From iOS 26 a swipe anywhere would go back, and not to the previous ticket.
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
+const openingOn = (attachmentId: string, key?: string) => ({ attachmentId, key, showsOriginal: false });
+
 /** A whole screen, bright and awake for as long as it is the one in front. */
 export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) {
   const app = useApp();
-  const [place, setPlace] = useState({ attachmentId, key: "", showsOriginal: false });
+  const [place, setPlace] = useState(openingOn(attachmentId));
   const [isTurned, setTurned] = useState(false);
   // A document's key changes when its codes are found, as after an import.
   const ticket =
@@ -58,7 +60,7 @@ export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) 
 
   function step(by: Step) {
     const next = neighbour(by);
-    if (next) setPlace({ attachmentId: next.attachment.id, key: next.key, showsOriginal: false });
+    if (next) setPlace(openingOn(next.attachment.id, next.key));
   }
 
   async function share() {
@@ -118,7 +120,12 @@ export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) 
         }
       >
         <Swiper canStep={canStep} onStep={step}>
-          <TicketFace ticket={ticket} showsOriginal={showsOriginal} isTurned={isTurned} />
+          <TicketFace
+            ticket={ticket}
+            showsOriginal={showsOriginal}
+            isTurned={isTurned}
+            onShow={(id) => setPlace(openingOn(id))}
+          />
         </Swiper>
       </Page>
     </ArrowKeys>
