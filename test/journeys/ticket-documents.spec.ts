@@ -6,15 +6,16 @@ import { incomingFile } from "../support/fake-exchange";
 import { seedBrowser } from "../support/seed-browser";
 import { appWithTrip, attachTickets } from "../support/ticketed-trip";
 import { boardingPassCode, longPdf, screenshotPng, ticketPdf } from "../support/tickets";
-import { expect, launchWithProfile, readyForOffline, test } from "./harness";
+import { expect, launchWithProfile, readyForOffline, serveBuiltApp, test } from "./harness";
 import { button, chooseFiles, heading, press, text } from "./steps";
 import { expectToScan, openTickets, scaleOnScreen, sideways, swipeOn, touch } from "./ticket-steps";
 
 const pageImage = (page, number) => page.getByLabel(`Page ${number}`, { exact: true });
 
 test("after a browser restart with no network, a PDF never opened before renders and turns", async ({
-  server,
+  browserName: _,
 }, { outputDir }) => {
+  const server = await serveBuiltApp();
   const code = { ...boardingPassCode(), width: 300 };
   const conditions = Array(9).fill({ lines: ["Conditions of carriage"] });
   const app = await appWithTrip();
@@ -27,6 +28,7 @@ test("after a browser restart with no network, a PDF never opened before renders
   await online.pages()[0].goto(server.url);
   await readyForOffline(online.pages()[0]);
   await online.close();
+  await server.close();
 
   const offline = await launchWithProfile(`${outputDir}/profile`, { offline: true });
   try {
@@ -75,6 +77,9 @@ test("a picture zooms by pinch and by button, and a drag then moves it and not t
   const { x } = await picture.boundingBox();
   await swipeOn(page);
   await expect.poll(async () => (await picture.boundingBox()).x).toBeLessThan(x - 100);
+  const { y } = await picture.boundingBox();
+  await press(page, "Move down");
+  await expect.poll(async () => (await picture.boundingBox()).y).toBeLessThan(y - 100);
   await press(page, "Zoom out");
   await press(page, "Zoom out");
   await expect.poll(() => scaleOnScreen(picture)).toBe(1);

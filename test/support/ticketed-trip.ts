@@ -1,3 +1,6 @@
+// Playwright cannot compile what the engine imports on demand, so it is loaded beforehand.
+import "../../engine/codes/encode";
+import "../../engine/pdf/open-pdf";
 import { nodeEngine } from "../../engine/node";
 import { attachDocuments } from "../../src/actions/documents/attach-documents";
 import { routes } from "../../src/domain/routes";

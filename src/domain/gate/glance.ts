@@ -18,6 +18,7 @@ export const CARD_FIELDS = [
   "origin",
   "destination",
   "locationText",
+  "address",
 ] as const;
 
 /** All that the Next card shows of an event, but for the drawing of its code. */

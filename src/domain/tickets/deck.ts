@@ -1,6 +1,6 @@
 import { inTimeOrder } from "../events/span";
 import type { TripRecord } from "../records/library";
-import { type Ticket, ticketsFor, ticketsIn } from "./ticket";
+import { isScannable, type Ticket, ticketsFor, ticketsIn } from "./ticket";
 
 export interface Opening {
   attachmentId: string;
@@ -29,9 +29,11 @@ export function tripDeck(record: TripRecord, { attachmentId, eventId }: Opening)
   return [...deck.values()];
 }
 
-/** "2 of 4 · Ana Silva · 14C". It counts within the event, so that a family's four passes read as four. */
+/** "2 of 4 · Ana Silva · 14C". An event's codes are counted by themselves, so that four passes read as four. */
 export function captionOf(deck: readonly Ticket[], ticket: Ticket): string {
-  const group = deck.filter(({ event }) => event === ticket.event);
+  const group = deck.filter(
+    (other) => other.event === ticket.event && isScannable(other) === isScannable(ticket),
+  );
   const position = group.length > 1 && `${group.indexOf(ticket) + 1} of ${group.length}`;
   return [position, ticket.traveler ?? ticket.attachment.fileName, ticket.seat].filter(Boolean).join(" · ");
 }

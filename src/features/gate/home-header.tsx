@@ -7,16 +7,15 @@ import { column, space } from "../../ui/theme";
 /** Its height does not depend on `actions`, which the first paint lacks. */
 export function HomeHeader({ actions }: { actions?: ReactNode }) {
   return (
-    <Inline style={styles.header}>
-      <Heading level={1} variant="display" maxFontSizeMultiplier={1.5} style={styles.title}>
+    <Inline spread style={styles.header}>
+      <Heading level={1} variant="display" maxFontSizeMultiplier={1.5}>
         Trips
       </Heading>
-      {actions}
+      <Inline>{actions}</Inline>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   header: { ...column, height: 60, paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { categoryOf, placeLabel } from "../../domain/events/category";
 import { type Format, formatDuration } from "../../domain/format";
 import type { GateCard, ShownCard } from "../../domain/gate/glance";
@@ -40,7 +40,10 @@ export function NextCardView({ card, drawing, now, format, ...press }: NextCardV
   const { event, traveler, codeCount } = card;
   const { origin, destination } = event;
   const journey = origin && destination && `${placeLabel(origin)} → ${placeLabel(destination)}`;
-  const occasion = [format.day(event.startAt), journey ? event.number : event.locationText];
+  const occasion = [
+    format.day(event.startAt),
+    journey ? event.number : (event.address ?? event.locationText),
+  ];
   const bearer = [codeCount > 1 && `1 of ${codeCount}`, traveler];
   return (
     <Tappable {...press} style={styles.card}>
@@ -51,25 +54,23 @@ export function NextCardView({ card, drawing, now, format, ...press }: NextCardV
           </Text>
           <Text
             variant={origin?.code && destination?.code ? "display" : "title"}
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.3}
           >
             {journey ?? event.title}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {occasion.filter((part) => part && part !== event.title).join(" · ")}
           </Text>
         </Column>
         <EventIcon category={categoryOf(event)} size={40} />
       </Inline>
       {drawing && (
-        <View style={styles.paper}>
-          <CodePicture
-            drawing={drawing}
-            maxWidth={listWidth - 2 * (space.lg + space.sm)}
-            maxHeight={window.height * CODE_SHARE_OF_HEIGHT}
-          />
-        </View>
+        <CodePicture
+          drawing={drawing}
+          maxWidth={listWidth - 2 * (space.lg + space.sm)}
+          maxHeight={window.height * CODE_SHARE_OF_HEIGHT}
+        />
       )}
       <Column gap="md" style={styles.text}>
         <FactGrid facts={gateFacts(event, card.seat, format)} />
@@ -97,6 +98,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   text: { paddingHorizontal: space.lg },
-  paper: { paddingVertical: space.sm, backgroundColor: "white" },
   bearer: { flexGrow: 1 },
 }));

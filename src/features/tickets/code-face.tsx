@@ -16,7 +16,7 @@ import { turnedIf } from "./rotation";
 /** Wider than any phone. On a tablet a larger code would not fit a scanner's window. */
 const WIDEST_CODE = 480;
 /** The title, a pass's header and the buttons. Measuring them instead would cost a frame. */
-const HEIGHT_AROUND_CODE = 244;
+const HEIGHT_AROUND_CODE = 248;
 const LEAST_CODE_HEIGHT = 120;
 
 interface CodeFaceProps {

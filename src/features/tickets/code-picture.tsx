@@ -3,6 +3,7 @@ import { Image, PixelRatio, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { type CodeDrawing, pathOf } from "../../domain/tickets/barcode";
 import { codeScale } from "../../domain/tickets/code-scale";
+import { space } from "../../ui/theme";
 
 interface CodePictureProps {
   drawing: CodeDrawing;
@@ -33,4 +34,6 @@ export const CodePicture = memo(function CodePicture({ drawing, maxWidth, maxHei
   );
 });
 
-const styles = StyleSheet.create({ paper: { alignItems: "center", backgroundColor: "white" } });
+const styles = StyleSheet.create({
+  paper: { alignItems: "center", paddingVertical: space.sm, backgroundColor: "white" },
+});

@@ -1,3 +1,7 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
@@ -16,6 +20,13 @@ import { useSwipePause } from "./swiper";
 
 const MOST_ZOOM = 4;
 const ZOOM_STEP = 2;
+const PAN_STEP = 160;
+const PANS = [
+  { icon: ArrowLeft, label: "Move left", x: PAN_STEP, y: 0 },
+  { icon: ArrowUp, label: "Move up", x: 0, y: PAN_STEP },
+  { icon: ArrowDown, label: "Move down", x: 0, y: -PAN_STEP },
+  { icon: ArrowRight, label: "Move right", x: -PAN_STEP, y: 0 },
+];
 
 /** A PDF's pages, or a picture, to scroll through and zoom into. */
 export function PagesView(props: PagesProps) {
@@ -34,8 +45,12 @@ export function PagesView(props: PagesProps) {
     setScale(next);
   }
 
+  function panBy(x: number, y: number) {
+    const { translateX = 0, translateY = 0 } = zoom.current?.getState() ?? {};
+    zoom.current?.setTransformState({ scale, translateX: translateX + x, translateY: translateY + y });
+  }
+
   function turnTo(index: number) {
-    zoomTo(1);
     setPage(index);
     list.current?.scrollToIndex({ index, animated: false });
   }
@@ -65,7 +80,11 @@ export function PagesView(props: PagesProps) {
           disabled={!isZoomed}
           onPress={() => zoomTo(scale / ZOOM_STEP)}
         />
-        {pageCount > 1 && (
+        {isZoomed &&
+          PANS.map(({ x, y, ...look }) => (
+            <IconButton key={look.label} {...look} onPress={() => panBy(x, y)} />
+          ))}
+        {!isZoomed && pageCount > 1 && (
           <>
             <IconButton
               icon={ChevronUp}
