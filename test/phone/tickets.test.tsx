@@ -48,7 +48,7 @@ async function openTicketFromNextCard() {
   });
   await see("Add trip");
   await press(/Open tickets/);
-  await see("1 of 5 · Ngozi Okafor · 34K");
+  await see("1 of 3 · Ngozi Okafor · 34K");
 }
 
 async function screenAfter(change) {

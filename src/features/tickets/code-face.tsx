@@ -15,9 +15,11 @@ import { turnedIf } from "./rotation";
 
 /** Wider than any phone. On a tablet a larger code would not fit a scanner's window. */
 const WIDEST_CODE = 480;
-/** The title, a pass's header and the buttons. Measuring them instead would cost a frame. */
-const HEIGHT_AROUND_CODE = 248;
+/** The title, the name or a pass's header, and the buttons. Measuring them instead would cost a frame. */
+const HEIGHT_AROUND_CODE = 256;
 const LEAST_CODE_HEIGHT = 120;
+/** Neither a long name nor large type may push the code off the screen. */
+const ABOVE_CODE = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 interface CodeFaceProps {
   ticket: Ticket;
@@ -27,23 +29,29 @@ interface CodeFaceProps {
   isTurned: boolean;
 }
 
-function Particulars({ ticket: { event, label, traveler, seat } }: { ticket: Ticket }) {
+function WhoAndWhen({ ticket: { event, label, traveler } }: { ticket: Ticket }) {
   const format = useFormat();
   const legs = label?.legs?.map(({ number = "", from = "", to = "" }) => `${number} ${from} → ${to}`.trim());
   const occasion = event ? format.longDate(event.startAt) : legs?.join(", ");
   return (
-    <Column gap="sm" style={styles.particulars}>
-      <Column>
-        {traveler ? <Text variant="title">{traveler}</Text> : null}
-        {occasion ? <Text color="muted">{occasion}</Text> : null}
-      </Column>
-      <FactGrid facts={gateFacts(event, seat, format)} variant="display" />
+    <Column style={styles.words}>
+      {traveler ? (
+        <Text variant="title" {...ABOVE_CODE}>
+          {traveler}
+        </Text>
+      ) : null}
+      {occasion ? (
+        <Text color="muted" {...ABOVE_CODE}>
+          {occasion}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
-/** The code comes first, since it is the top of a phone that goes under a scanner. */
+/** The code lies over the middle of the screen either way up, since that is where scanners start to look. */
 export function CodeFace({ ticket, drawing, pass, zone, isTurned }: CodeFaceProps) {
+  const format = useFormat();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const code = (
@@ -54,17 +62,22 @@ export function CodeFace({ ticket, drawing, pass, zone, isTurned }: CodeFaceProp
     />
   );
   return (
-    <ScrollView tabIndex={0} style={turnedIf(isTurned)}>
-      {pass ? (
+    <ScrollView tabIndex={0} style={turnedIf(isTurned)} contentContainerStyle={styles.face}>
+      {pass && (
         <PassFront pass={pass} zone={zone}>
           {code}
         </PassFront>
-      ) : (
-        code
       )}
-      <Particulars ticket={ticket} />
+      <WhoAndWhen ticket={ticket} />
+      {!pass && code}
+      <Column style={styles.words}>
+        <FactGrid facts={gateFacts(ticket.event, ticket.seat, format)} variant="display" />
+      </Column>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ particulars: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, justifyContent: "center", gap: space.md, paddingBottom: space.sm },
+  words: { paddingHorizontal: space.lg },
+});

@@ -58,7 +58,7 @@ export function PassFront({
   const Transit = pass.transit && primary.length === 2 && TRANSIT_GLYPHS[pass.transit];
   const variant = primary.every(({ value }) => value.length <= LONGEST_PLACE_CODE) ? "display" : "title";
   return (
-    <View style={{ backgroundColor: colours.background }}>
+    <View style={{ flexGrow: 1, backgroundColor: colours.background }}>
       <Inline gap="md" style={styles.header}>
         <PassImage pass={pass} name="logo" />
         <Text variant="heading" numberOfLines={2} style={[styles.issuer, ink]}>
