@@ -40,6 +40,7 @@ test.each([
   ["pasted.txt", bytes("From: Berlin\nTo: Lisbon\n\nSeat 4A"), "txt"],
   ["booking.htm", bytes("<div>Booked</div>"), "html"],
   ["Booking 10.05.2027", bytes("Caf\xe9 at 8"), "txt"],
+  ["printout.txt", bytes("Seat 4A\0"), "txt"],
   ["notepad.txt", new Uint8Array(Buffer.from("\ufeff沖縄", "utf16le")), "txt"],
 ])("%s is taken for what it is", (name, content, extension) => {
   expect(sniffFile(name, content).extension).toBe(extension);

@@ -35,7 +35,7 @@ export interface FileType {
   extension: Extension;
 }
 
-export const ALLOWED_TYPES = Object.keys(TYPES).join(", ").replace("jpg", "jpg, jpeg");
+const ALLOWED_TYPES = Object.keys(TYPES).join(", ").replace("jpg", "jpg, jpeg");
 
 const OTHER_SPELLINGS = new Map(
   Object.entries({ jpeg: "jpg", heif: "heic", htm: "html", text: "txt", json: "txt", jsonld: "txt" }),
@@ -45,6 +45,7 @@ const OTHER_SPELLINGS = new Map(
 const PROGRAM = /^(exe|msi|dll|scr|bat|cmd|ps1|vbs|js|hta|lnk|sh|jar|apk|ipa|app|dmg)$/;
 
 const HEAD_BYTES = 4096;
+const STRAY_CONTROL_CHARACTERS = 1;
 
 const isAllowed = (extension: string): extension is Extension => Object.keys(TYPES).includes(extension);
 
@@ -96,7 +97,7 @@ function compoundFileType(bytes: Uint8Array, claimed: string): Extension | undef
 
 function textType(text: string, claimed: string): Extension | undefined {
   // biome-ignore lint/suspicious/noControlCharactersInRegex: they are what tells binary data from text
-  if (/[\x00-\x08]/.test(text)) return undefined;
+  if ((text.match(/[\x00-\x08]/g)?.length ?? 0) > STRAY_CONTROL_CHARACTERS) return undefined;
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) return "ics";
   if (claimed === "eml" || claimed === "html") return claimed;
   if (claimed === "doc" && text.startsWith("{\\rtf")) return "doc";
