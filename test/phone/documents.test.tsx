@@ -1,5 +1,5 @@
 import { act, render, waitFor } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
+import { Asset } from "expo-asset";
 import { EngineHost, webViewEngine } from "../../phone/adapters/engine";
 import { routes } from "../../src/domain/routes";
 import { aFlight, aTrip } from "../support/records";
@@ -40,8 +40,8 @@ it("attaches the good file of two, and links it to an event", async () => {
 
 it("mounts the engine's WebView on first use, again when the system kills it, and drops it when idle", async () => {
   const unpack = jest
-    .spyOn(requireNativeModule("ExpoAsset"), "downloadAsync")
-    .mockResolvedValue("file:///cache/engine.html");
+    .spyOn(Asset.prototype, "downloadAsync")
+    .mockResolvedValue({ localUri: "file:///cache/engine.html" });
   jest.useFakeTimers();
   render(<EngineHost />);
   expect(webViews()).toEqual([]);
@@ -51,7 +51,7 @@ it("mounts the engine's WebView on first use, again when the system kills it, an
   await first.kill();
   await (await nextWebView()).say({ type: "result", value: { codes: [] } });
   expect(await scan).toEqual({ codes: [] });
-  expect(unpack).toHaveBeenCalledTimes(2);
+  expect(new Set(unpack.mock.contexts).size).toBe(2);
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   expect(webViews()).toEqual([]);
 });

@@ -101,6 +101,16 @@ test("two passes with one serial number and different codes are two tickets", as
   expect(await loadText(app, passes)).toContain("One cabin bag");
 });
 
+test("a pass's linear code follows its main one, and its other formats are left out", async () => {
+  const { app, attachFile } = await setUp();
+  const barcodes = ["QR", "Aztec", "Code128"].map((name) => ({
+    format: `PKBarcodeFormat${name}`,
+    message: "A-4821",
+  }));
+  const pass = await attachFile("t.pkpass", boardingPkpass(undefined, { barcodes }));
+  expect((await loadPrepared(app, pass)).codes.map(({ format }) => format)).toEqual(["qr", "code128"]);
+});
+
 test("each bad input gets its reason and leaves nothing, while the good ones are attached", async () => {
   const { app, attach, record } = await setUp();
   const huge = { name: "huge.pdf", size: MAX_FILE_BYTES + 1, read: vi.fn() };

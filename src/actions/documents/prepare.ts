@@ -44,7 +44,7 @@ export function prepare(app: Preparer, attachment: Attachment): Promise<Prepared
       password: attachment.password,
     });
     await writeUnlessDeleted(app, attachment, () => save(localPath));
-    await app.store.commit((library) => {
+    await app.store.commitUpkeep((library) => {
       const stored = stillStored(library, attachment);
       if (!stored) return;
       stored.prepared = true;
