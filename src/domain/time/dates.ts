@@ -37,8 +37,8 @@ export const wallMs = (at: string): number => Date.parse(`${dateOf(at)}T${timeOf
 export function isIsoDate(text: string): boolean {
   if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
   const ms = wallMs(text);
-  // Some engines roll 30 February over into March.
-  return !Number.isNaN(ms) && new Date(ms).getUTCDate() === Number(text.slice(8));
+  // Some engines roll 30 February over into March, and Hermes a 14th month into the next year.
+  return !Number.isNaN(ms) && new Date(ms).getUTCMonth() + 1 === Number(text.slice(5, 7));
 }
 
 /** Nothing when the calendar has no such day. `month` counts from 1. */

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { aFlight, anEvent } from "../../../test/support/records";
 import { durationMs, endInstant, inTimeOrder } from "../events/span";
-import { MINUTE_MS, wallOf } from "./dates";
+import { isIsoDate, MINUTE_MS, wallOf } from "./dates";
 import { instantOf, isKnownZone, stampAt, stampsOf } from "./zones";
 
 const flight = (start, startTimeZone, end, endTimeZone) =>
@@ -29,6 +29,10 @@ it.each([
 
 it.each(["Asia/Calcutta", "Europe/Kiev", "US/Eastern"])("accepts the old name %s", (zone) => {
   expect(isKnownZone(zone)).toBe(true);
+});
+
+it.each(["2027-14-10", "2027-02-30", "2027-00-10", "2027-05-00"])("knows that %s is no date", (text) => {
+  expect(isIsoDate(text)).toBe(false);
 });
 
 it("finds no skipped time and both passes of a repeated one", () => {
