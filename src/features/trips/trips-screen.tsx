@@ -1,12 +1,11 @@
 import { router } from "expo-router";
 import Luggage from "lucide-react-native/icons/luggage";
 import Plus from "lucide-react-native/icons/plus";
-import Settings from "lucide-react-native/icons/settings";
 import { useMemo, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { routes } from "../../domain/routes";
 import { TRIP_STATUSES, type TripStatus, tripStatus } from "../../domain/trips/status";
-import { Button, IconButton } from "../../ui/button";
+import { Button } from "../../ui/button";
 import { ChoiceChips } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
 import { Column } from "../../ui/layout";
@@ -19,6 +18,7 @@ import { NextCard } from "../gate/next-card";
 import { ImportButton } from "../intake/import-button";
 
 import { useLibrary } from "../shell/app-context";
+import { HomeActions } from "./home-actions";
 import { TripList } from "./trip-list";
 
 const FILTERS = (["All", ...TRIP_STATUSES] as const).map((value) => ({ value, label: value }));
@@ -34,13 +34,7 @@ export function TripsScreen() {
   const canFilter = filter !== "All" || new Set(trips.map(({ trip }) => tripStatus(trip, today))).size > 1;
   return (
     <Column grow style={{ paddingTop: useSafeAreaInsets().top }}>
-      <HomeHeader
-        actions={
-          <>
-            <IconButton icon={Settings} label="Settings" onPress={() => router.navigate(routes.settings)} />
-          </>
-        }
-      />
+      <HomeHeader actions={<HomeActions />} />
       <TripList
         trips={shown}
         header={
