@@ -36,11 +36,13 @@ function commitWithCover(
 }
 
 /** Resolves to the id of the new trip, which goes to the top of the list. */
-export async function createTrip(app: Attacher, details: TripDetails, cover?: CoverChange): Promise<string> {
-  const trip = { ...freshRecord(app.clock.now()), ...details, isFavorite: false };
-  await commitWithCover(app, trip.id, cover, ({ trips }) => trips.unshift(emptyTripRecord(trip)));
-  return trip.id;
+export async function addTrip(app: Attacher, record: TripRecord, cover?: CoverChange): Promise<string> {
+  await commitWithCover(app, record.trip.id, cover, ({ trips }) => trips.unshift(record));
+  return record.trip.id;
 }
+
+export const createTrip = (app: Attacher, details: TripDetails, cover?: CoverChange): Promise<string> =>
+  addTrip(app, emptyTripRecord({ ...freshRecord(app.clock.now()), ...details, isFavorite: false }), cover);
 
 export const updateTrip = (
   app: Attacher,
