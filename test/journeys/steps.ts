@@ -54,3 +54,6 @@ export async function enterFlight(page, { from = "BER", to = "LIS", ...fields } 
     ...fields,
   });
 }
+
+/** An item's card in the review of an import. */
+export const reviewed = (page, title) => page.getByRole("group", { name: title, exact: true });

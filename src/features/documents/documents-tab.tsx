@@ -14,6 +14,7 @@ import { EmptyState } from "../../ui/empty-state";
 import { ActionBar } from "../../ui/page";
 import { Row } from "../../ui/row";
 import { column, space } from "../../ui/theme";
+import { useBookingOffer } from "../intake/use-booking-offer";
 import { useApp } from "../shell/app-context";
 import { attachFlow } from "./attach-flow";
 import { showDocumentMenu } from "./document-menu";
@@ -51,8 +52,10 @@ function DocumentRow({ record, attachment }: { record: TripRecord; attachment: A
 
 export function DocumentsTab({ record }: { record: TripRecord }) {
   const app = useApp();
+  const { lookInto, offer } = useBookingOffer(record);
   return (
     <>
+      {offer && <View style={styles.item}>{offer}</View>}
       <LegendList
         style={styles.list}
         contentContainerStyle={styles.content}
@@ -75,7 +78,7 @@ export function DocumentsTab({ record }: { record: TripRecord }) {
           grow
           icon={Paperclip}
           label="Attach"
-          onPress={() => attachFlow(app, { holderId: record.trip.id })}
+          onPress={() => attachFlow(app, { holderId: record.trip.id }).then(lookInto)}
         />
       </ActionBar>
     </>

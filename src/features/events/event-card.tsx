@@ -4,6 +4,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import { memo } from "react";
 import { View } from "react-native";
 import { CATEGORY_NAMES, categoryOf, defaultTitle, isJourney } from "../../domain/events/category";
+import type { EventDetails } from "../../domain/events/event-form";
 import { boardingFacts } from "../../domain/events/facts";
 import { endOf } from "../../domain/events/span";
 import { END_NAMES } from "../../domain/events/wording";
@@ -26,7 +27,7 @@ import { useTimeWords } from "./use-time-words";
 const open = (event: TripEvent) => router.navigate(routes.event(event.tripId, event.id));
 
 /** A journey's route is printed large, so a title that only repeats it gives way to the number. */
-export const shortTitle = (event: TripEvent): string =>
+export const shortTitle = (event: Omit<EventDetails, "ticketIds">): string =>
   isJourney(event) && event.title === defaultTitle(event)
     ? (event.number ?? CATEGORY_NAMES[categoryOf(event)])
     : event.title;

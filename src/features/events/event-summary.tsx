@@ -21,7 +21,7 @@ import { useCopy } from "../shell/use-copy";
 import { JourneyLine } from "./journey-line";
 import { useTimeWords } from "./use-time-words";
 
-function Labelled({ label, value, large }: Fact & { large?: boolean }) {
+export function Labelled({ label, value, large }: Fact & { large?: boolean }) {
   return (
     <Column style={{ maxWidth: "100%" }}>
       <Text variant="label" color="muted">

@@ -9,15 +9,19 @@ import { Row, SwitchRow } from "../../ui/row";
 import { attempt } from "../../ui/sheets/dialogs";
 import { attachFlow } from "../documents/attach-flow";
 import { Thumbnail } from "../documents/thumbnail";
+import { useBookingOffer } from "../intake/use-booking-offer";
 import { useApp } from "../shell/app-context";
 import type { EventProps } from "../trips/route-trip";
 
 export function EventTickets({ record, event }: EventProps) {
   const app = useApp();
   const tickets = record.attachments.filter(({ id }) => event.ticketIds.includes(id));
-  const add = () => attachFlow(app, { holderId: event.tripId, eventId: event.id }, { title: "Add ticket" });
+  const { lookInto, offer } = useBookingOffer(record);
+  const add = () =>
+    attachFlow(app, { holderId: event.tripId, eventId: event.id }, { title: "Add ticket" }).then(lookInto);
   return (
     <Section title="Tickets">
+      {offer}
       <RowGroup>
         {tickets.map((ticket) => (
           <Row

@@ -14,6 +14,7 @@ import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { ActionBar } from "../../ui/page";
 import { column, space } from "../../ui/theme";
+import { ItineraryButton } from "../intake/import-button";
 import { useNow } from "../shell/app-context";
 import { TripNotices } from "../trips/trip-notices";
 import { EventCard, StayEndCard } from "./event-card";
@@ -74,11 +75,16 @@ export function EventsTab({ record }: { record: TripRecord }) {
           </View>
         )}
         ListHeaderComponent={<TripNotices record={record} style={styles.item} />}
+        ListFooterComponent={
+          <View style={styles.item}>
+            <ItineraryButton tripId={record.trip.id} />
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState
             icon={CalendarPlus}
             title="Nothing planned yet"
-            message="Add a flight, train or hotel, or attach a booking and let it fill itself in."
+            message="Add a flight, train or hotel, or hand over a booking and let it fill itself in."
           />
         }
       />

@@ -1,5 +1,5 @@
 import { categoryOf, isStay } from "../../domain/events/category";
-import { startOf } from "../../domain/events/span";
+import { startOf, type Timed } from "../../domain/events/span";
 import { END_NAMES } from "../../domain/events/wording";
 import { plural } from "../../domain/plural";
 import type { TripEvent } from "../../domain/records/event";
@@ -17,7 +17,7 @@ export function useTimeWords() {
     hasTime(time.at) && !showSameTime(time, timeZone) && `${zoneCity(time.zone)} time`;
   const clock = (name: string, time: ZonedTime) => joined(" ", [name, format.time(time.at), zoneNote(time)]);
 
-  function withinDay(event: TripEvent): string {
+  function withinDay(event: Timed & Pick<TripEvent, "type" | "kind">): string {
     const { startAt, endAt } = event;
     const days = endAt ? daysBetween(startAt, endAt) : 0;
     if (isStay(event)) {

@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { keepRatesReady } from "../../actions/costs/keep-rates-ready";
 import { keepDocumentsPrepared } from "../../actions/documents/keep-prepared";
 import { useAlertKeeper } from "../alerts/use-alert-keeper";
+import { receiveFiles } from "../intake/receive-files";
 import { useApp } from "./app-context";
 
 /** What runs for as long as the app does, whichever screen is open. */
@@ -12,6 +14,8 @@ export function useHousekeeping(): void {
     app.store.tidy().catch(() => {});
   }, [app]);
   useEffect(() => keepDocumentsPrepared(app), [app]);
+  useEffect(() => keepRatesReady(app), [app]);
   useEffect(() => app.shortcuts?.onOpen((route) => router.push(route)), [app]);
+  useEffect(() => app.inbox.onFiles((files) => void receiveFiles(app, files)), [app]);
   useAlertKeeper();
 }

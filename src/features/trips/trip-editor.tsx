@@ -6,8 +6,6 @@ import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
 import { TripForm, tripDetails, tripForm } from "../../domain/trips/trip-form";
 import { Button } from "../../ui/button";
-import { DateField } from "../../ui/fields/date-time-fields";
-import { FieldRow } from "../../ui/fields/field-frame";
 import { TextField } from "../../ui/fields/text-field";
 import { useEditor } from "../../ui/fields/use-editor";
 import { useLeaveGuard } from "../../ui/fields/use-leave-guard";
@@ -15,14 +13,17 @@ import { ZoneField } from "../../ui/fields/zone-field";
 import { goBack } from "../../ui/navigation";
 import { Page } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
+import { ItineraryButton } from "../intake/import-button";
 import { useApp } from "../shell/app-context";
 import { CoverField } from "./cover-field";
+import { MainTripFields } from "./trip-fields";
 
 export function TripEditor({ record }: { record?: TripRecord }) {
   const app = useApp();
   const { timeZone } = useSurroundings();
   const [initial] = useState(() => tripForm(record?.trip ?? { homeTimeZone: timeZone }));
-  const { field, values, ...editor } = useEditor(TripForm, () => initial);
+  const editor = useEditor(TripForm, () => initial);
+  const { field, values } = editor;
   const [cover, setCover] = useState<CoverChange>();
   const markSaved = useLeaveGuard(editor.hasEdits || cover !== undefined);
   const parent = record && routes.trip(record.trip.id);
@@ -46,17 +47,8 @@ export function TripEditor({ record }: { record?: TripRecord }) {
       parent={parent}
       footer={<Button grow label="Save" busy={editor.isSaving} onPress={submit} />}
     >
-      <TextField
-        label="Destination"
-        placeholder="Where to?"
-        autoFocus={!record}
-        autoCapitalize="words"
-        {...field("destination")}
-      />
-      <FieldRow>
-        <DateField label="Start date" {...field("startDate")} />
-        <DateField label="End date" near={values.startDate} {...field("endDate")} />
-      </FieldRow>
+      <MainTripFields editor={editor} />
+      {!record && <ItineraryButton replaces />}
       <CoverField record={record} destination={values.destination} change={cover} onChange={setCover} />
       <TextField label="Note" multiline {...field("note")} />
       <ZoneField label="Home time zone" {...field("homeTimeZone")} />

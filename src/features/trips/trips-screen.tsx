@@ -15,7 +15,7 @@ import { BackupReminder } from "../backup/backup-reminder";
 import { StorageNotices } from "../backup/storage-notices";
 import { HomeHeader } from "../gate/home-header";
 import { NextCard } from "../gate/next-card";
-import { ImportButton } from "../intake/import-button";
+import { ImportButton, ItineraryButton } from "../intake/import-button";
 
 import { useLibrary } from "../shell/app-context";
 import { HomeActions } from "./home-actions";
@@ -59,7 +59,9 @@ export function TripsScreen() {
               icon={Luggage}
               title="No trips yet"
               message="Add one, or import a ticket, a booking e-mail or a backup. It all stays on this device."
-            />
+            >
+              <ItineraryButton />
+            </EmptyState>
           )
         }
       />

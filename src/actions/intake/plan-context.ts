@@ -1,0 +1,12 @@
+import type { PlanContext } from "../../domain/intake/plan";
+import type { TripRecord } from "../../domain/records/library";
+import { townIn } from "../../readers/text/places/zone-of-place";
+import type { Needs } from "../app-context";
+import { deviceToday, deviceZone } from "../device-time";
+
+export const planContext = (app: Needs<"device" | "clock">, trips: TripRecord[]): PlanContext => ({
+  trips,
+  today: deviceToday(app),
+  homeZone: deviceZone(app),
+  townIn,
+});
