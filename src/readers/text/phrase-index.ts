@@ -1,6 +1,6 @@
 import type { Span, Word } from "./words";
 
-export interface PhraseMatch<T> extends Span {
+interface PhraseMatch<T> extends Span {
   values: T[];
 }
 

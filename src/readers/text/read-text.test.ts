@@ -17,7 +17,19 @@ describe("a guess is flagged, and evidence in the text lifts the flag", () => {
     ["either order", flightOn("06/07/2027"), ["2027-07-06T19:25", "day-month-order"]],
     ["a weekday for the order", flightOn("Mon 06/07/2027"), ["2027-06-07T19:25"]],
     ["another date for the order", `Issued 02/27/2027\n${flightOn("06/07/2027")}`, ["2027-06-07T19:25"]],
-    ["the wrong weekday", flightOn("Friday 6 July 2027"), ["2027-07-06T19:25", "reading"]],
+    ["the wrong weekday", flightOn("Friday 6 July 2027"), ["2027-07-06T19:25", "time"]],
+    ["the same day in full for the year", `Valid 5 Jan 2019\n${flightOn("5 Jan")}`, ["2019-01-05T19:25"]],
+    [
+      "an expiry date, which settles no year",
+      `Valid until 20 Jan 2028\n${flightOn("5 Apr")}`,
+      ["2027-04-05T19:25", "year"],
+    ],
+    [
+      "only a deadline for a date",
+      `Cancel by 5 April 2027\n${flightOn("")}`,
+      ["2027-04-05T19:25", "reading"],
+    ],
+    ["an arrival on the wrong day", `${flightOn("6 July 2027")} +1`, ["2027-07-06T19:25", "time"]],
     [
       "a city with several airports",
       "Flight BA456 London - Madrid 6 July 2027 06:20 - 09:45",

@@ -3,7 +3,7 @@ import { dateOf, hasTime } from "../../domain/time/dates";
 import { type Draft, routeOf } from "./draft";
 import { cheapest, groupBy, present } from "./lists";
 
-const completeness = ({ finding, doubts }: Draft) =>
+const completeness = ({ finding }: Draft) =>
   present<unknown>(
     hasTime(finding.start),
     finding.end,
@@ -11,8 +11,7 @@ const completeness = ({ finding, doubts }: Draft) =>
     finding.number,
     finding.origin,
     finding.destination,
-  ).length -
-  doubts.length / 10;
+  ).length;
 
 const agree = (a?: string, b?: string) => !a || !b || a.startsWith(b) || b.startsWith(a);
 
@@ -68,7 +67,9 @@ function absorb(fuller: Draft, repeat: Draft): void {
 export function withoutRepeats(drafts: Draft[]): Draft[] {
   const kept = [...groupBy(drafts, ({ finding }) => dateOf(finding.start)).values()].flatMap((sameDay) => {
     const distinct: Draft[] = [];
-    for (const draft of sameDay.sort((a, b) => completeness(b) - completeness(a))) {
+    for (const draft of sameDay.sort(
+      (a, b) => completeness(b) - completeness(a) || a.doubts.length - b.doubts.length,
+    )) {
       const fuller = distinct.find((other) => repeats(draft, other));
       if (fuller) absorb(fuller, draft);
       else distinct.push({ ...draft });

@@ -15,7 +15,7 @@ const SIGNS = {
   event: ["event", "admission", "hall", "doors", "row"],
 } satisfies Record<string, Meaning[]>;
 
-export type Topic = keyof typeof SIGNS;
+type Topic = keyof typeof SIGNS;
 export const TOPICS = Object.keys(SIGNS) as Topic[];
 
 /** Which of some topics the text around a line speaks of most. Nothing when it speaks of none. */

@@ -90,11 +90,17 @@ export function referencesIn(lines: Line[]): Reference[] {
     const code = last ?? first;
     return code ? { code, line, rank: line.services.length > 0 ? 2 : 1 } : [];
   });
-  const numbered = lines.flatMap((line) => {
-    const code = NUMBERED.exec(line.text)?.[1];
+  const alone = lines.flatMap((line) => {
+    const below = lines[line.index + 1];
+    const isAboveLabel =
+      below?.isCaption &&
+      mentions(below, "reference") &&
+      LOCATOR.test(line.text.trim()) &&
+      codeIn(line.text, true);
+    const code = isAboveLabel ? line.text.trim() : NUMBERED.exec(line.text)?.[1];
     return code ? { code, line, rank: 0 } : [];
   });
-  return [...labelled, ...terse, ...numbered].sort((a, b) => a.line.index - b.line.index);
+  return [...labelled, ...terse, ...alone].sort((a, b) => a.line.index - b.line.index);
 }
 
 /** One ticket covers a train and the bus that it connects with. */

@@ -92,8 +92,10 @@ function capitalisedRuns(line: Line): Word[][] {
         run.length > 0 &&
         JOINING.includes(word.text) &&
         isCapitalised(words.slice(index).find(({ text }) => !JOINING.includes(text))?.text ?? "");
+      // United is a football club too.
+      const isFree = isUnread(line, word) || means(labelOn(line, word), "aviation");
       const belongs =
-        isUnread(line, word) &&
+        isFree &&
         (isCapitalised(word.text) || isJoining || (index === 0 && means(labelOn(line, word), "hotel"))) &&
         !means(labelOn(line, word), ...PAPERWORK);
       const isSetOff = /[,:!?(【】]| - |\. /.test(line.text.slice(words[index - 1]?.end, word.start));
@@ -124,7 +126,7 @@ function titleOf(words: Word[], line: Line, lines: Line[], kind: Meaning) {
     (before && INTRODUCING.includes(before.key) ? POINTS.introduced : 0) +
     (words.length === line.words.length ? POINTS.wholeLine : 0) +
     (below && kind !== "event" && addressOn(below) && !addressOn(line) ? POINTS.aboveAddress : 0) +
-    (line.index === 0 ? POINTS.headline : 0) +
+    (kind === "event" && line.index === 0 ? POINTS.headline : 0) +
     (kind === "event" && mentions(line, "hall") ? POINTS.venue : 0) +
     (words.length === 1 ? POINTS.loneWord : 0);
   return { text: textOf(line, span), line, points };

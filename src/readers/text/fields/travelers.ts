@@ -13,6 +13,8 @@ const NAME = new RegExp(
 );
 /** "1.SILVA/ANA MRS", as reservation systems list them. */
 const LISTED_NAME = /(?<=(?:^|\s)\d\.\d?)[A-Z][A-Z'-]{1,30}\/[A-Z]{2,20}(?: [A-Z]{2,20}){0,3}/g;
+/** Tickets run the title into the given name: HALLORAN/PETRAMS. */
+const GLUED_TITLE = /(?<=\/[A-Z ]{4,30})(MRS|MSTR|MISS|MR|MS)$/;
 const MAX_LIST_LINES = 9;
 const MAX_NAME_WORDS = 6;
 const MAX_TRAVELERS = 20;
@@ -20,7 +22,7 @@ const MAX_TRAVELERS = 20;
 const SHORT_WORD = 3;
 
 function nameIn(text: string, languages: Language[]): string | undefined {
-  const written = NAME.exec(text)?.[1];
+  const written = NAME.exec(text)?.[1]?.replace(GLUED_TITLE, "");
   if (!written) return undefined;
   const labels = labelsIn({ text: written, words: wordsOf(written) }, languages);
   const titles = labels.filter((label) => means(label, "honorific"));

@@ -2,12 +2,13 @@ import type { Doubt } from "../../../domain/intake/finding";
 import { addDays, daysBetween, type IsoDate } from "../../../domain/time/dates";
 import type { Calendar, DateReading } from "../calendar";
 import type { Reading } from "../draft";
-import { cheapest, groupBy } from "../lists";
-import { type DateToken, inSameColumn, linesApart, positionOf, type Token, tokensAround } from "../page";
+import { cheapest, present } from "../lists";
+import { type DateToken, linesApart, positionOf, tokensAround } from "../page";
 import { keysOf } from "../words";
+import { anchorOf, DATE_REACH, departureCost, sharedOffsets, TRAILING_LINES } from "./date-placing";
 import { type FlightTime, flightTime } from "./flight-time";
-import { type Leg, type Stop, shapeOf } from "./leg";
-import { isLabelledOtherwise, MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
+import type { Leg, Stop } from "./leg";
+import { MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
 
 export interface DatedLeg extends Leg {
   date: IsoDate;
@@ -16,58 +17,12 @@ export interface DatedLeg extends Leg {
   flight?: FlightTime;
 }
 
-/** In lines of distance. */
-const COST = {
-  sameLine: -9,
-  after: 0.1,
-  below: 0.5,
-  pastLeg: 2,
-  otherColumn: 0.4,
-  prose: 4,
-  labelled: -1.5,
-  otherLabel: 8,
-  underArrival: 1.5,
-  perWordOfDifference: 0.75,
-  placedAsBefore: -8,
-  perCharacter: 0.001,
-};
-const DATE_REACH = { count: 6, lines: 80 };
-/** How far past its last token a leg's date may stand, where other legs follow. */
-const TRAILING_LINES = 6;
-
 const NO_DATE: Doubt = { about: "reading", reason: "No date was found for this leg, so its day is a guess." };
 
-const anchorOf = (leg: Leg): Token => leg.departs ?? leg.service ?? leg.first;
-
-function distanceCost(date: DateToken, time: Token): number {
-  if (date.line === time.line) {
-    return (
-      COST.sameLine +
-      Math.abs(time.start - date.start) * COST.perCharacter +
-      (date.start > time.start ? COST.after : 0)
-    );
-  }
-  const lines = date.line.depth - time.line.depth;
-  return (
-    Math.abs(lines) +
-    (lines > 0 ? COST.below : 0) +
-    (inSameColumn(date, time) ? 0 : COST.otherColumn) +
-    (date.line.isProse ? COST.prose : 0)
-  );
-}
-
-/** `usualOffset` is how many lines from its departure the leg before had its date. */
-function departureCost(date: DateToken, leg: Leg, usualOffset?: number): number {
-  const anchor = anchorOf(leg);
-  return (
-    distanceCost(date, anchor) +
-    (date.role === "departure" ? COST.labelled : 0) +
-    (date.role === "arrival" ? (date.isRoleFromAbove ? COST.underArrival : COST.otherLabel) : 0) +
-    (isLabelledOtherwise(date) ? COST.otherLabel : 0) +
-    (date.line.index > leg.last.line.index ? COST.pastLeg : 0) +
-    (date.line.index - anchor.line.index === usualOffset ? COST.placedAsBefore : 0)
-  );
-}
+const LATE_ARRIVAL: Doubt = {
+  about: "time",
+  reason: "The printed day of arrival does not fit the flight's times.",
+};
 
 function arrivalOf(leg: Leg, date: IsoDate, printed?: IsoDate): Pick<DatedLeg, "arrivalDate" | "flight"> {
   const { departs, arrives, from, to } = leg;
@@ -81,7 +36,7 @@ function arrivalOf(leg: Leg, date: IsoDate, printed?: IsoDate): Pick<DatedLeg, "
     return { flight, arrivalDate: addDays(date, flight.daysLater) };
   }
   if (printed && printed > date) return { arrivalDate: printed };
-  return { arrivalDate: addDays(date, arrives.daysLater ?? Number(arrives.minutes < departs.minutes)) };
+  return { arrivalDate: addDays(date, Number(arrives.minutes < departs.minutes)) };
 }
 
 function departureDateAmong(
@@ -131,43 +86,6 @@ function followingOn(leg: Leg, before: DatedLeg): DateReading | undefined {
   return { date, doubts: connects && !isWayBack ? doubts : [NO_DATE] };
 }
 
-/** For legs that are printed alike, the number of lines from its departure at which every one has a date. */
-function sharedOffsets(legs: Leg[], dates: DateToken[]): Map<Leg, number> {
-  const shared = new Map<Leg, number>();
-  for (const alike of groupBy(legs, (leg) => shapeOf(leg).order).values()) {
-    const placings = alike.flatMap((leg) =>
-      tokensAround(dates, anchorOf(leg), DATE_REACH)
-        .filter(
-          ({ line }) =>
-            line.index >= leg.first.line.index - TRAILING_LINES &&
-            line.index <= leg.last.line.index + TRAILING_LINES,
-        )
-        .map((date) => ({
-          leg,
-          offset: date.line.index - anchorOf(leg).line.index,
-          cost: departureCost(date, leg),
-          words: date.line.words.length,
-        })),
-    );
-    const [offset] =
-      cheapest(
-        groupBy(placings, ({ offset }) => offset),
-        ([, found]) => {
-          if (new Set(found.map(({ leg }) => leg)).size < alike.length) return Infinity;
-          // A sentence above the first leg may hold a date just where the others have their neighbours'.
-          const words = found.map((placing) => placing.words).sort((a, b) => a - b);
-          const difference = (words.at(-1) ?? 0) - (words[0] ?? 0);
-          return (
-            found.reduce((sum, { cost }) => sum + cost, 0) / found.length +
-            Math.min(difference * COST.perWordOfDifference, COST.prose)
-          );
-        },
-      ) ?? [];
-    if (offset !== undefined && alike.length > 1) for (const leg of alike) shared.set(leg, offset);
-  }
-  return shared;
-}
-
 /** Gives each leg its days, from the top of the page down. A leg for which there is no date is left out. */
 export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedLeg[] {
   const ofLegs = all.filter(mayBeOfALeg);
@@ -204,12 +122,19 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
     if (!before && (usualOffset ?? 0) < 0) trailingLines = 0;
     const printed = own && arrivalDateAmong(near, own, leg, calendar);
     used.add(own).add(printed);
-    dated.push({
-      ...leg,
-      date: start.date,
-      dateDoubts: start.doubts,
-      ...arrivalOf(leg, start.date, printed && calendar(printed).date),
-    });
+    const printedDay = printed
+      ? calendar(printed).date
+      : leg.arrives?.daysLater
+        ? addDays(start.date, leg.arrives.daysLater)
+        : undefined;
+
+    const arrival = arrivalOf(leg, start.date, printedDay);
+    const dateDoubts = present(
+      ...start.doubts,
+      ofLegs.length === 0 && own && NO_DATE,
+      printedDay !== undefined && printedDay > arrival.arrivalDate && LATE_ARRIVAL,
+    );
+    dated.push({ ...leg, date: start.date, dateDoubts, ...arrival });
   });
   return dated;
 }

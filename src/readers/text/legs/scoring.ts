@@ -1,6 +1,7 @@
 import { daysBetween } from "../../../domain/time/dates";
+import type { Calendar } from "../calendar";
 import { isOfTheTrip, type Reading } from "../draft";
-import { inSameColumn, linesApart, type PlaceToken, positionOf, type TimeToken, type Token } from "../page";
+import { inSameColumn, type Line, type PlaceToken, positionOf, type TimeToken, type Token } from "../page";
 import { isLabelled } from "../tokens/labels";
 import { MAX_TIME_GAP } from "../tokens/times";
 import type { Role } from "../vocabulary/language";
@@ -65,27 +66,23 @@ const directionPoints = (start: Token, end?: Token) =>
   [start, end].filter((token) => isLabelledOtherwise(token) && token?.role !== "previous").length *
     POINTS.labelledOtherwise;
 
+/** Times on these two lines may be the two ends of one leg. */
+function mayPair(upper: Line, lower: Line, calendar: Calendar): boolean {
+  if (lower.index - upper.index > TIME_REACH.lines) return false;
+  const [first, second] = [upper, lower].map(({ dates }) => (dates.length === 1 ? dates[0] : undefined));
+  if (upper === lower || !first || !second) return true;
+  // Rows that each have a date and a price are entries of a statement or a list of offers.
+  if (upper.prices.length > 0 && lower.prices.length > 0) return false;
+  return Math.abs(daysBetween(calendar(first).date, calendar(second).date)) <= MAX_DAYS_UNDER_WAY;
+}
+
 /** Each time as a departure: alone, and with each of the next few as its arrival. */
 export function timePairs({ times: all, calendar }: Reading): ScoredTimes[] {
-  const areDaysApart = (...pair: TimeToken[]) => {
-    const [first, second] = pair.map(({ line }) => (line.dates.length === 1 ? line.dates[0] : undefined));
-    return (
-      first &&
-      second &&
-      Math.abs(daysBetween(calendar(first).date, calendar(second).date)) > MAX_DAYS_UNDER_WAY
-    );
-  };
   const times = all.filter(mayBeOfALeg);
   return times.flatMap((departs, index) => [
     { departs, score: directionPoints(departs) },
     ...times.slice(index + 1, index + 1 + TIME_REACH.count).flatMap((arrives, passed) => {
-      if (linesApart(departs, arrives) > TIME_REACH.lines || areDaysApart(departs, arrives)) return [];
-      // Rows that each have a price are entries of a statement or a list of offers.
-      if (
-        departs.line !== arrives.line &&
-        [departs, arrives].every(({ line }) => line.prices.length > 0 && line.dates.length > 0)
-      )
-        return [];
+      if (!mayPair(departs.line, arrives.line, calendar)) return [];
       const notation = departs.notation === arrives.notation ? 0 : POINTS.mixedNotation;
       const score =
         POINTS.bothTimes +

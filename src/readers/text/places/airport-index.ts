@@ -30,7 +30,7 @@ export function kilometresBetween(a: Airport, b: Airport): number {
 export const servesSameCity = (a: Airport, b: Airport): boolean => kilometresBetween(a, b) < CITY_RADIUS_KM;
 
 /** Ranks the airports that one name may mean. */
-export const prominenceOf = (airport: Airport): number => airport.size + Number(airport.code in CITY_NAMES);
+const prominenceOf = (airport: Airport): number => airport.size + Number(airport.code in CITY_NAMES);
 
 /** The words of its name that set an airport apart from others of its city: "gatwick". */
 export function distinctiveKeys(airport: Airport, name = airport.name): string[] {
@@ -65,7 +65,7 @@ const index = lazy(() => {
   return phrases;
 });
 
-export interface AirportName extends Span {
+interface AirportName extends Span {
   /** The likeliest first. */
   airports: Airport[];
   isCity: boolean;
