@@ -13,7 +13,8 @@ export const LIMITS = {
   trips: 10_000,
 };
 
-export const CHUNK_BYTES = 256 * 1024;
+/** Larger pieces are quicker, but the screen waits while one is checksummed. */
+export const CHUNK_BYTES = 512 * 1024;
 
 type Extent = Partial<typeof LIMITS>;
 
