@@ -8,6 +8,7 @@ import {
   Reader,
   ZipReader,
 } from "@zip.js/zip.js/index-native.js";
+import CRC32 from "crc-32";
 import type { Pace } from "../domain/pace";
 import { Refusal, reasonOf } from "../domain/refusal";
 import { Cancelled } from "../domain/task";
@@ -54,20 +55,40 @@ function refuse(subject: string, error: unknown): never {
   throw new InvalidExport(`${subject} ${FAULTS.get(reason) ?? `cannot be unpacked (${reason})`}.`);
 }
 
-function toEntry(entry: FileEntry): ZipEntry {
+const STORED = 0;
+
+type Sink = (chunk: Uint8Array) => Promise<void>;
+
+/** Past zip.js's streams, in whose queues chunks live long enough to pile up before they are collected. */
+async function readStored(entry: FileEntry, source: ByteSource, write: Sink): Promise<void> {
+  // This checks the entry's header and finds where its data starts, without reading any.
+  await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true });
+  const start = entry.localDirectory?.dataOffset ?? 0;
+  let checksum = 0;
+  for (let done = 0; done < entry.compressedSize; done += CHUNK_BYTES) {
+    const chunk = await source.read(start + done, Math.min(CHUNK_BYTES, entry.compressedSize - done));
+    checksum = CRC32.buf(chunk, checksum);
+    await write(chunk);
+  }
+  if (checksum >>> 0 !== entry.crc32) throw new Error(ERR_INVALID_CRC32);
+}
+
+function toEntry(entry: FileEntry, source: ByteSource): ZipEntry {
   const name = plainEntryName(entry.filename);
   const size = entry.uncompressedSize;
   async function unpack(space: Uint8Array, pace: Pace) {
     let filled = 0;
-    const filling = new WritableStream<Uint8Array>({
-      write(chunk) {
-        if (filled + chunk.length > size) throw new Error("it is larger than it says");
-        space.set(chunk, filled);
-        filled += chunk.length;
-        return pace(chunk.length);
-      },
-    });
-    await entry.getData(filling, { checkCrc32: true }).catch((error) => refuse(`“${name}”`, error));
+    const write: Sink = (chunk) => {
+      if (filled + chunk.length > size) throw new Error("it is larger than it says");
+      space.set(chunk, filled);
+      filled += chunk.length;
+      return pace(chunk.length);
+    };
+    const reading =
+      entry.compressionMethod === STORED && !entry.encrypted
+        ? readStored(entry, source, write)
+        : entry.getData(new WritableStream({ write }), { checkCrc32: true });
+    await reading.catch((error) => refuse(`“${name}”`, error));
     return space.subarray(0, filled);
   }
   return { name, size, unpack };
@@ -87,7 +108,7 @@ export async function readZip(source: ByteSource, pace?: Pace): Promise<ZipEntry
   try {
     for await (const entry of listing) {
       refusePastLimits({ entries });
-      if (!entry.directory) files.push(toEntry(entry));
+      if (!entry.directory) files.push(toEntry(entry, source));
       await pace?.();
     }
   } catch (error) {
