@@ -26,13 +26,14 @@ const RECOVERIES = {
     "The list of trips was damaged and has been rebuilt. Check their order and your latest changes.",
 };
 
-const deleting = (what: string, discard: () => Promise<void>): MenuItem => ({
+const deleting = (app: AppContext, what: string, discard: () => Promise<void>): MenuItem => ({
   label: "Delete",
   icon: Trash,
   destructive: true,
   async run() {
     const question = { title: `Delete ${what}?`, message: "This cannot be undone." };
-    if (await confirm({ ...question, confirmLabel: "Delete", destructive: true })) await discard();
+    const agreed = await confirm({ ...question, confirmLabel: "Delete", destructive: true });
+    if (agreed && (await mayTouchVault(app, `Delete ${what}`))) await discard();
   },
 });
 
@@ -44,7 +45,7 @@ const reviewDamaged = (app: AppContext, keys: string[]) =>
       icon: Share,
       run: async () => (await mayTouchVault(app, "Save damaged records")) && sendDamagedRecords(app, keys),
     },
-    deleting(plural(keys.length, "damaged record"), () => app.store.discard({ keys })),
+    deleting(app, plural(keys.length, "damaged record"), () => app.store.discard({ keys })),
   ]);
 
 const reviewUnknown = (app: AppContext, paths: string[]) =>
@@ -59,7 +60,7 @@ const reviewUnknown = (app: AppContext, paths: string[]) =>
         if (tripId) router.navigate(routes.tripDocuments(tripId));
       },
     },
-    deleting(plural(paths.length, "file"), () => app.store.discard({ paths })),
+    deleting(app, plural(paths.length, "file"), () => app.store.discard({ paths })),
   ]);
 
 /** Tells of what went wrong in storage, and what can be done about it. Usually it draws nothing. */
