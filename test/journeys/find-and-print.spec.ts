@@ -43,7 +43,7 @@ test("a trip repeats on new dates without its tickets and references", async ({ 
   await page.goto("/trips/trip");
   await press(page, "Trip actions");
   await press(page, "Repeat on new dates");
-  await fill(page, { "New start date": "6 Dec" });
+  await fill(page, { "New start date": "6 Dec 2027" });
   await press(page, "Repeat trip");
   await expect(heading(page, "Mon 6 Dec")).toBeVisible();
   await expect(button(page, /^TP533/)).toContainText("12:45");

@@ -7,7 +7,8 @@ export const button = (page, name) => page.getByRole("button", { name, exact: tr
 
 export const press = (page, name) => button(page, name).click();
 
-export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
+export const field = (page, name) =>
+  page.getByRole("textbox", { name, exact: true }).or(page.getByRole("searchbox", { name, exact: true }));
 
 export const heading = (page, name) => page.getByRole("heading", { name, exact: true });
 
