@@ -16,7 +16,8 @@ const STYLES = html`
   .note { color: var(--muted); font-size: 8pt; }
   .short, thead th { white-space: nowrap; }
   .sum > * { border-top: 1pt solid var(--ink); border-bottom: 0; font-weight: 700; }
-  .categories { width: 50%; }
+  td { vertical-align: baseline; }
+  .category { display: inline-block; margin: 0 8mm 4mm 0; }
   ${RECEIPT_STYLES}
 `;
 
@@ -38,17 +39,17 @@ function costRows({ costs, pricing, format }: Report, receipts: PrintedReceipt[]
     return html`<tr>
       <td class="short">${format.date(cost.date)}</td>
       <td>${cost.title}<p class="note">${joined(COST_CATEGORY_NAMES[cost.category], isRefund(cost) && "Refund", cost.event?.bookingRef, receipt)}</p></td>
-      <td class="note"><p class="short">${value && describeRate(cost, value, decimalMark)}</p>${joined(basis, rateDate && format.date(rateDate))}</td>
+      <td class="note short"><p>${value && describeRate(cost, value, decimalMark)}</p>${joined(basis, rateDate && format.date(rateDate))}</td>
       <td class="figure">${formatMoney(cost, format.locale)}</td>
       <td class="figure">${formatMoney(value, format.locale)}</td>
     </tr>`;
   });
 }
 
-const categoryRows = ({ costs, pricing, format }: Report): Content =>
+const categoryTotals = ({ costs, pricing, format }: Report): Content =>
   breakdownOf(costs, pricing).map(
     ({ category, total }) =>
-      html`<tr><td>${labelOf(COST_CATEGORY_NAMES[category], total)}</td><td class="figure">${formatTotal(total, format.locale)}</td></tr>`,
+      html`<div class="category"><p class="label">${labelOf(COST_CATEGORY_NAMES[category], total)}</p><b>${formatTotal(total, format.locale)}</b></div>`,
   );
 
 export function reportPage(report: Report, receipts: PrintedReceipt[]): string {
@@ -63,6 +64,7 @@ export function reportPage(report: Report, receipts: PrintedReceipt[]): string {
       <div><p class="label">Expense report</p><h1>${trip.destination}</h1><p class="muted">${format.dateRange(trip.startDate, trip.endDate)}</p></div>
       <div class="figure"><p class="label">${totalLabel}</p><p class="grand">${totalFigure}</p></div>
     </header>
+    <section>${categoryTotals(report)}</section>
     ${total.usesSamples && html`<p class="warning"><b>Sample rates.</b> These conversions use made-up rates. Do not file them.</p>`}
     ${gap && html`<p class="warning"><b>Incomplete.</b> ${gap}</p>`}
     <table>
@@ -73,7 +75,6 @@ export function reportPage(report: Report, receipts: PrintedReceipt[]): string {
       </tbody>
     </table>
     ${hasConversions && html`<p class="note">Totals are summed before rounding, so they can differ slightly from the sum of the lines.</p>`}
-    <section class="together"><h2>By category</h2><table class="categories">${categoryRows(report)}</table></section>
     ${receiptsSection(report, receipts)}`;
   return printablePage({ title: reportName(record), styles: STYLES, body });
 }

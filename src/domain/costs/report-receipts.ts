@@ -36,7 +36,7 @@ function receiptFigures(receipt: PrintedReceipt, index: number, { format }: Repo
   }
   const text =
     "text" in receipt ? receipt.text : `${receipt.attachment.fileName} is not shown. ${receipt.problem}`;
-  return html`<div class="written">${caption()}<pre>${text}</pre></div>`;
+  return html`<div class="written together">${caption()}<pre>${text}</pre></div>`;
 }
 
 export const receiptsSection = (report: Report, receipts: PrintedReceipt[]): Content =>
