@@ -1,7 +1,7 @@
 import { Refusal } from "../../domain/refusal";
 
-/** Each is a few times what forty full pages of tickets come to. */
-export const TEXT_LIMITS = { characters: 1_000_000, lines: 10_000, values: 3_000 };
+/** Each is above what thirty full pages of tickets come to. A text is read in one go, so they also bound its time. */
+export const TEXT_LIMITS = { characters: 500_000, lines: 10_000, values: 2_000 };
 
 const UNITS = {
   characters: "characters",

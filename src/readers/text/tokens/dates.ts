@@ -4,7 +4,7 @@ import { LANGUAGES } from "../vocabulary/all-languages";
 import { monthNamed, weekdaysNamed } from "../vocabulary/calendar-names";
 import type { Language } from "../vocabulary/language";
 import { english } from "../vocabulary/languages/english";
-import { isCapitalised, LETTERS, type Span } from "../words";
+import { isCapitalised, isJapanese, LETTERS, type Span } from "../words";
 import { claim, inLineOrder, isUnread, strikeOut } from "./claim";
 import { isLabelled } from "./labels";
 
@@ -74,11 +74,17 @@ function weekdayBeside(line: Line, date: Span, languages: Language[]) {
     .pop();
   const after = line.words.find((word) => word.start >= date.end);
   const isBracketed = after && /^ ?\($/.test(line.text.slice(date.end, after.start));
-  return [isBracketed ? after : undefined, before].flatMap((word) => {
-    if (!word || !isUnread(line, word)) return [];
-    const weekdays = weekdaysNamed(word.text, word.text.length > ABBREVIATION_LENGTH ? LANGUAGES : languages);
-    return weekdays.length > 0 ? { word, weekdays } : [];
-  })[0];
+  // The 日 that ends a Japanese label is "day", not Sunday.
+  return [isBracketed ? after : undefined, before && !isJapanese(before.text) ? before : undefined].flatMap(
+    (word) => {
+      if (!word || !isUnread(line, word)) return [];
+      const weekdays = weekdaysNamed(
+        word.text,
+        word.text.length > ABBREVIATION_LENGTH ? LANGUAGES : languages,
+      );
+      return weekdays.length > 0 ? { word, weekdays } : [];
+    },
+  )[0];
 }
 
 function withWeekday(date: DateToken, languages: Language[]): DateToken {

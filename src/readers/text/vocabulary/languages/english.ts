@@ -49,7 +49,7 @@ export const english: Language = {
     event: "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour",
     admission: "ticket, tickets, admission, admit, section, standing",
     gate: "gate",
-    platform: "platform, track, plat, bay, platf",
+    platform: "platform, track, plat, platf",
     terminal: "terminal, departure terminal",
     arrivalTerminal: "arrival terminal",
     seat: "seat, seats",
