@@ -9,6 +9,7 @@ import { readFile } from "../../ports/file-store";
 import { RECOVERY_KEY, type Recovery } from "../../store/root";
 import type { Needs } from "../app-context";
 import { deviceToday, deviceZone } from "../device-time";
+import { sendFile } from "../send-file";
 
 export interface StorageFindings {
   recovery?: Recovery;
@@ -79,7 +80,5 @@ export async function sendDamagedRecords(
   const report = keys
     .map((key, index) => `${key}\n${texts[index] ?? "(nothing is left of it)"}\n`)
     .join("\n");
-  const output = await sharing.createFile("Damaged records.txt", "text/plain");
-  await output.write(new TextEncoder().encode(report));
-  await output.finish();
+  await sendFile({ sharing }, "Damaged records.txt", "text/plain", new TextEncoder().encode(report));
 }
