@@ -1,3 +1,4 @@
+import type { Attachment } from "../../domain/records/attachment";
 import type { TripRecord } from "../../domain/records/library";
 import { distinctWords } from "../../domain/search/matching";
 import { candidatesIn } from "../../domain/search/search-trips";
@@ -18,6 +19,20 @@ async function inBatches(
   }
 }
 
+/** Adds the words inside each of these files to `fileWords`. */
+export async function readFileWords(
+  app: Needs<"files">,
+  attachments: Attachment[],
+  fileWords: Map<string, string>,
+): Promise<void> {
+  const reading = attachments.map(async (attachment) => {
+    const { localPath, prepared } = attachment;
+    if (!localPath || !prepared || fileWords.has(localPath)) return;
+    fileWords.set(localPath, distinctWords(await readPreparedText(app, attachment)));
+  });
+  await Promise.all(reading);
+}
+
 /** Runs while the search screen is open, never at launch. It fills `fileWords` with the words inside each file. */
 export async function readySearch(
   app: Needs<"files">,
@@ -28,14 +43,11 @@ export async function readySearch(
   await inBatches(records, task, (batch) => batch.map(candidatesIn));
   await inBatches(records, task, (batch, fraction) => {
     task.onProgress?.(fraction);
-    const reading = batch
-      .flatMap(({ attachments }) => attachments)
-      .map(async (attachment) => {
-        const { localPath, prepared } = attachment;
-        if (!localPath || !prepared || fileWords.has(localPath)) return;
-        fileWords.set(localPath, distinctWords(await readPreparedText(app, attachment)));
-      });
-    return Promise.all(reading);
+    return readFileWords(
+      app,
+      batch.flatMap(({ attachments }) => attachments),
+      fileWords,
+    );
   });
   task.onProgress?.(1);
 }

@@ -1,8 +1,8 @@
 import type { PersonalDocument } from "../records/personal-document";
 import { routes } from "../routes";
 import { DAY_MS, wallMs } from "../time/dates";
+import { labelOf } from "../vault/documents";
 import { notificationId, type Reminder } from "./planned-notification";
-import { withoutSecret } from "./wording";
 
 const SIX_MONTHS_IN_DAYS = 184;
 // Nine and seven months ahead leave time to renew before only six are left.
@@ -10,7 +10,7 @@ const PASSPORT_DAYS_AHEAD = [275, 215, 30];
 const OTHER_DAYS_AHEAD = [30, 7];
 
 export function expiryReminders(document: PersonalDocument): Reminder[] {
-  const { id, kind, title, holder, number, expiresOn, createdAt } = document;
+  const { id, kind, expiresOn, createdAt } = document;
   if (!expiresOn) return [];
   // The hour at which it was entered is one when its owner is awake, and does not move with the device's zone.
   const timeOfDayMs = Date.parse(createdAt) % DAY_MS;
@@ -22,7 +22,7 @@ export function expiryReminders(document: PersonalDocument): Reminder[] {
       id: notificationId(id, fireAt),
       fireAt,
       content: (format) => ({
-        title: withoutSecret(holder ? `${title} (${holder})` : title, number),
+        title: labelOf(document),
         body: `Expires ${format.date(expiresOn)}.${advice}`,
         path: routes.myDocument(id),
         isUrgent: false,

@@ -2,6 +2,7 @@ import type { Format } from "../format";
 import type { Library } from "../records/library";
 import { routes } from "../routes";
 import { DAY_MS, type Instant } from "../time/dates";
+import { currentDocuments } from "../vault/renewal";
 import { expiryReminders } from "./expiry-reminders";
 import {
   LATEST_DELIVERY_MS,
@@ -17,7 +18,7 @@ const MAX_ARMED = 50;
 /** All that the records call for: still to come, or so recent that the system may yet deliver it. */
 export function wantedReminders({ trips, vault }: Library, now: Instant): Reminder[] {
   const alerts = tripReminders(trips, now).filter(({ alert }) => alert.state !== "cancelled");
-  return [...alerts, ...vault.documents.flatMap(expiryReminders)].filter(
+  return [...alerts, ...currentDocuments(vault.documents).flatMap(expiryReminders)].filter(
     ({ fireAt }) => fireAt > now - LATEST_DELIVERY_MS,
   );
 }

@@ -4,6 +4,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Trash from "lucide-react-native/icons/trash";
 import type { AppContext } from "../../actions/app-context";
 import { deleteAllData } from "../../actions/backup/delete-all-data";
+import { mayTouchVault } from "../../actions/lock/guarded";
 import { hasChangesSinceBackup } from "../../domain/backup/reminder";
 import { routes } from "../../domain/routes";
 import { stampAt } from "../../domain/time/zones";
@@ -15,7 +16,6 @@ import { toast } from "../../ui/toast";
 import { useApp, useLibrary } from "../shell/app-context";
 import { backUp } from "./export-flow";
 import { importExport } from "./import-flow";
-import { mayTouchVault } from "./unlock";
 
 const CONFIRMING_WORD = "DELETE";
 

@@ -2,6 +2,7 @@ import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import type { AppContext } from "../../actions/app-context";
 import { type Exported, sendBackup, sendTrip } from "../../actions/backup/export";
+import { mayTouchVault } from "../../actions/lock/guarded";
 import { tally } from "../../domain/backup/contents";
 import { hasCosts, withoutCosts } from "../../domain/backup/without-costs";
 import { plural } from "../../domain/plural";
@@ -15,7 +16,6 @@ import { presentSheet } from "../../ui/sheets/present";
 import { withProgress } from "../../ui/sheets/progress";
 import { Text } from "../../ui/text";
 import { toast } from "../../ui/toast";
-import { mayTouchVault } from "./unlock";
 
 function ExportOptions({ record, onExport }: { record: TripRecord; onExport(withCosts: boolean): void }) {
   const [withCosts, setWithCosts] = useState(true);

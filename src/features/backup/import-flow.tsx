@@ -4,6 +4,7 @@ import Luggage from "lucide-react-native/icons/luggage";
 import Settings from "lucide-react-native/icons/settings";
 import type { AppContext } from "../../actions/app-context";
 import { importArchive, inspectArchive, type PendingImport } from "../../actions/backup/import";
+import { mayTouchVault } from "../../actions/lock/guarded";
 import { type Choice, settingsConflict } from "../../domain/backup/conflicts";
 import { type Contents, isEmpty, tally } from "../../domain/backup/contents";
 import { plural } from "../../domain/plural";
@@ -18,7 +19,6 @@ import { withProgress } from "../../ui/sheets/progress";
 import { toast } from "../../ui/toast";
 import { askAboutConflicts, confirmReplacing } from "./conflict-sheets";
 import { namesOf } from "./names-of";
-import { mayTouchVault } from "./unlock";
 
 export { isExport } from "../../actions/backup/import";
 

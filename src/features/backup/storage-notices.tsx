@@ -11,13 +11,13 @@ import {
   type StorageFindings,
   sendDamagedRecords,
 } from "../../actions/backup/recover";
+import { mayTouchVault } from "../../actions/lock/guarded";
 import { plural } from "../../domain/plural";
 import { routes } from "../../domain/routes";
 import { Banner } from "../../ui/banner";
 import { attempt, confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
 import { withProgress } from "../../ui/sheets/progress";
 import { useApp } from "../shell/app-context";
-import { mayTouchVault } from "./unlock";
 
 const RECOVERIES = {
   "from-snapshot":

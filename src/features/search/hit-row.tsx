@@ -8,11 +8,14 @@ import type { Attachment } from "../../domain/records/attachment";
 import { routes } from "../../domain/routes";
 import { snippetOf } from "../../domain/search/matching";
 import type { Hit } from "../../domain/search/search-trips";
+import { labelOf } from "../../domain/vault/documents";
+import type { VaultHit } from "../../domain/vault/search-vault";
 import { EventIcon } from "../../ui/event-icon";
 import { Row } from "../../ui/row";
 import { useFormat } from "../../ui/surroundings";
 import { Thumbnail } from "../documents/thumbnail";
 import { useApp } from "../shell/app-context";
+import { KIND_LOOKS } from "../vault/kind-look";
 
 const lines = (...texts: (string | undefined)[]) => texts.filter(Boolean).join("\n");
 const opens = (route: string) => () => router.push(route);
@@ -40,8 +43,12 @@ function DocumentRow({
   );
 }
 
-export function HitRow({ hit, needles }: { hit: Hit; needles: string[] }) {
+export function HitRow({ hit, needles }: { hit: Hit | VaultHit; needles: string[] }) {
   const format = useFormat();
+  if (hit.kind === "personal") {
+    const { glyph } = KIND_LOOKS[hit.document.kind];
+    return <Row icon={glyph} title={labelOf(hit.document)} onPress={opens(routes.myDocument(hit.id))} />;
+  }
   const { trip } = hit;
   const where = (at: string) => `${trip.destination} · ${format.date(at)}`;
   switch (hit.kind) {

@@ -3,7 +3,8 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { memo, useDeferredValue, useMemo, useState } from "react";
 import { SectionList, StyleSheet } from "react-native";
 import { needlesOf } from "../../domain/search/matching";
-import { MAX_HITS_OF_A_KIND } from "../../domain/search/search-trips";
+import { type Hit, MAX_HITS_OF_A_KIND } from "../../domain/search/search-trips";
+import type { VaultHit } from "../../domain/vault/search-vault";
 import { Divider } from "../../ui/card";
 import { EmptyState } from "../../ui/empty-state";
 import { TextField } from "../../ui/fields/text-field";
@@ -12,13 +13,16 @@ import { Page } from "../../ui/page";
 import { Heading, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { HitRow } from "./hit-row";
+import { UnlockToSearch } from "./unlock-to-search";
 import { useSearch } from "./use-search";
+import { useVaultSearch } from "./use-vault-search";
 
 const MAX_QUERY_LENGTH = 200;
 
 const Results = memo(function Results({ query }: { query: string }) {
   const needles = useMemo(() => needlesOf(query), [query]);
   const { hits, isReadingFiles } = useSearch(needles);
+  const personalHits = useVaultSearch(needles);
   if (needles.length === 0) {
     return (
       <EmptyState
@@ -28,7 +32,8 @@ const Results = memo(function Results({ query }: { query: string }) {
       />
     );
   }
-  const sections = [
+  const sections: { key: string; data: (Hit | VaultHit)[] }[] = [
+    { key: "My documents", data: personalHits },
     { key: "Trips", data: hits.trip },
     { key: "Events", data: hits.event },
     { key: "Documents", data: hits.document },
@@ -39,7 +44,7 @@ const Results = memo(function Results({ query }: { query: string }) {
   return (
     <SectionList
       sections={sections}
-      keyExtractor={({ trip, id }) => `${trip.id} ${id}`}
+      keyExtractor={(hit) => ("trip" in hit ? `${hit.trip.id} ${hit.id}` : hit.id)}
       renderItem={({ item }) => <HitRow hit={item} needles={needles} />}
       renderSectionHeader={({ section: { key, data } }) => (
         <Heading variant="label" color="muted" style={styles.heading}>
@@ -76,6 +81,7 @@ export function SearchScreen() {
           autoCapitalize="none"
           maxLength={MAX_QUERY_LENGTH}
         />
+        <UnlockToSearch />
       </Column>
       <Results query={useDeferredValue(query)} />
     </Page>

@@ -7,6 +7,7 @@ import { Row } from "../../ui/row";
 import { attempt } from "../../ui/sheets/dialogs";
 import { DefaultOffsetSetting } from "../alerts/default-offset-setting";
 import { BackupSettings } from "../backup/backup-settings";
+import { LockSettings } from "../lock/lock-settings";
 import { useApp, useLibrary } from "../shell/app-context";
 import { AboutSection } from "./about-section";
 import { ServerSetting } from "./server-setting";
@@ -36,6 +37,7 @@ export function SettingsScreen() {
           <DefaultOffsetSetting />
         </RowGroup>
       </Section>
+      <LockSettings />
       <BackupSettings />
       <ServerSetting />
       <AboutSection />

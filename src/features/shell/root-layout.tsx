@@ -1,11 +1,16 @@
 import { Stack, useSegments } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { scopeOf } from "../../domain/lock/scope";
 import { Column, Inline, useIsWide } from "../../ui/layout";
 import { SheetHost } from "../../ui/sheets/sheet-host";
 import { LIST_PANE_WIDTH, makeStyles } from "../../ui/theme";
 import { ToastHost } from "../../ui/toast";
+import { Concealment } from "../lock/concealment";
+import { LockGate } from "../lock/lock-gate";
+import { useIsLocked } from "../lock/use-lock";
 import { TripsScreen } from "../trips/trips-screen";
 import { useHousekeeping } from "./use-housekeeping";
 
@@ -15,12 +20,17 @@ const VIEWER = "trips/[tripId]/tickets/[attachmentId]";
 function ListPane() {
   const styles = useStyles();
   const isViewing = useSegments().join("/") === VIEWER;
+  if (useIsLocked("trips")) return null;
   return (
     <View role="navigation" aria-label="Trips" style={[styles.listPane, isViewing && styles.hidden]}>
       <TripsScreen />
     </View>
   );
 }
+
+const behindLock = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
+  <LockGate scope={scopeOf(route.name)}>{children}</LockGate>
+);
 
 export function RootLayout() {
   const styles = useStyles();
@@ -32,7 +42,10 @@ export function RootLayout() {
         <Inline grow align="stretch">
           {useIsWide() && <ListPane />}
           <Column grow role="main">
-            <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }}>
+            <Stack
+              screenLayout={behindLock}
+              screenOptions={{ headerShown: false, contentStyle: styles.ground }}
+            >
               <Stack.Screen name="index" />
               <Stack.Screen name={VIEWER} options={{ animation: "none" }} />
             </Stack>
@@ -40,6 +53,7 @@ export function RootLayout() {
         </Inline>
       </SheetHost>
       <ToastHost />
+      <Concealment />
     </GestureHandlerRootView>
   );
 }

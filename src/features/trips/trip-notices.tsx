@@ -8,6 +8,7 @@ import { presentSheet } from "../../ui/sheets/present";
 import { Tappable } from "../../ui/tappable";
 import { Text } from "../../ui/text";
 import { OfflineReadiness } from "../gate/offline-readiness";
+import { ExpiryWarnings } from "../vault/expiry-warnings";
 
 function TripNote({ note }: { note: string }) {
   return (
@@ -24,6 +25,7 @@ function TripNote({ note }: { note: string }) {
 export function TripNotices({ record, style }: { record: TripRecord } & Pick<ViewProps, "style">) {
   return (
     <Column gap="sm" style={style}>
+      <ExpiryWarnings trip={record.trip} />
       <OfflineReadiness record={record} />
       {record.trip.note ? <TripNote note={record.trip.note} /> : null}
     </Column>

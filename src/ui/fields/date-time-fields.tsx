@@ -53,15 +53,20 @@ function TypedOrPicked({ mode, parse, shown, opensAt, value, onChange, ...field 
   );
 }
 
-/** `near` supplies a missing year, and is where the picker opens. */
-export function DateField({ near, ...field }: TypedProps & { near?: IsoDate }) {
+interface DateFieldProps extends TypedProps {
+  /** Supplies a missing year, and is where the picker opens. */
+  near?: IsoDate;
+  read?: typeof parseTypedDate;
+}
+
+export function DateField({ near, read = parseTypedDate, ...field }: DateFieldProps) {
   const { format, today } = useSurroundings();
   const anchor = near && isIsoDate(near) ? near : today;
   return (
     <TypedOrPicked
       {...field}
       mode="date"
-      parse={(text) => parseTypedDate(text, format.dateHabits(), anchor)}
+      parse={(text) => read(text, format.dateHabits(), anchor)}
       shown={isIsoDate(field.value) ? format.date(field.value) : undefined}
       opensAt={anchor}
     />

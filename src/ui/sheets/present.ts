@@ -9,6 +9,8 @@ export interface OpenSheet {
   tall?: boolean;
   /** A tap outside does not close it, for a sheet that holds typed text or running work. */
   sticky?: boolean;
+  /** Out of sight behind the lock, with its text and its work kept. */
+  withheld?: boolean;
   content: ReactNode;
   dismiss(): void;
 }

@@ -64,11 +64,13 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const sheets = useOpenSheets();
   return (
     <>
-      <Column grow aria-hidden={sheets.length > 0}>
+      <Column grow aria-hidden={sheets.some(({ withheld }) => !withheld)}>
         {children}
       </Column>
       {sheets.map((sheet) => (
-        <Sheet key={sheet.id} sheet={sheet} />
+        <View key={sheet.id} style={{ display: sheet.withheld ? "none" : "contents" }}>
+          <Sheet sheet={sheet} />
+        </View>
       ))}
     </>
   );
