@@ -37,6 +37,8 @@ withProvider.describe(() => {
     "check 8: 100 USD is converted, and shows the same offline with its rates date",
     async ({ page, context, openTrip }) => {
       await openTrip({ events: [dollarFlight] });
+      // The header gets its rates before Costs is ever opened.
+      await expect(text(page, "€80.00")).toBeVisible();
       await openTab(page, "Costs");
       await expect(row(page, "Flight out")).toContainText("€80.00US$100.00");
       await expect(total(page)).toContainText(/€80\.00Rates of 6 Jan 2027 · updated .*\d\d:\d\d/);
