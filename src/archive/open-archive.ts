@@ -1,5 +1,5 @@
 import { type Contents, type FileAttachment, filesIn } from "../domain/backup/contents";
-import { claimedExtension, type FileType, sniffFile } from "../domain/documents/file-type";
+import { type FileType, sniffExportedFile } from "../domain/documents/file-type";
 import { checkFileSize } from "../domain/documents/limits";
 import { pacer } from "../domain/pace";
 import { Refusal } from "../domain/refusal";
@@ -33,10 +33,6 @@ function asIfAttached<Result>({ fileName }: FileAttachment, check: () => Result)
       : error;
   }
 }
-
-/** A renamed document's name says nothing of its type, and neither does an entry such as `files/7.bin`. */
-const tellingName = ({ localPath, fileName }: FileAttachment) =>
-  /^(|bin|dat)$/.test(claimedExtension(localPath)) ? fileName : localPath;
 
 function entryFinder(entries: ZipEntry[]): (name: string) => ZipEntry {
   const [folder, ...others] = manifestFolders(entries.map(({ name }) => name));
@@ -82,7 +78,7 @@ export async function openArchive(source: ByteSource, clock: Clock, task: Task):
       const bytes = await unpack(space, advance);
       await take(
         attachment,
-        asIfAttached(attachment, () => sniffFile(tellingName(attachment), bytes)),
+        asIfAttached(attachment, () => sniffExportedFile(attachment.localPath, attachment.fileName, bytes)),
         bytes,
       );
     }

@@ -57,7 +57,8 @@ export function readAlert(written: Written): Alert {
 
 export function readAttachment(written: Written, now: string): Attachment {
   const attachment = checkAttachment(attachmentForm(written, now));
-  if (attachment.kind === "url") return { ...attachment, url: parseLink(attachment.url ?? "") };
+  const { kind, url = "" } = attachment;
+  if (kind === "url") return { ...attachment, url: parseLink(url.trim().replace(/ /g, "%20")) };
   if (!attachment.localPath) throw new Error("it has no localPath");
   return attachment;
 }

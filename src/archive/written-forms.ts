@@ -76,11 +76,17 @@ export const eventForm = (event: Written, now: string): Written => ({
   costCurrency: event.costCurrency || undefined,
 });
 
+/** Many programs write UTC as `+00:00`. That it is meant as an instant shows when `fireAtUtc` agrees. */
+const absoluteAtOf = ({ absoluteAt, fireAtUtc }: Written): unknown =>
+  typeof absoluteAt === "string" && Date.parse(absoluteAt) === Date.parse(String(fireAtUtc))
+    ? absoluteAt.replace(/\+00:00$/, "Z")
+    : absoluteAt;
+
 export const alertForm = (alert: Written): Written => ({
   state: "scheduled",
   ...alert,
   timeZone: zone(alert.timeZone),
-  absoluteAt: stamp(alert.absoluteAt, alert.timeZone),
+  absoluteAt: stamp(absoluteAtOf(alert), alert.timeZone),
   notificationId: undefined,
 });
 

@@ -57,6 +57,48 @@ it("says so when a zip has a password", async () => {
   });
 });
 
+it("restores a backup in which one file had been damaged on the device, byte for byte", async () => {
+  const [damaged, app] = [await wellUsedApp(), await testApp()];
+  damaged.files.entries.get(damaged.store.library().trips[0].attachments[0].localPath).fill(0, 0, 100);
+  await importInto(app, await backupOf(damaged));
+  expect(belongings(app)).toEqual(belongings(damaged));
+});
+
+it.each([
+  ["files/a.png", "Map", "image"],
+  ["files/a", "Plan.docx", "office"],
+  ["files/document.one", "Notes.txt", "txt"],
+])("takes a few stray bytes in %s, called %s, for the kind %s", async (localPath, fileName, kind) => {
+  const zip = edited(backup, ({ attachments }, files) => {
+    Object.assign(attachments[0], { localPath, fileName });
+    files[localPath] = strToU8("hello");
+  });
+  expect((await importInto(await testApp(), zip)).trips[0].attachments[0]).toMatchObject({ fileName, kind });
+});
+
+it("takes a link with a space in its path", async () => {
+  const zip = edited(backup, ({ attachments }) =>
+    Object.assign(attachments[4], { url: "https://example.com/a b" }),
+  );
+  expect((await importInto(await testApp(), zip)).trips[0].attachments[4].url).toBe(
+    "https://example.com/a%20b",
+  );
+});
+
+it.each([
+  ["2027-05-09T12:00:00Z", "2027-05-09T21:00:00+09:00"],
+  ["2027-05-09T03:00:00Z", "2027-05-09T12:00:00+09:00"],
+])("keeps an alert written with +00:00 at its fireAtUtc of %s", async (fireAtUtc, absoluteAt) => {
+  const written = {
+    mode: "absolute",
+    absoluteAt: "2027-05-09T12:00:00+00:00",
+    timeZone: "Asia/Tokyo",
+    fireAtUtc,
+  };
+  const zip = edited(backup, ({ alerts }) => Object.assign(alerts[0], written));
+  expect((await importInto(await testApp(), zip)).trips[0].alerts).toMatchObject([{ absoluteAt, fireAtUtc }]);
+});
+
 describe("an archive written by hand", () => {
   const handWritten = (event = {}, entryName = "files/a.pdf", localPath = entryName) =>
     zipSync({

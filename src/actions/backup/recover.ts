@@ -59,7 +59,7 @@ export async function recoverFiles(app: Needs<"store" | "files" | "clock" | "dev
   for (const [index, path] of paths.entries()) {
     task.onProgress?.(index / paths.length);
     await breathe(task);
-    // One that is no document stays unknown: an archive that held it could not be imported.
+    // One that is no document stays unknown.
     const described = await describeFile(app, path).catch(() => undefined);
     if (!described) continue;
     const { extension, ...file } = described;

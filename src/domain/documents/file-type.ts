@@ -43,6 +43,7 @@ const OTHER_SPELLINGS = new Map(
 
 // Whoever is sent such a file might run it, so no content makes it acceptable.
 const PROGRAM = /^(exe|msi|dll|scr|bat|cmd|ps1|vbs|js|hta|lnk|sh|jar|apk|ipa|app|dmg)$/;
+const PROGRAM_SIGNATURE = /^(MZ|.ELF)/;
 
 const HEAD_BYTES = 4096;
 const STRAY_CONTROL_CHARACTERS = 1;
@@ -124,6 +125,11 @@ function typeOfBytes(bytes: Uint8Array, claimed: string): Extension | undefined 
   return textType(decodeText(head), claimed);
 }
 
+function typeOf(extension: Extension): FileType {
+  const [kind, mimeType] = TYPES[extension];
+  return { kind, mimeType, extension };
+}
+
 /** Throws a Refusal, which lists the allowed types, for any other. */
 export function sniffFile(name: string, bytes: Uint8Array): FileType {
   if (bytes.length === 0) throw new Refusal("This file is empty", "Download or save it again.");
@@ -137,8 +143,19 @@ export function sniffFile(name: string, bytes: Uint8Array): FileType {
       `Allowed types: ${ALLOWED_TYPES}.`,
     );
   }
-  const [kind, mimeType] = TYPES[extension];
-  return { kind, mimeType, extension };
+  return typeOf(extension);
+}
+
+/** In an export, a file damaged past recognition is taken at its name, so that it cannot bar all the others. */
+export function sniffExportedFile(entryName: string, fileName: string, bytes: Uint8Array): FileType {
+  // A renamed document's name says nothing of its type, and neither does an entry such as `files/7.bin`.
+  const name = isAllowed(claimedExtension(entryName)) ? entryName : fileName;
+  const claimed = claimedExtension(name);
+  const mayBeDocument =
+    bytes.length > 0 && !PROGRAM_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, 4)));
+  return isAllowed(claimed) && mayBeDocument
+    ? typeOf(typeOfBytes(bytes, claimed) ?? claimed)
+    : sniffFile(name, bytes);
 }
 
 /** The name with an extension that says what the file is, so that other apps open it. */
