@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { pagePath, preparedPath, textPath, thumbnailPath } from "../../domain/documents/paths";
 import type { Prepared } from "../../domain/documents/prepared";
-import type { AttachmentKind, TicketLabel } from "../../domain/records/attachment";
+import type { AttachmentKind } from "../../domain/records/attachment";
 import { Refusal, reasonOf } from "../../domain/refusal";
 import { Cancelled } from "../../domain/task";
 import { EngineUnavailable } from "../../ports/document-engine";
@@ -10,7 +10,7 @@ import { openWalletPasses } from "../../readers/wallet-pass/open-wallet-passes";
 import type { Needs } from "../app-context";
 import type { Examination, ExamineOptions } from "./examination";
 import { examinePdf } from "./examine-pdf";
-import { labelCodes, type PlacedCode } from "./label-codes";
+import { orderCodes, type PlacedCode } from "./label-codes";
 
 type Examiner = Needs<"engine" | "device" | "files">;
 
@@ -70,7 +70,6 @@ async function examineKind(
 
 export interface Examined {
   prepared: Prepared;
-  labels: TicketLabel[];
   password?: string;
   /** Why `prepared` has a problem. */
   failure?: unknown;
@@ -97,11 +96,9 @@ export async function examine(
     return { problem: problemOf(error) };
   });
   const { pages = [], passes = [], problem, text, thumbnail, pageImages = [], password } = found;
-  const { codes, labels } = labelCodes(found.codes ?? []);
-  const prepared = { pages, codes, passes, problem };
+  const prepared = { pages, codes: orderCodes(found.codes ?? []), passes, problem };
   return {
     prepared,
-    labels,
     password,
     failure,
     async save(localPath) {

@@ -1,4 +1,4 @@
-import { toBase64 } from "@exodus/bytes/base64.js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { codeKeyOf } from "../../domain/documents/code-key";
 import type { PreparedCode } from "../../domain/documents/prepared";
 import type { TicketLabel } from "../../domain/records/attachment";
@@ -13,8 +13,8 @@ export interface PlacedCode extends FoundCode {
 
 const RANK = { knownTicket: 0, likelyTicket: 1, linear: 2, advert: 3 };
 
-function rankOf({ format, bytes }: Barcode, isTicket: boolean): number {
-  if (isTicket) return RANK.knownTicket;
+function rankOf({ format, bytes }: Barcode): number {
+  if (describeCode({ format, bytes }).isTicket) return RANK.knownTicket;
   if (format === "code128") return RANK.linear;
   const text = String.fromCharCode(...bytes);
   // Some tickets are links too, but theirs hold a long serial number.
@@ -22,19 +22,22 @@ function rankOf({ format, bytes }: Barcode, isTicket: boolean): number {
   return /^(https?:\/\/|www\.)/i.test(text) && !hasSerial ? RANK.advert : RANK.likelyTicket;
 }
 
-/** Each distinct code that can be shown, with its label: tickets first, otherwise in the document's order. */
-export function labelCodes(found: PlacedCode[]): { codes: PreparedCode[]; labels: TicketLabel[] } {
-  const distinct = new Map<string, { code: PreparedCode; label: TicketLabel; rank: number }>();
+/** Each distinct code that can be shown: tickets first, otherwise in the document's order. */
+export function orderCodes(found: PlacedCode[]): PreparedCode[] {
+  const distinct = new Map<string, { code: PreparedCode; rank: number }>();
   for (const { drawing, at, ...barcode } of found) {
     const key = codeKeyOf(barcode);
     if (!drawing || distinct.has(key)) continue;
-    const { isTicket, ...description } = describeCode(barcode);
     distinct.set(key, {
       code: { key, format: barcode.format, base64: toBase64(barcode.bytes), drawing, at },
-      label: { codeKey: key, ...description },
-      rank: rankOf(barcode, isTicket),
+      rank: rankOf(barcode),
     });
   }
-  const ordered = [...distinct.values()].sort((a, b) => a.rank - b.rank);
-  return { codes: ordered.map(({ code }) => code), labels: ordered.map(({ label }) => label) };
+  return [...distinct.values()].sort((a, b) => a.rank - b.rank).map(({ code }) => code);
 }
+
+export const labelCodes = (codes: PreparedCode[]): TicketLabel[] =>
+  codes.map(({ key, format, base64 }) => {
+    const { isTicket, ...description } = describeCode({ format, bytes: fromBase64(base64) });
+    return { codeKey: key, ...description };
+  });

@@ -15,8 +15,12 @@ export async function loadPrepared(app: Preparer, attachment: Attachment): Promi
   if (!localPath) return NOTHING;
   const recent = recentByStore.get(app.store) ?? new Map<string, Prepared>();
   recentByStore.set(app.store, recent);
-  const ready = attachment.prepared && (recent.get(localPath) ?? (await readPrepared(app, attachment)));
-  const prepared = ready || (await prepare(app, attachment));
+  const known = recent.get(localPath);
+  if (attachment.prepared && known && !known.problem) return known;
+  const ready = attachment.prepared ? await readPrepared(app, attachment) : undefined;
+  // The device may only have been short of memory or time. Success changes the record, which redraws its view.
+  if (ready?.problem && !known) prepare(app, attachment).catch(() => {});
+  const prepared = ready ?? (await prepare(app, attachment));
   recent.set(localPath, prepared);
   for (const oldest of [...recent.keys()].slice(0, -REMEMBERED)) recent.delete(oldest);
   return prepared;

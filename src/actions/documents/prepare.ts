@@ -1,11 +1,13 @@
+import { attachmentsIn } from "../../domain/backup/contents";
 import { findAttachment } from "../../domain/documents/attachments";
 import type { Prepared } from "../../domain/documents/prepared";
-import type { Attachment } from "../../domain/records/attachment";
+import type { Attachment, TicketLabel } from "../../domain/records/attachment";
 import type { Library } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
 import { readFile } from "../../ports/file-store";
 import type { Needs } from "../app-context";
 import { examine } from "./examine";
+import { labelCodes } from "./label-codes";
 import { readPrepared } from "./read-prepared";
 
 export type Preparer = Needs<"store" | "files" | "engine" | "device" | "coordinator">;
@@ -33,26 +35,38 @@ export const writeUnlessDeleted = (
     if (stillStored(library, attachment)) await write();
   });
 
-/** Rebuilds what is derived from a stored file. Labels that it already has may be the traveler's, and stay. */
-export function prepare(app: Preparer, attachment: Attachment): Promise<Prepared> {
+/** Makes what is derived from a stored file, unless that is there already. It changes no record. */
+export function derive(app: Preparer, attachment: Attachment): Promise<Prepared> {
   return app.coordinator.withLock(`prepare:${attachment.localPath}`, async () => {
-    const doneMeanwhile =
-      stillStored(app.store.library(), attachment)?.prepared && (await readPrepared(app, attachment));
-    if (doneMeanwhile) return doneMeanwhile;
+    const earlier = await readPrepared(app, attachment);
+    if (earlier && !earlier.problem) return earlier;
     const { localPath, bytes } = await readOriginal(app, attachment);
-    const { prepared, labels, save } = await examine(app, attachment.kind, bytes, {
-      password: attachment.password,
-    });
+    const { prepared, save } = await examine(app, attachment.kind, bytes, { password: attachment.password });
     await writeUnlessDeleted(app, attachment, () => save(localPath));
-    await app.store.commitUpkeep((library) => {
-      const stored = stillStored(library, attachment);
-      if (!stored) return;
+    return prepared;
+  });
+}
+
+/** The labels of each derived file's codes, by its path. A file that could not be read has none. */
+export type LabelsByPath = Map<string | undefined, TicketLabel[] | undefined>;
+
+export const labelsOf = ({ codes, problem }: Prepared) => (problem ? undefined : labelCodes(codes));
+
+/** One commit for any number of files. Labels that one already has may be the traveler's, and stay. */
+export const markPrepared = ({ store }: Needs<"store">, labelsByPath: LabelsByPath): Promise<void> =>
+  store.commitUpkeep((library) => {
+    for (const stored of attachmentsIn(library).filter(({ localPath }) => labelsByPath.has(localPath))) {
       stored.prepared = true;
-      if (prepared.problem) return;
+      const labels = labelsByPath.get(stored.localPath);
+      if (!labels) continue;
       stored.tickets = labels.map(
         (label) => stored.tickets?.find(({ codeKey }) => codeKey === label.codeKey) ?? label,
       );
-    });
-    return prepared;
+    }
   });
+
+export async function prepare(app: Preparer, attachment: Attachment): Promise<Prepared> {
+  const prepared = await derive(app, attachment);
+  await markPrepared(app, new Map([[attachment.localPath, labelsOf(prepared)]]));
+  return prepared;
 }

@@ -14,6 +14,7 @@ import type { Staging } from "../../store/store";
 import type { Needs } from "../app-context";
 import { type ExamineOptions, LockedPdf } from "./examination";
 import { examine } from "./examine";
+import { labelCodes } from "./label-codes";
 
 export type NewDocument = IncomingFile | NewLink;
 export type Attacher = Needs<"store" | "files" | "engine" | "device" | "clock">;
@@ -72,7 +73,7 @@ async function stageFile(app: Attacher, staging: Staging, file: IncomingFile, op
     localPath,
     fileName: name,
     sizeBytes: bytes.length,
-    ...(examined && { prepared: true, tickets: examined.labels }),
+    ...(examined && { prepared: true, tickets: labelCodes(examined.prepared.codes) }),
     ...(examined?.password && { password: examined.password }),
   };
 }

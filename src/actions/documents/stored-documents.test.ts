@@ -2,8 +2,9 @@ import { expect, test, vi } from "vitest";
 import { nodeEngine } from "../../../engine/node";
 import { incomingFile } from "../../../test/support/fake-exchange";
 import { anAttachment, anEvent, aTrip } from "../../../test/support/records";
-import { testApp } from "../../../test/support/test-app";
+import { restart, testApp } from "../../../test/support/test-app";
 import { aCode, boardingPassCode, boardingPassPdf, longPdf } from "../../../test/support/tickets";
+import { filesIn } from "../../domain/backup/contents";
 import { removeAttachment } from "../../domain/documents/attachments";
 import { codeKeyOf } from "../../domain/documents/code-key";
 import { preparedPath } from "../../domain/documents/paths";
@@ -12,6 +13,7 @@ import { deleteDocument, linkDocument, renameDocument } from "./edit-documents";
 import { keepDocumentsPrepared } from "./keep-prepared";
 import { loadPrepared, loadText } from "./load-prepared";
 import { openPages } from "./open-pages";
+import { derive } from "./prepare";
 import { shareDocument } from "./share-document";
 
 const engine = nodeEngine();
@@ -64,6 +66,16 @@ test("a rebuild that fails keeps the traveler's labels", async () => {
   expect(recordOf(app).attachments[0].tickets).toEqual(tickets);
 });
 
+test("a ticket that once took too long is read again when it is opened after a launch", async () => {
+  const onRender = vi.fn().mockRejectedValueOnce(new Error("Too slow"));
+  const first = await imported(await boardingPassPdf(), {}, onRender);
+  expect((await loadPrepared(first.app, first.attachment)).problem).toBe("Too slow.");
+  const app = await restart(first.app);
+  await loadPrepared(app, recordOf(app).attachments[0]);
+  await vi.waitUntil(() => recordOf(app).attachments[0].tickets, 30_000);
+  expect((await loadPrepared(app, recordOf(app).attachments[0])).codes).toHaveLength(1);
+});
+
 test("of 200 pages scrolled past, only those that stay in view are rendered, and only once", async () => {
   const onRender = vi.fn();
   const { app, attachment } = await imported(await longPdf(200), {}, onRender);
@@ -107,6 +119,55 @@ test("the background job takes the next ticket first, and passes over a missing 
   stop();
   const inOrder = (await app.files.list("derived")).filter((path) => path.endsWith(".json"));
   expect(inOrder.slice(0, 2)).toEqual(["files/next", "files/later"].map(preparedPath));
+});
+
+async function restoredNotes(count) {
+  const attachments = Array.from({ length: count }, (_, index) =>
+    anAttachment({ kind: "txt", localPath: `files/${index}` }),
+  );
+  const app = await testApp({ trips: [aTrip({ attachments })] });
+  for (const { localPath } of attachments) await app.files.write(localPath, Buffer.from("Tram 28"));
+  return app;
+}
+
+async function prepareAll(app) {
+  const stop = keepDocumentsPrepared(app);
+  await vi.waitUntil(() => filesIn(app.store.library()).every(({ prepared }) => prepared), 30_000);
+  stop();
+}
+
+test("the background job commits the first file at once, and the rest in ever larger batches", async () => {
+  const app = await restoredNotes(100);
+  const counts = [];
+  app.store.subscribe(() => counts.push(recordOf(app).attachments.filter(({ prepared }) => prepared).length));
+  await prepareAll(app);
+  expect(counts).toEqual([1, 3, 7, 15, 31, 63, 100]);
+});
+
+test("files whose batch was never committed are not read again after a launch", async () => {
+  const stopped = await restoredNotes(3);
+  for (const attachment of recordOf(stopped).attachments) await derive(stopped, attachment);
+  const app = await restart(stopped);
+  const write = vi.spyOn(app.files, "write");
+  await prepareAll(app);
+  expect(write).not.toHaveBeenCalled();
+});
+
+test("a more urgent ticket that arrives during a batch does not wait for its end", async () => {
+  const app = await restoredNotes(31);
+  await app.files.write("files/urgent", Buffer.from("Gate 4"));
+  const trip = aTrip({
+    events: [anEvent({ startAt: "2027-01-08", ticketIds: ["urgent"] })],
+    attachments: [anAttachment({ id: "urgent", kind: "txt", localPath: "files/urgent" })],
+  });
+  const { open } = app.files;
+  app.files.open = async (path) => {
+    if (path === "files/16") await app.store.commit(({ trips }) => trips.push(trip));
+    return open(path);
+  };
+  await prepareAll(app);
+  const inOrder = (await app.files.list("derived")).filter((path) => path.endsWith(".json"));
+  expect(inOrder.slice(16, 18)).toEqual(["files/16", "files/urgent"].map(preparedPath));
 });
 
 test("a document is linked, renamed and shared as it came", async () => {
