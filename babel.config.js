@@ -1,10 +1,13 @@
-// The phone's. web/ and dev/ use Expo's default.
-
-/** zip.js can load a codec from a URL, which we never ask for. Hermes cannot even compile the call. */
+/**
+ * zip.js has import() calls for features that we never use. Hermes cannot even compile them, and in a
+ * browser they split off a bundle that delays the first paint.
+ */
 const withoutImportCalls = ({ template }) => ({
   visitor: {
     Import({ parentPath }) {
-      parentPath.replaceWith(template.expression.ast`Promise.reject(new Error("Hermes has no import()"))`);
+      parentPath.replaceWith(
+        template.expression.ast`Promise.reject(new Error("This part of zip.js is not bundled"))`,
+      );
     },
   },
 });

@@ -34,6 +34,14 @@ it.each([
   expect(sources.filter((source) => TOOLING_PACKAGE.test(source))).toEqual([]);
 });
 
+it("keeps the router, gestures, schemas and zone data out of the browser's first paint", () => {
+  const scripts = [...readFileSync("dist/web/index.html", "utf8").matchAll(/<script src="([^"]+)"/g)];
+  expect(scripts).toHaveLength(1);
+  const sources = sourcesOf(JSON.parse(readFileSync(`dist/web${scripts[0][1]}.map`, "utf8")));
+  const heavy = /expo-router|gesture-handler|reanimated|arktype|moment|airports|readers/;
+  expect(sources.filter((source) => heavy.test(source))).toEqual([]);
+});
+
 describe.each(["ios", "android"])("the %s bundle", (platform) => {
   const read = (path) => readFileSync(join(PHONE, path));
   const contents = () => JSON.parse(read("metadata.json")).fileMetadata[platform];
