@@ -42,10 +42,10 @@ async function readFirstCard({ clock, device, readGlance }: LaunchServices) {
 
 /** Undefined while it is being read, and null when there is none. */
 function useFirstCard(launch: LaunchServices) {
-  const [card, setCard] = useState<Awaited<ReturnType<typeof readFirstCard>>>();
-  useEffect(() => {
-    readFirstCard(launch).then(setCard, () => setCard(null));
-  }, [launch]);
+  // An effect would start it only after an empty frame.
+  const [reading] = useState(() => readFirstCard(launch).catch(() => null));
+  const [card, setCard] = useState<Awaited<typeof reading>>();
+  useEffect(() => void reading.then(setCard), [reading]);
   return card;
 }
 

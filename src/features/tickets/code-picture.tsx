@@ -21,7 +21,7 @@ export const CodePicture = memo(function CodePicture({ drawing, maxWidth, maxHei
       role="img"
       aria-label="Ticket code"
       accessibilityIgnoresInvertColors
-      style={styles.paper}
+      style={[styles.paper, drawing.width > drawing.height * 2 && styles.aroundStrip]}
     >
       {drawing.kind === "vector" ? (
         <Svg {...size}>
@@ -36,4 +36,5 @@ export const CodePicture = memo(function CodePicture({ drawing, maxWidth, maxHei
 
 const styles = StyleSheet.create({
   paper: { alignItems: "center", paddingVertical: space.sm, backgroundColor: "white" },
+  aroundStrip: { paddingVertical: space.xxl },
 });

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useRef, useState } from "react";
-import { PanResponder, type PanResponderGestureState, StyleSheet, View } from "react-native";
+import { PanResponder, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -30,7 +30,7 @@ interface SwiperProps {
   children: ReactNode;
 }
 
-const stepOf = ({ dx }: PanResponderGestureState): Step => (dx < 0 ? 1 : -1);
+const stepOf = (distance: number): Step => (distance < 0 ? 1 : -1);
 
 /** Steps on a sideways swipe. It holds one ticket at a time, so memory does not grow with the deck. */
 export function Swiper({ children, ...steps }: SwiperProps) {
@@ -43,18 +43,27 @@ export function Swiper({ children, ...steps }: SwiperProps) {
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
   const [{ panHandlers }] = useState(() => {
     const settle = () => withTiming(0, { duration: SLIDE.duration });
+    // A drag's own `dx` leaves out all that came before it was recognised, which on a busy phone is most of it.
+    let startX = 0;
     return PanResponder.create({
+      onStartShouldSetPanResponderCapture({ nativeEvent }) {
+        startX = nativeEvent.pageX;
+        return false;
+      },
       onMoveShouldSetPanResponderCapture: (_, { dx, dy, numberActiveTouches }) =>
         !latest.current.isPaused &&
         numberActiveTouches === 1 &&
         Math.abs(dx) > Math.max(SWIPE.startsAfter, Math.abs(dy)),
       onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_, drag) =>
-        shift.set(drag.dx * (latest.current.canStep(stepOf(drag)) ? 1 : DRAG_AT_END)),
+      onPanResponderMove(_, { moveX }) {
+        const distance = moveX - startX;
+        shift.set(distance * (latest.current.canStep(stepOf(distance)) ? 1 : DRAG_AT_END));
+      },
       onPanResponderTerminate: () => shift.set(settle()),
-      onPanResponderRelease(_, drag) {
-        const step = stepOf(drag);
-        const isSwipe = Math.abs(drag.dx) > SWIPE.distance || -step * drag.vx > SWIPE.pointsPerMs;
+      onPanResponderRelease(_, { moveX, vx }) {
+        const distance = moveX - startX;
+        const step = stepOf(distance);
+        const isSwipe = Math.abs(distance) > SWIPE.distance || -step * vx > SWIPE.pointsPerMs;
         if (!isSwipe || !latest.current.canStep(step)) return shift.set(settle());
         latest.current.onStep(step);
         shift.set(withSequence(withTiming(step * SLIDE.points, { duration: 0 }), settle()));
