@@ -11,8 +11,6 @@ const MOST_DRAWING_CHARACTERS = 128_000;
 
 /** The text of the record that the first paint is drawn from. */
 export async function glanceOf(app: Needs<"files" | "clock">, library: Library): Promise<string | undefined> {
-  // The first paint comes before the lock.
-  if (library.settings.lock === "app") return undefined;
   const glance: Glance = { version: GLANCE_VERSION, turns: [], drawings: {} };
   let drawingCharacters = 0;
   for (const { claim, from, until } of turnsFrom(library.trips, app.clock.now(), MOST_TURNS)) {
