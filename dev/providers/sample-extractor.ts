@@ -32,7 +32,7 @@ export const sampleExtractor = (clock: Clock): ItineraryExtractor => ({
 
   async extract(text, signal) {
     signal?.throwIfAborted();
-    const findings = readText(text, { today: dateOf(isoInstant(clock.now())) })
+    const findings = (await readText(text, { today: dateOf(isoInstant(clock.now())) }))
       .filter((finding) => !finding.cancelled)
       .slice(0, MAX_DRAFT_EVENTS);
     const days = findings.flatMap(({ start, end = start }) => [dateOf(start), dateOf(end)]).sort();

@@ -47,7 +47,7 @@ export const readPdf: Reader = async (bytes, context) => {
     problems.push(`Only the first ${pages.length} of its ${pdf.pages.length} pages were read`);
   const { barcodes, stated: legs = [] } = codesLayer(codes, context);
   const travelDay = legs[0] && dateOf(legs[0].start);
-  const printed = readText(pages, { ...context, travelDay });
+  const printed = await readText(pages, { ...context, travelDay });
   // A rail code holds the ticket's own number. The traveler is asked for the reference that is printed.
   const bookingRef = printed.find((finding) => finding.bookingRef)?.bookingRef;
   const stated = legs.map((leg) => (leg.type === "train" && bookingRef ? { ...leg, bookingRef } : leg));

@@ -92,7 +92,7 @@ export async function readDocument(
 
   const gather = (source: "stated" | "printed") =>
     parts.flatMap((part) => part[source] ?? []).map(withPlaces);
-  const findings = finishFindings(mergeReadings(gather("stated"), gather("printed")));
+  const findings = finishFindings(await mergeReadings(gather("stated"), gather("printed")));
   const barcodes = parts.flatMap((part) => part.barcodes ?? []);
   return {
     findings,

@@ -34,14 +34,14 @@ const markupLayer = (page: HtmlDocument, text: string, today: IsoDate): Layer =>
   children: embeddedPictures(page),
 });
 
-export const readHtml: Reader = (bytes, context) => {
+export const readHtml: Reader = async (bytes, context) => {
   const page = parseHtmlFile(bytes);
   const text = htmlText(page);
-  return { ...markupLayer(page, text, context.today), printed: readText(text, context), text };
+  return { ...markupLayer(page, text, context.today), printed: await readText(text, context), text };
 };
 
 /** Text may also be pasted markup, or the contents of a code as a scanner app gives them. */
-export const readPlainText: Reader = (bytes, context) => {
+export const readPlainText: Reader = async (bytes, context) => {
   if (bytes.length > LIMITS.markupBytes) throw tooLarge("This text", LIMITS.markupBytes);
   const text = decodeText(bytes);
 
@@ -59,7 +59,7 @@ export const readPlainText: Reader = (bytes, context) => {
     stated.push(...legs);
     return legs.length > 0 ? "" : line;
   });
-  return { stated, printed: readText(prose, context), text };
+  return { stated, printed: await readText(prose, context), text };
 };
 
 const sureCount = (findings: Finding[]) => findings.filter((finding) => !isFlagged(finding)).length;
@@ -67,9 +67,9 @@ const sureCount = (findings: Finding[]) => findings.filter((finding) => !isFlagg
 export const readEmail: Reader = async (bytes, context) => {
   const { texts, page, attachments, sentOn } = await openEmail(bytes);
   const [text = "", plainAlternative] = texts;
-  let printed = readText(text, { ...context, sentOn });
+  let printed = await readText(text, { ...context, sentOn });
   if (plainAlternative && sureCount(printed) === 0 && (await context.mayGoOn())) {
-    const other = readText(plainAlternative, { ...context, sentOn });
+    const other = await readText(plainAlternative, { ...context, sentOn });
     if (printed.length === 0 || sureCount(other) > 0) printed = other;
   }
   const { stated, children = [] } = page ? markupLayer(page, text, sentOn ?? context.today) : {};

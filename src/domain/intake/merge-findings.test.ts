@@ -95,9 +95,11 @@ describe("merging", () => {
     ]);
   });
 
-  test("a boarding time does not become the departure", () => {
+  test("a boarding time does not become the departure", async () => {
     const pass = flight({ start: "2027-05-10", boarding: "2027-05-10T07:20" });
-    expect(mergeReadings([pass], [flight({ start: "2027-05-10T07:20" })])[0].start).toBe("2027-05-10");
+    expect((await mergeReadings([pass], [flight({ start: "2027-05-10T07:20" })]))[0].start).toBe(
+      "2027-05-10",
+    );
   });
 
   test("two travelers share a finding, and fares add up only under separate references", () => {
@@ -120,13 +122,15 @@ describe("merging", () => {
     expect(legs.map((leg) => leg.cost)).toEqual([cost, undefined]);
   });
 
-  test("a through ticket gives way to the trains printed beside it", () => {
+  test("a through ticket gives way to the trains printed beside it", async () => {
     const ticket = train("Salzburg", "Graz", "2027-06-03", { bookingRef: "A1B2C3" });
     const legs = [
       train("Salzburg Hbf", "Wien Hbf", "2027-06-03T08:12"),
       train("Wien Hbf", "Graz Hbf", "2027-06-03T10:58"),
     ];
-    expect(mergeReadings([ticket], legs)).toEqual(legs.map((leg) => ({ ...leg, bookingRef: "A1B2C3" })));
+    expect(await mergeReadings([ticket], legs)).toEqual(
+      legs.map((leg) => ({ ...leg, bookingRef: "A1B2C3" })),
+    );
   });
 
   test("partial copies, in any order, make one finding for each flight and invent nothing", () => {

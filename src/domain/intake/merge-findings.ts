@@ -1,17 +1,27 @@
 import { isJourney } from "../events/category";
 import { daysBetween } from "../time/dates";
 import type { Finding } from "./finding";
+import { mapInTurns } from "./in-turns";
 import { mergePair, withoutBlanks } from "./merge-pair";
 import { isSameBooking, mayBeSameBooking, placesAgree } from "./same-booking";
+
+function mergeInto(merged: Finding[], finding: Finding): void {
+  const same = merged.find((known) => isSameBooking(known, finding));
+  if (same) merged[merged.indexOf(same)] = mergePair(same, finding);
+  else merged.push(finding);
+}
 
 /** One finding for each leg, stay or event. Where two conflict, the earlier in the list wins. */
 export function mergeFindings(findings: readonly Finding[]): Finding[] {
   const merged: Finding[] = [];
-  for (const finding of findings) {
-    const same = merged.find((known) => isSameBooking(known, finding));
-    if (same) merged[merged.indexOf(same)] = mergePair(same, finding);
-    else merged.push(finding);
-  }
+  for (const finding of findings) mergeInto(merged, finding);
+  return withTotalsOnce(merged);
+}
+
+/** The same for a file, which may hold hundreds. */
+async function mergeInTurns(findings: readonly Finding[]): Promise<Finding[]> {
+  const merged: Finding[] = [];
+  await mapInTurns(findings, "findings", (finding) => mergeInto(merged, finding));
   return withTotalsOnce(merged);
 }
 
@@ -51,8 +61,11 @@ function onTicket(ticket: Finding, leg: Finding, at: number): Finding {
  * Merges what one file states for machines, in codes, passes, calendars and markup, with what was read from
  * its text. The first is exact but often partial, so it wins and the second fills it in.
  */
-export function mergeReadings(stated: readonly Finding[], printed: readonly Finding[]): Finding[] {
-  let unclaimed = mergeFindings(printed);
+export async function mergeReadings(
+  stated: readonly Finding[],
+  printed: readonly Finding[],
+): Promise<Finding[]> {
+  let unclaimed = await mergeInTurns(printed);
   const claim = (findings: Finding[]) => {
     unclaimed = unclaimed.filter((finding) => !findings.includes(finding));
     return findings;
@@ -60,8 +73,11 @@ export function mergeReadings(stated: readonly Finding[], printed: readonly Find
   const claimOne = (finding: Finding, fits: typeof isSameBooking) =>
     claim(unclaimed.filter((reading) => fits(finding, reading)).slice(0, 1))[0];
   // Sure matches are claimed first, so that a loose one cannot take another leg's reading.
-  const pairs = mergeFindings(stated).map((finding) => ({ finding, sure: claimOne(finding, isSameBooking) }));
-  const filled = pairs.flatMap(({ finding, sure }) => {
+  const pairs = await mapInTurns(await mergeInTurns(stated), "findings", (finding) => ({
+    finding,
+    sure: claimOne(finding, isSameBooking),
+  }));
+  const filled = await mapInTurns(pairs, "findings", ({ finding, sure }) => {
     const legs = sure ? [] : claim(legsAlong(finding, unclaimed));
     if (legs.length > 0) return legs.map((leg, at) => onTicket(finding, leg, at));
     const reading = sure ?? claimOne(finding, mayBeSameBooking);
@@ -70,5 +86,5 @@ export function mergeReadings(stated: readonly Finding[], printed: readonly Find
       ? mergePair(finding, { ...reading, travelers: finding.travelers ?? reading.travelers })
       : finding;
   });
-  return mergeFindings([...filled, ...unclaimed]);
+  return mergeInTurns([...filled.flat(), ...unclaimed]);
 }

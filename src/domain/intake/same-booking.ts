@@ -51,6 +51,7 @@ const isSameTrainNumber = (a: string, b: string) =>
   (/[1-9]\d*/.exec(a)?.[0] ?? a) === (/[1-9]\d*/.exec(b)?.[0] ?? b);
 
 function isSameDay(a: Booking, b: Booking): boolean {
+  if (!a.doubts && !b.doubts) return dateOf(a.start) === dateOf(b.start);
   const [year, month, day] = dateOf(a.start).split("-");
   const written = hasDoubt(a, "year") || hasDoubt(b, "year") ? `${year}${b.start.slice(4)}` : b.start;
   const mayBeSwapped = hasDoubt(a, "day-month-order") || hasDoubt(b, "day-month-order");
@@ -62,12 +63,16 @@ function isSameDay(a: Booking, b: Booking): boolean {
 
 const namesOf = ({ title, locationText }: Booking) => [title, locationText].flatMap((name) => name || []);
 
+function timesAgree(a: Booking, b: Booking): Agreement {
+  const time = agree(timeOf(a.start), timeOf(b.start));
+  // A guessed time that differs from a sure one shows only that the guess was wrong.
+  return time || hasDoubt(a, "time") === hasDoubt(b, "time") ? time : undefined;
+}
+
 function compare(a: Booking, b: Booking) {
   const names = namesOf(a).flatMap((name) => namesOf(b).map((other) => isSameName(name, other)));
-  const time = agree(timeOf(a.start), timeOf(b.start));
   return {
-    // A guessed time that differs from a sure one shows only that the guess was wrong.
-    time: time || hasDoubt(a, "time") === hasDoubt(b, "time") ? time : undefined,
+    time: timesAgree(a, b),
     end: agree(a.end, b.end, (x, y) => (hasTime(x) && hasTime(y) ? timeOf(x) === timeOf(y) : undefined)),
     from: placesAgree(a.origin, b.origin),
     to: placesAgree(a.destination, b.destination),
@@ -101,16 +106,15 @@ function isSameLeg(a: Booking, b: Booking): boolean {
 /** The same leg, stay or event on the same day, whoever travels and under whichever reference. */
 export function isSameBooking(a: Booking, b: Booking): boolean {
   if (!isSameDay(a, b)) return false;
+  // Only a flight or a stay remains itself at another hour. This spares a long list the comparing of names.
+  if (timesAgree(a, b) === false && a.type !== "flight" && !isStay(a)) return false;
   const { time, end, number, name, reference } = compare(a, b);
   // A calendar calls a dinner an event, and an airline calls a train a flight.
   if (categoryOf(a) !== categoryOf(b))
     return Boolean((number && time !== false) || (time && (name || (reference && end !== false))));
   if (isJourney(a)) return isSameLeg(a, b);
   if (isStay(a)) return Boolean(name || reference || (name === undefined && reference === undefined));
-  return (
-    time !== false &&
-    Boolean(name || (time ? reference || name === undefined : reference && name === undefined))
-  );
+  return Boolean(name || (time ? reference || name === undefined : reference && name === undefined));
 }
 
 /**

@@ -90,7 +90,7 @@ export async function calendarFindings(
     const edge = meaningsIn(entry.summary).find((meaning) =>
       ["checkIn", "checkOut", "pickUp", "dropOff"].includes(meaning),
     );
-    for (const finding of entryFindings(entry, today)) {
+    for (const finding of await entryFindings(entry, today)) {
       findings.push(edge === "checkIn" && isJourney(finding) ? withDoubt(finding, REMINDER_DOUBT) : finding);
       isClosing.push(isStay(finding) && (edge === "checkOut" || edge === "dropOff"));
     }

@@ -16,12 +16,16 @@ import { type CalendarEntry, openingLines } from "./calendar-entries";
 import { entrySubject } from "./entry-subject";
 
 /** What the text reader finds in an entry, whose own date settles any doubt about the year or the month. */
-function describedIn({ summary, description, start, end = start }: CalendarEntry, today: IsoDate): Finding[] {
+async function describedIn(
+  { summary, description, start, end = start }: CalendarEntry,
+  today: IsoDate,
+): Promise<Finding[]> {
   const date = dateOf(start.wall);
-  return readText(`${summary}\n${date}\n${description.slice(0, LIMITS.fieldLength)}`, {
+  const findings = await readText(`${summary}\n${date}\n${description.slice(0, LIMITS.fieldLength)}`, {
     today,
     sentOn: addDays(date, -1),
-  })
+  });
+  return findings
     .filter((found) => daysBetween(date, found.start) >= -1 && daysBetween(end.wall, found.start) <= 1)
     .map(({ doubts = [], ...found }) =>
       statedFinding(found, ...doubts.filter(({ about }) => about !== "year" && about !== "day-month-order")),
@@ -64,7 +68,7 @@ function withEntryTimes(entry: CalendarEntry, subject: Subject): Finding {
   );
 }
 
-export function entryFindings(entry: CalendarEntry, today: IsoDate): Finding[] {
+export async function entryFindings(entry: CalendarEntry, today: IsoDate): Promise<Finding[]> {
   const { cancelled, start, end } = entry;
   const embedded = markupFindings(
     entry.extensions.filter((value) => value.includes('"@type"')).map(parseLooseJson),
@@ -73,7 +77,7 @@ export function entryFindings(entry: CalendarEntry, today: IsoDate): Finding[] {
   if (embedded.length > 0)
     return embedded.map((finding) => ({ ...finding, cancelled: cancelled || finding.cancelled }));
 
-  const described = describedIn(entry, today);
+  const described = await describedIn(entry, today);
   // An entry for a whole journey spans its connections, and lists them in its description.
   const legs = described.filter((leg) => isJourney(leg) && hasTime(leg.start));
   if (legs.length > 1) {

@@ -10,29 +10,29 @@ const folder = new URL("fixtures/", import.meta.url);
 const contentsOf = (name) => readFileSync(new URL(name, folder), "utf8");
 const names = readdirSync(folder).filter((name) => name.endsWith(".txt"));
 const read = (text) => readText(text, { today: "2027-03-01" });
-const factsIn = (text) =>
-  read(text).map(({ confidence: _, doubts, ...facts }) => ({
+const factsIn = async (text) =>
+  (await read(text)).map(({ confidence: _, doubts, ...facts }) => ({
     ...facts,
     doubts: doubts?.map(({ about }) => about),
   }));
 
-test.each(names)("%s reads the same as it is, as Windows saves it, and quoted in a reply", (name) => {
+test.each(names)("%s reads the same as it is, as Windows saves it, and quoted in a reply", async (name) => {
   const text = contentsOf(name);
   const expected = JSON.parse(contentsOf(name.replace(".txt", ".expected.json")));
-  expect(factsIn(text)).toEqual(expected);
-  expect(factsIn(`\ufeff${text.replaceAll("\n", "\r\n").replaceAll(" ", "\u00a0")}`)).toEqual(expected);
-  expect(factsIn(text.replace(/^/gm, "> > "))).toEqual(expected);
+  expect(await factsIn(text)).toEqual(expected);
+  expect(await factsIn(`\ufeff${text.replaceAll("\n", "\r\n").replaceAll(" ", "\u00a0")}`)).toEqual(expected);
+  expect(await factsIn(text.replace(/^/gm, "> > "))).toEqual(expected);
 });
 
-test("texts spliced together anywhere give only well-formed findings", () => {
+test("texts spliced together anywhere give only well-formed findings", async () => {
   const piece = fc
     .tuple(fc.constantFrom(...names.map(contentsOf)), fc.nat(300), fc.nat(600))
     .map(([text, start, length]) => text.slice(start, start + length));
-  fc.assert(
-    fc.property(
+  await fc.assert(
+    fc.asyncProperty(
       fc.array(fc.oneof(piece, piece, fc.string({ unit: "binary" })), { maxLength: 5 }),
-      (pieces) => {
-        for (const finding of read(pieces.join(""))) {
+      async (pieces) => {
+        for (const finding of await read(pieces.join(""))) {
           const { start, end = start, startZone = "UTC", doubts } = finding;
           for (const at of [start, end]) {
             expect(isIsoDate(dateOf(at))).toBe(true);

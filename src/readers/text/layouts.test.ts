@@ -75,10 +75,10 @@ function printed({ order, separators, isLabelled, date, place, between, header, 
   return [header, "Your itinerary", legs.join(between), footer].join("\n");
 }
 
-test("the same flights are read from any order of fields, any separators and any small print", () => {
-  fc.assert(
-    fc.property(layout.map(printed), (text) => {
-      expect(readText(text, { today: "2027-03-01" })).toMatchObject(
+test("the same flights are read from any order of fields, any separators and any small print", async () => {
+  await fc.assert(
+    fc.asyncProperty(layout.map(printed), async (text) => {
+      expect(await readText(text, { today: "2027-03-01" })).toMatchObject(
         LEGS.map(({ from, to, ...leg }) => ({
           ...leg,
           origin: { code: from[0] },
@@ -92,13 +92,13 @@ test("the same flights are read from any order of fields, any separators and any
 
 const run = (text, x, y, width = text.length * 5) => ({ text, x, y, width, height: 10 });
 
-test("two tickets side by side on a PDF page are read apart, whatever order their words were drawn in", () => {
+test("two tickets side by side on a PDF page are read apart, whatever order their words were drawn in", async () => {
   const ticket = (x, lines) => lines.map((text, row) => run(text, x, 100 + row * 14));
   const page = [
     ...ticket(40, ["Flight LX1583", "3 May 2027", "Vienna 19:40", "Zurich 21:00"]),
     ...ticket(320, ["Flight LX1574", "7 May 2027", "Zurich 07:05", "Vienna 08:25"]),
   ];
-  expect(readText([page.reverse()], { today: "2027-03-01" })).toMatchObject([
+  expect(await readText([page.reverse()], { today: "2027-03-01" })).toMatchObject([
     { number: "LX1583", start: "2027-05-03T19:40", end: "2027-05-03T21:00", origin: { code: "VIE" } },
     { number: "LX1574", start: "2027-05-07T07:05", end: "2027-05-07T08:25", origin: { code: "ZRH" } },
   ]);

@@ -84,6 +84,8 @@ export interface Line extends Row, Tokens {
   isCaption: boolean;
   /** The text with everything recognised so far struck out. */
   unread: string;
+  /** The code of the airline that was named last, or else of the first one, for a bare "Flight 1234". */
+  airline?: string;
 }
 
 /** A whole document, as one long page. */

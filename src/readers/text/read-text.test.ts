@@ -1,12 +1,16 @@
 import { describe, expect, test } from "vitest";
 import { Refusal } from "../../domain/refusal";
+import { addDays } from "../../domain/time/dates";
 import { readText } from "./read-text";
 import { TEXT_LIMITS } from "./text-limits";
 
 const read = (text, context = {}) => readText(text, { today: "2027-03-01", ...context });
 const flightOn = (date) => `Flight LH1806 Munich (MUC) - Madrid (MAD)\n${date} 19:25 - 22:05`;
-const startAndDoubts = (text, context) =>
-  read(text, context).flatMap(({ start, doubts = [] }) => [start, ...doubts.map(({ about }) => about)]);
+const startAndDoubts = async (text, context) =>
+  (await read(text, context)).flatMap(({ start, doubts = [] }) => [
+    start,
+    ...doubts.map(({ about }) => about),
+  ]);
 
 describe("a guess is flagged, and evidence in the text lifts the flag", () => {
   test.each([
@@ -40,30 +44,31 @@ describe("a guess is flagged, and evidence in the text lifts the flag", () => {
       "Flight LH1806 MUC - MAD 6 July 2027 09:25 - 22:05",
       ["2027-07-06T09:25", "time"],
     ],
-  ])("%s", (_, text, expected) => {
-    expect(startAndDoubts(text)).toEqual(expected);
+  ])("%s", async (_, text, expected) => {
+    expect(await startAndDoubts(text)).toEqual(expected);
   });
 
-  test("the e-mail's date settles the year", () => {
-    expect(startAndDoubts(flightOn("5 Jan"), { sentOn: "2025-11-30" })).toEqual(["2026-01-05T19:25"]);
+  test("the e-mail's date settles the year", async () => {
+    expect(await startAndDoubts(flightOn("5 Jan"), { sentOn: "2025-11-30" })).toEqual(["2026-01-05T19:25"]);
   });
 
-  test("a booking made eleven months ahead is not taken for last month's", () => {
-    expect(startAndDoubts(flightOn("5 Feb"), { sentOn: "2027-03-01" })).toEqual(["2028-02-05T19:25"]);
+  test("a booking made eleven months ahead is not taken for last month's", async () => {
+    expect(await startAndDoubts(flightOn("5 Feb"), { sentOn: "2027-03-01" })).toEqual(["2028-02-05T19:25"]);
   });
 });
 
-test("the time in the air tells namesakes apart", () => {
-  const destination = (arrival) =>
-    read(`Flight UA512 Newark (EWR) to Portland, 6 July 2027, 08:00 - ${arrival}`)[0].destination.code;
-  expect(["11:10", "09:25"].map(destination)).toEqual(["PDX", "PWM"]);
+test("the time in the air tells namesakes apart", async () => {
+  const destination = async (arrival) =>
+    (await read(`Flight UA512 Newark (EWR) to Portland, 6 July 2027, 08:00 - ${arrival}`))[0].destination
+      .code;
+  expect(await Promise.all(["11:10", "09:25"].map(destination))).toEqual(["PDX", "PWM"]);
 });
 
-test("the day in a barcode stands in only where the text has none", () => {
+test("the day in a barcode stands in only where the text has none", async () => {
   const context = { travelDay: "2027-04-02" };
-  expect(read(flightOn(""))).toEqual([]);
-  expect(startAndDoubts(flightOn(""), context)).toEqual(["2027-04-02T19:25"]);
-  expect(startAndDoubts(flightOn("6 July 2027"), context)).toEqual(["2027-07-06T19:25"]);
+  expect(await read(flightOn(""))).toEqual([]);
+  expect(await startAndDoubts(flightOn(""), context)).toEqual(["2027-04-02T19:25"]);
+  expect(await startAndDoubts(flightOn("6 July 2027"), context)).toEqual(["2027-07-06T19:25"]);
 });
 
 test.each([
@@ -73,25 +78,39 @@ test.each([
   ["This fare cannot be cancelled", undefined],
   ["Delayed or cancelled flights", undefined],
   ["Your seat request was cancelled", undefined],
-])("%s: cancelled is %s", (sentence, cancelled) => {
-  expect(read(`${sentence}\n${flightOn("6 July 2027")}`)[0].cancelled).toBe(cancelled);
+])("%s: cancelled is %s", async (sentence, cancelled) => {
+  expect((await read(`${sentence}\n${flightOn("6 July 2027")}`))[0].cancelled).toBe(cancelled);
 });
 
 test.each([
   ["characters", "a".repeat(TEXT_LIMITS.characters + 1)],
   ["lines", "a\n".repeat(TEXT_LIMITS.lines + 1)],
   ["dates, times", "1 May 2027 10:00 ".repeat(TEXT_LIMITS.values)],
-])("a text with too many %s is refused, with the limit", (unit, text) => {
-  expect(() => read(text)).toThrow(
+])("a text with too many %s is refused, with the limit", async (unit, text) => {
+  await expect(read(text)).rejects.toThrow(
     expect.objectContaining({ name: Refusal.name, detail: expect.stringContaining(unit) }),
   );
 });
 
 test.each([" ", "1", "1.", "a ", "*a", "> ", "A-", "<a@", "\t"])(
   "a flight is still found after a long run of %j",
-  (filler) => {
-    expect(read(`${filler.repeat(20_000)}\n\n${flightOn("6 July 2027")}`)).toMatchObject([
+  async (filler) => {
+    expect(await read(`${filler.repeat(20_000)}\n\n${flightOn("6 July 2027")}`)).toMatchObject([
       { number: "LH1806" },
     ]);
   },
 );
+
+test.each([
+  ["one flight is read at once", 1, false],
+  ["two hundred flights let the screen draw meanwhile", 200, true],
+])("%s", async (_, count, isExpectedToDraw) => {
+  let hasDrawn = false;
+  const timer = setTimeout(() => {
+    hasDrawn = true;
+  });
+  const days = Array.from({ length: count }, (_, day) => addDays("2027-04-01", day));
+  expect(await read(days.map(flightOn).join("\n"))).toHaveLength(count);
+  clearTimeout(timer);
+  expect(hasDrawn).toBe(isExpectedToDraw);
+});

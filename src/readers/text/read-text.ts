@@ -1,5 +1,6 @@
 // The stages: scan the page for values and labels, group them into legs, stays or an outing, add the fields
 // that are printed around each, and settle what is cancelled or told twice. docs/text-reader.md says more.
+
 import { isStay } from "../../domain/events/category";
 import { type Finding, withDoubt } from "../../domain/intake/finding";
 import type { TextRun } from "../../ports/document-engine";
@@ -18,12 +19,13 @@ import { unfoldPanels } from "./layout/panels";
 import { chooseLegs } from "./legs/choose-legs";
 import type { Leg } from "./legs/leg";
 import { legDrafts } from "./legs/leg-drafts";
+import { cheapest, present } from "./lists";
 import { outingDrafts } from "./outings";
 import { type Line, linesBetween } from "./page";
 import { pageText } from "./page-text";
 import { withoutRepeats } from "./repeats";
 import { stayDrafts } from "./stays/stay-drafts";
-import { scanPage } from "./tokens/scan-page";
+import { scanDocument } from "./tokens/scan-page";
 import { topicsOf } from "./topics";
 
 /** Below that of a pass or of markup, which state what the text only shows. */
@@ -35,21 +37,21 @@ interface Layout {
   score: number;
 }
 
-function layoutOf(texts: string[] | undefined, context: ReadingContext): Layout | undefined {
-  const page = texts && scanPage(texts);
+async function layoutOf(texts: string[] | undefined, context: ReadingContext): Promise<Layout | undefined> {
+  const page = texts && (await scanDocument(texts));
   if (!page) return undefined;
   const reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
-  const legs = chooseLegs(reading);
+  const legs = await chooseLegs(reading);
   return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
 }
 
 /** The page read line by line, or panel by panel where that makes better legs. */
-function bestLayout(texts: string[], context: ReadingContext): Layout | undefined {
+async function bestLayout(texts: string[], context: ReadingContext): Promise<Layout | undefined> {
   const across =
-    layoutOf(texts, context) ??
-    layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context);
-  const unfolded = across && layoutOf(unfoldPanels(across.reading.lines), context);
-  return across && unfolded && unfolded.score > across.score ? unfolded : across;
+    (await layoutOf(texts, context)) ??
+    (await layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context));
+  const unfolded = across && (await layoutOf(unfoldPanels(across.reading.lines), context));
+  return cheapest(present(across, unfolded), ({ score }) => -score);
 }
 
 /** In the order of the page. */
@@ -80,10 +82,10 @@ function withFields(drafts: Draft[], lines: Line[], references: Reference[]): Dr
   });
 }
 
-/** The legs, stays and events in a text, or in the pages of a PDF. Throws a Refusal when it is past a limit. */
-export function readText(source: string | TextRun[][], context: ReadingContext): Finding[] {
+/** The legs, stays and events in a text, or in the pages of a PDF. Rejects with a Refusal past a limit. */
+export async function readText(source: string | TextRun[][], context: ReadingContext): Promise<Finding[]> {
   const text = typeof source === "string" ? source : source.map(pageText).join("\n\n");
-  const layout = bestLayout(cleanLines(text), context);
+  const layout = await bestLayout(cleanLines(text), context);
   if (!layout) return [];
   const { lines } = layout.reading;
   const references = referencesIn(lines);

@@ -1,6 +1,6 @@
 import { Refusal } from "../../domain/refusal";
 
-/** Each is above what thirty full pages of tickets come to. A text is read in one go, so they also bound its time. */
+/** Each is above what thirty full pages of tickets come to. */
 export const TEXT_LIMITS = { characters: 500_000, lines: 10_000, values: 2_000 };
 
 const UNITS = {

@@ -1,3 +1,4 @@
+import { checkLimit } from "../text-limits";
 import { isCapitalised, type Span, type Word, wordsOf } from "../words";
 
 /** Text between tabs or wide gaps. `left` and `right` are its columns on the page. */
@@ -53,6 +54,7 @@ function cellsOf(text: string, words: Word[]): Cell[] {
 const isLowerCase = (word: Word) => !isCapitalised(word.text) && !/^\d/.test(word.text);
 
 export function rowsOf(lines: string[]): Row[] {
+  checkLimit(lines.filter(Boolean).length, "lines");
   const rows: Row[] = [];
   let depth = 0;
   let isAfterGap = false;

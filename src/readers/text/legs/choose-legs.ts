@@ -45,10 +45,10 @@ const reusesNumber = (leg: Leg, before: Leg) =>
   leg.from?.name !== before.from?.name;
 
 /** The readings that explain the page best together, with no stretch of it used twice (weighted interval scheduling). */
-export function chooseLegs(reading: Reading): Leg[] {
+export async function chooseLegs(reading: Reading): Promise<Leg[]> {
   const pairs = timePairs(reading);
-  const candidates = flightCandidates(reading, pairs)
-    .concat(groundCandidates(reading, pairs))
+  const candidates = (await flightCandidates(reading, pairs))
+    .concat(await groundCandidates(reading, pairs))
     .sort((a, b) => positionOf(a.last) - positionOf(b.last));
   // By the kind of their last leg, the choices that beat all that end earlier.
   const leaders = new Map<string, Choice[]>();

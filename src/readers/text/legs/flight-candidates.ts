@@ -1,3 +1,4 @@
+import { mapInTurns } from "../../../domain/intake/in-turns";
 import type { Reading } from "../draft";
 import {
   type AirportToken,
@@ -107,7 +108,7 @@ function candidatesAt(
 }
 
 /** Every likely way to make a flight of a pair of times, or of a flight number that has none. */
-export function flightCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] {
+export async function flightCandidates(reading: Reading, pairs: ScoredTimes[]): Promise<Leg[]> {
   const topicAt = ({ line }: Token) =>
     reading.topicAt(line, ["train", "flight", "bus", "ferry", "car", "hotel"]);
   const speaksOfFlying =
@@ -118,18 +119,18 @@ export function flightCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
       service.numbers.flight &&
       ((service.isSure && !service.numbers.train) || (topicAt(service) ?? "flight") === "flight"),
   );
-  return [
-    ...pairs.flatMap((times) =>
-      candidatesAt(
-        reading,
-        times.departs,
-        { ...times, score: times.score + (speaksOfFlying ? 0 : POINTS.noWordOfFlying) },
-        tokensAround(numbers, times.departs, NUMBER_REACH),
-        topicAt(times.departs) === "flight",
-      ),
+  const timed = await mapInTurns(pairs, "legs", (times) =>
+    candidatesAt(
+      reading,
+      times.departs,
+      { ...times, score: times.score + (speaksOfFlying ? 0 : POINTS.noWordOfFlying) },
+      tokensAround(numbers, times.departs, NUMBER_REACH),
+      topicAt(times.departs) === "flight",
     ),
-    ...numbers
-      .filter((service) => service.isSure && topicAt(service) === "flight")
-      .flatMap((service) => candidatesAt(reading, service, { score: POINTS.noTimes }, [service], false)),
-  ];
+  );
+  const sureNumbers = numbers.filter((service) => service.isSure && topicAt(service) === "flight");
+  const untimed = await mapInTurns(sureNumbers, "legs", (service) =>
+    candidatesAt(reading, service, { score: POINTS.noTimes }, [service], false),
+  );
+  return [...timed, ...untimed].flat();
 }

@@ -1,3 +1,4 @@
+import { mapInTurns } from "../../../domain/intake/in-turns";
 import { lazy } from "../../../domain/lazy";
 import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
@@ -113,13 +114,13 @@ function modeAt({ line }: Token, reading: Reading): Mode | undefined {
  * Every likely way to make a ride of a pair of times. Its stations are no part of its extent, since a timetable
  * prints the station of a change only once.
  */
-export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] {
+export async function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Promise<Leg[]> {
   const numbers = reading.services.filter(
     (service) =>
       modeOf(service) &&
       (!service.numbers.flight || reading.topicAt(service.line, ["train", "flight"]) === "train"),
   );
-  return pairs.flatMap((times) => {
+  const candidates = await mapInTurns(pairs, "legs", (times) => {
     const { departs, arrives } = times;
     const services = [...tokensAround(numbers, departs, NUMBER_REACH), undefined];
     const routes = lazy(() => routesNear(reading, times));
@@ -144,4 +145,5 @@ export function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Leg[] 
         }));
     });
   });
+  return candidates.flat();
 }

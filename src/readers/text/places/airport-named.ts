@@ -1,12 +1,11 @@
 import type { Airport } from "../../../domain/places/airports";
 import { cleanLines } from "../layout/clean-text";
-import { findAirports } from "../tokens/airports";
-import { scanValues } from "../tokens/scan-page";
+import { scanPage } from "../tokens/scan-page";
 import { rivalsOf } from "./airport-index";
 
 /** The airport that a text names by its code, by its name, or by a city that has only one of note. */
 export function airportNamed(text: string): Airport | undefined {
-  const [token] = findAirports(scanValues(cleanLines(text)).lines).sort((a, b) => b.strength - a.strength);
+  const [token] = scanPage(cleanLines(text)).airports.sort((a, b) => b.strength - a.strength);
   const airport = token?.airports[0];
   return airport && rivalsOf(airport, token.airports).length === 0 ? airport : undefined;
 }

@@ -19,31 +19,29 @@ function isMailDate(line: Line, lines: Line[]): boolean {
 }
 
 /** Gives each date, time and place the role of the label that governs it: beside it, above it, or in step with it. */
-export function assignRoles(lines: Line[]): void {
-  for (const line of lines) {
-    for (const kind of KINDS) {
-      for (const token of line[kind]) {
-        const beside =
-          roleOfHours(token, kind) ??
-          roleAfter(token, kind) ??
-          roleBefore(token, kind) ??
-          roleByArrow(token, kind);
-        const isVague = beside === undefined || beside === "date" || beside === "time";
-        const above = isVague
-          ? (roleUnder(token, kind, lines) ??
-            roleInColumn(token, kind, lines) ??
-            roleOfBlock(token, kind, lines) ??
-            roleInOrder(token, kind, lines))
-          : undefined;
-        token.role = above ?? beside;
-        token.isRoleFromAbove = above !== undefined;
-      }
+export function assignRoles(line: Line, lines: Line[]): void {
+  for (const kind of KINDS) {
+    for (const token of line[kind]) {
+      const beside =
+        roleOfHours(token, kind) ??
+        roleAfter(token, kind) ??
+        roleBefore(token, kind) ??
+        roleByArrow(token, kind);
+      const isVague = beside === undefined || beside === "date" || beside === "time";
+      const above = isVague
+        ? (roleUnder(token, kind, lines) ??
+          roleInColumn(token, kind, lines) ??
+          roleOfBlock(token, kind, lines) ??
+          roleInOrder(token, kind, lines))
+        : undefined;
+      token.role = above ?? beside;
+      token.isRoleFromAbove = above !== undefined;
     }
-    for (const date of line.dates) {
-      if (isMailDate(line, lines)) date.role = "issued";
-      if (date.role !== "issued" && (date.role !== "aside" || date.isRoleFromAbove)) continue;
-      const time = line.times.find(({ start }) => start >= date.end && start - date.end <= MAX_TIME_GAP);
-      if (time && time.role !== "departure") time.role = date.role;
-    }
+  }
+  for (const date of line.dates) {
+    if (isMailDate(line, lines)) date.role = "issued";
+    if (date.role !== "issued" && (date.role !== "aside" || date.isRoleFromAbove)) continue;
+    const time = line.times.find(({ start }) => start >= date.end && start - date.end <= MAX_TIME_GAP);
+    if (time && time.role !== "departure") time.role = date.role;
   }
 }

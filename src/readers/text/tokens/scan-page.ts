@@ -1,4 +1,5 @@
-import { rowsOf } from "../layout/rows";
+import { mapInTurns } from "../../../domain/intake/in-turns";
+import { type Row, rowsOf } from "../layout/rows";
 import { type Line, linesBetween, type Page, type Tokens } from "../page";
 import { checkLimit } from "../text-limits";
 import type { Language } from "../vocabulary/language";
@@ -39,66 +40,82 @@ const tokensOf = (lines: Line[]): Tokens => ({
   names: lines.flatMap((line) => line.names),
 });
 
-/** The surer patterns go first, so that 12.05.2027 is never a time, nor 12.50 EUR. */
-function claimValues(lines: Line[], languages: Language[]): void {
+function lineOf(row: Row, languages: Language[]): Line {
+  const line: Line = Object.assign(row, noTokens(), {
+    labels: labelsIn(row, languages),
+    unread: row.text,
+    isCaption: false,
+  });
+  line.labels = line.labels.map((label) =>
+    isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
+  );
+  line.isCaption = isCaptionLine(line);
+  return line;
+}
+
+/** To be called for each line, from the top. The surer patterns go first, so that 12.05.2027 is never a time. */
+function valueClaimer(lines: Line[], languages: Language[]): (line: Line) => void {
   const crown = languages.find((language) => language.crown)?.crown;
   const usesColons =
     !languages.some(({ writesTimesWithDot }) => writesTimesWithDot) &&
     lines.flatMap(({ text }) => text.match(/\d:\d\d(?!:)/g) ?? []).length > 1;
-  const airlines = lines.map(airlinesIn);
-  let airline = airlines.flat()[0]?.airline;
-  for (const line of lines) {
-    const named = airlines[line.index] ?? [];
-    airline = named[0]?.airline ?? airline;
+  const firstNaming = lines.find((line) => airlinesIn(line).length > 0);
+  return (line) => {
+    const above = lines[line.index - 1];
+    const named = airlinesIn(line);
+    line.airline =
+      named[0]?.airline ?? above?.airline ?? (firstNaming && airlinesIn(firstNaming)[0]?.airline);
     if (/\d|noon/i.test(line.text)) {
       line.dates = claimDates(line, languages);
       line.prices = claimPrices(line, crown);
       line.durations = claimDurations(line);
       line.times = claimTimes(line, usesColons);
-      line.services = claimServices(line, { above: lines[line.index - 1], airline });
+      line.services = claimServices(line, above);
     }
     // Brussels Airlines is no place.
     for (const { start, end } of named) {
       strikeOut(line, { start, end });
       line.labels = inLineOrder([...line.labels, { start, end, meanings: ["aviation"] }]);
     }
-  }
+  };
 }
 
-/** Recognises the labels, dates, times, prices and numbers. The languages are found, unless they are given. */
-export function scanValues(texts: string[], given?: Language[]): Page {
-  checkLimit(texts.filter(Boolean).length, "lines");
-  const rows = rowsOf(texts);
-  const languages = given ?? languagesOf(rows);
-  const lines = rows.map((row) => {
-    const line: Line = Object.assign(row, noTokens(), {
-      labels: labelsIn(row, languages),
-      unread: row.text,
-      isCaption: false,
-    });
-    line.labels = line.labels.map((label) =>
-      isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
-    );
-    line.isCaption = isCaptionLine(line);
-    return line;
-  });
-  claimValues(lines, languages);
+function pageOf(lines: Line[], languages: Language[]): Page {
   if (lines.length <= MESSAGE_LINES && lines.every(({ dates }) => dates.length === 0)) {
     for (const line of lines) line.dates = claimLooseDates(line);
   }
   return { lines, languages, ...tokensOf(lines) };
 }
 
-/** Also recognises the places, and what each thing is labelled as. Nothing when the page has no date. */
-export function scanPage(texts: string[]): Page | undefined {
-  const { lines, languages, dates, times, services } = scanValues(texts);
+/** Recognises the labels, dates, times, prices and numbers of a short text. Its languages are found, unless given. */
+export function scanValues(texts: string[], given?: Language[]): Page {
+  const rows = rowsOf(texts);
+  const languages = given ?? languagesOf(rows);
+  const lines = rows.map((row) => lineOf(row, languages));
+  lines.forEach(valueClaimer(lines, languages));
+  return pageOf(lines, languages);
+}
+
+/** Also recognises its airports. */
+export function scanPage(texts: string[]): Page {
+  const page = scanValues(texts);
+  return { ...page, airports: findAirports(page.lines) };
+}
+
+/** Recognises a document's values and places, and what each is labelled as. Nothing when it has no date. */
+export async function scanDocument(texts: string[]): Promise<Page | undefined> {
+  const rows = rowsOf(texts);
+  const languages = languagesOf(rows);
+  const lines = await mapInTurns(rows, "lines", (row) => lineOf(row, languages));
+  await mapInTurns(lines, "lines", valueClaimer(lines, languages));
+  const { dates, times, services } = pageOf(lines, languages);
   if (dates.length === 0) return undefined;
   checkLimit(dates.length + times.length + services.length, "values");
   for (const airport of findAirports(lines)) airport.line.airports.push(airport);
-  for (const line of lines) {
+  await mapInTurns(lines, "lines", (line) => {
     const near = linesBetween(lines, line.index - NAME_REACH, line.index + NAME_REACH);
     if (near.some(({ times }) => times.length > 0)) line.names = findNames(line);
-  }
-  assignRoles(lines);
+    assignRoles(line, lines);
+  });
   return { lines, languages, ...tokensOf(lines) };
 }

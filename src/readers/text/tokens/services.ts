@@ -13,12 +13,6 @@ import { isSmallWord, labelsLeadingTo, labelsOn } from "./labels";
 
 type Carrier = { airline: string } | "train";
 
-interface Surroundings {
-  above?: Line;
-  /** The airline that the document has most recently named, for a bare "Flight 1234". */
-  airline?: string;
-}
-
 const NUMBER_END = "(?![\\dA-Za-z]|[.,:/-]\\d)";
 /** A booking class may stand between the number and its date, as in a reservation system's "AA 100Y 12MAY". */
 const CODE_AND_NUMBER = new RegExp(
@@ -94,7 +88,7 @@ const continuesList = ({ line, start }: ServiceToken, before?: ServiceToken) =>
   before && /^ ?[/,+&(] ?$/.test(line.text.slice(before.end, start));
 
 /** LH 717, which may also be a train: IC 148. */
-const claimCoded = (line: Line, { above }: Surroundings): ServiceToken[] =>
+const claimCoded = (line: Line, above?: Line): ServiceToken[] =>
   claim(line, CODE_AND_NUMBER, ([code = "", gap, digits = ""], span) => {
     const label = labelOf(line, span, above);
     const mode = modeOf(label);
@@ -110,7 +104,7 @@ const claimCoded = (line: Line, { above }: Surroundings): ServiceToken[] =>
   });
 
 /** TGV 6687, Delta 1234, Bus 830. */
-function claimWorded(line: Line, { above, airline }: Surroundings): ServiceToken[] {
+function claimWorded(line: Line, above?: Line): ServiceToken[] {
   const names = lazy(() => ({ trains: trainKindsIn(line), airlines: airlinesIn(line) }));
   return claim(line, NUMBER, (_, span) => {
     const written = textOf(line, span);
@@ -135,11 +129,11 @@ function claimWorded(line: Line, { above, airline }: Surroundings): ServiceToken
         flightNumber(ICAO_STYLE.test(written) ? written : digits, carrier.airline),
         carrier.start,
       );
-    return mode && service(mode, mode === "flight" ? flightNumber(written, airline) : written);
+    return mode && service(mode, mode === "flight" ? flightNumber(written, line.airline) : written);
   });
 }
 
-export const claimServices = (line: Line, surroundings: Surroundings): ServiceToken[] =>
-  inLineOrder([...claimCoded(line, surroundings), ...claimWorded(line, surroundings)]).filter(
+export const claimServices = (line: Line, above?: Line): ServiceToken[] =>
+  inLineOrder([...claimCoded(line, above), ...claimWorded(line, above)]).filter(
     (service, index, all) => !isCodeshare(line, service) && !continuesList(service, all[index - 1]),
   );
