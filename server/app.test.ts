@@ -1,6 +1,8 @@
 import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { text as readText } from "node:stream/consumers";
 import { afterAll, describe, expect, test } from "vitest";
 import { precompress } from "../scripts/precompress";
 import { problem, testServer } from "../test/support/test-server";
@@ -9,6 +11,12 @@ test("with no model it says so, before any text is sent and after", async () => 
   const { request, extract } = await testServer({ LLM_BASE_URL: "" });
   expect((await request("/healthz")).body).toEqual({ status: "ok", extractor: "no-model" });
   expect(await extract()).toMatchObject(problem(503, "no-model"));
+});
+
+test("a health check that names no host is answered", async () => {
+  const socket = connect(Number(new URL((await testServer()).url).port), "127.0.0.1");
+  socket.write("GET /healthz HTTP/1.0\r\n\r\n");
+  expect(await readText(socket)).toContain('"status":"ok"');
 });
 
 test("an unforeseen error is logged by where it arose, never by what it says", async () => {
@@ -45,6 +53,10 @@ describe("the browser app", async () => {
   ])("%s is served with the right caching", async (path, content, caching) => {
     const response = await get(path);
     expect([await response.text(), response.headers.get("Cache-Control")]).toEqual([content, caching]);
+  });
+
+  test("a screen whose address ends like a file's name is served to a browser", async () => {
+    expect(await (await get("/trips/lisbon.2027", { Accept: "text/html,*/*" })).text()).toBe(PAGE);
   });
 
   test.each([

@@ -11,11 +11,14 @@ function setCaching(file: string, context: Context) {
   context.header("Vary", "Accept-Encoding");
 }
 
+/** An imported trip's id may hold a dot, so what the browser asks for counts too. */
+const isScreen = ({ req }: Context) => !extname(req.path) || req.header("Accept")?.includes("text/html");
+
 /** Serves the exported app. Its screens have addresses but no files, and a missing file stays missing. */
 export function browserApp(root: string): Hono {
   const options = { root, precompressed: true, onFound: setCaching };
   const page = serveStatic({ ...options, path: "index.html" });
   return new Hono().get("*", serveStatic(options), (context, next) =>
-    extname(context.req.path) ? next() : page(context, next),
+    isScreen(context) ? page(context, next) : next(),
   );
 }

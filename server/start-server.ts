@@ -22,7 +22,9 @@ export interface RunningServer {
 
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { HOST, PORT } = parts.settings;
-  const server = createServer(CONNECTION_LIMITS, getRequestListener(createApp(parts).fetch));
+  // Some load balancers' health checks name no host.
+  const listener = getRequestListener(createApp(parts).fetch, { hostname: "localhost" });
+  const server = createServer(CONNECTION_LIMITS, listener);
 
   // Node's own `close` would also wait for sockets that a browser opened ahead of need or keeps alive.
   let underWay = 0;
