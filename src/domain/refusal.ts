@@ -9,4 +9,12 @@ export class Refusal extends Error {
   }
 }
 
-export const reasonOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+/** A browser's QuotaExceededError may have only its name. */
+export const reasonOf = (error: unknown): string =>
+  error instanceof Error ? error.message || error.name : String(error);
+
+/** For a write that the device's storage turned down. */
+export const unsaved = (what: string, cause: unknown): Refusal =>
+  new Refusal(`Could not save ${what}`, `Check that the device has free space. (${reasonOf(cause)})`, {
+    cause,
+  });

@@ -1,7 +1,9 @@
 import { Immer } from "immer";
+import { DERIVED_FOLDER } from "../domain/documents/paths";
 import { GLANCE_KEY } from "../domain/gate/glance-key";
 import { pacer } from "../domain/pace";
 import type { Library } from "../domain/records/library";
+import { unsaved } from "../domain/refusal";
 import { isoInstant } from "../domain/time/dates";
 import type { Ledger } from "./ledger";
 import { isPartKey, nameOfKey, revisionOfKey } from "./parts";
@@ -46,14 +48,14 @@ export async function applyRecipe(
   { staged, isUpkeep }: Occasion = {},
 ): Promise<void> {
   const { root, library: before } = ledger;
-  const { keyValues, coordinator, clock } = ledger.options;
+  const { keyValues, files, coordinator, clock } = ledger.options;
   const changed = produce(before, (draft) => void recipe(draft));
   if (changed === before) return;
   const touchesRecords = changed.trips !== before.trips || changed.vault !== before.vault;
   const library = touchesRecords && !isUpkeep ? { ...changed, changedAt: isoInstant(clock.now()) } : changed;
   const revision = root.revision + 1;
   const plan = await planCommit(ledger.parts, library, revision, pacer(clock, {}), staged?.paths);
-  try {
+  async function write() {
     await keyValues.setMany(plan.writes);
     await keepGlanceTrue(ledger, library, async () => {
       await ledger.writeRoot({
@@ -67,9 +69,18 @@ export async function applyRecipe(
       ledger.publish(plan.parts, library);
       coordinator.announceChange();
     });
+  }
+  try {
+    await write().catch(async (error: unknown) => {
+      // Deleting is how a full disk is freed, and yet it needs a write. What can be rebuilt makes room for it.
+      const rebuildable = staged ? [] : plan.doomedFiles.filter((path) => path.startsWith(DERIVED_FOLDER));
+      if (rebuildable.length === 0) throw error;
+      await Promise.all(rebuildable.map((path) => files.remove(path)));
+      await write();
+    });
   } catch (error) {
     await dropUncommitted(ledger).catch(() => {});
-    throw error;
+    throw unsaved(staged ? "file" : "the change", error);
   }
   // The commit stands, whatever becomes of the sweep.
   await ledger.sweep().catch(() => {});

@@ -7,7 +7,9 @@ import { MARKERS_FOLDER } from "./staging";
 
 export async function eraseEverything(ledger: Ledger): Promise<void> {
   const { keyValues, files } = ledger.options;
-  const folders = [ORIGINALS_FOLDER, DERIVED_FOLDER, MARKERS_FOLDER];
+  // What can be rebuilt goes first, which on a full disk makes room for the root.
+  await files.remove(DERIVED_FOLDER);
+  const folders = [ORIGINALS_FOLDER, MARKERS_FOLDER];
   const paths = (await Promise.all(folders.map((folder) => files.list(folder)))).flat();
   const doomedKeys = (await keyValues.keys()).filter((key) => key !== ROOT_KEY && key !== GLANCE_KEY);
   await keyValues.remove([GLANCE_KEY]);

@@ -77,6 +77,38 @@ describe("files", () => {
   });
 });
 
+describe("a full disk", () => {
+  /** No record can be written until a file has been removed. */
+  async function fullApp() {
+    const app = await testApp({ trips: threeTrips() });
+    await app.files.write(`${(await attach(app)).replace("files", "derived")}/page-0`, Uint8Array.of(9));
+    const [{ set }, capacity] = [app.keyValues, app.files.entries.size];
+    app.keyValues.set = (...entry) =>
+      app.files.entries.size < capacity
+        ? set(...entry)
+        : Promise.reject(new DOMException("", "QuotaExceededError"));
+    return app;
+  }
+
+  it("refuses an edit, and names the cause", async () => {
+    const app = await fullApp();
+    await expect(app.store.commit(({ trips }) => trips.reverse())).rejects.toMatchObject({
+      message: "Could not save the change",
+      detail: "Check that the device has free space. (QuotaExceededError)",
+    });
+    expect(destinations(await restart(app))).toEqual(["Lisbon", "Oslo", "Kyoto"]);
+  });
+
+  it.each([
+    ["a trip", (store) => store.commit(({ trips }) => trips.shift()), ["Oslo", "Kyoto"]],
+    ["all data", (store) => store.eraseAll(), []],
+  ])("can be freed by deleting %s", async (_, remove, left) => {
+    const app = await fullApp();
+    await remove(app.store);
+    expect([destinations(await restart(app)), app.files.entries.size]).toEqual([left, 0]);
+  });
+});
+
 describe("loading", () => {
   it("sets a damaged trip aside, opens the rest, and never deletes it", async () => {
     const app = await testApp({ trips: threeTrips() });

@@ -4,7 +4,7 @@ import { hostOf, type NewLink, parseLink } from "../../domain/documents/link";
 import { newId } from "../../domain/ids";
 import type { Attachment } from "../../domain/records/attachment";
 import { MAX_LINE_LENGTH } from "../../domain/records/fields";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { Refusal, reasonOf, unsaved } from "../../domain/refusal";
 import { Cancelled, stopIfCancelled } from "../../domain/task";
 import { isoInstant } from "../../domain/time/dates";
 import { EngineUnavailable } from "../../ports/document-engine";
@@ -30,9 +30,7 @@ const CONVERTED_PHOTO_SIDE = 4096;
 /** Gives any failure of storage its message for the traveler. */
 export function refuseUnsaved(error: unknown): never {
   if (error instanceof Refusal || error instanceof Cancelled) throw error;
-  throw new Refusal("Could not save file", `Check that the device has free space. (${reasonOf(error)})`, {
-    cause: error,
-  });
+  throw unsaved("file", error);
 }
 
 async function accept({ engine }: Attacher, file: IncomingFile) {
