@@ -2,7 +2,7 @@ import { act, render, waitFor } from "@testing-library/react-native";
 import { Asset } from "expo-asset";
 import { EngineHost, webViewEngine } from "../../phone/adapters/engine";
 import { routes } from "../../src/domain/routes";
-import { aFlight, aTrip } from "../support/records";
+import { aFlight, anAttachment, aTrip } from "../support/records";
 import { launchApp, phone, press, screen, see } from "./support/launch-app";
 
 // Metro builds the page and gives it a number.
@@ -36,6 +36,24 @@ it("attaches the good file of two, and links it to an event", async () => {
   await see(/Ticket for TP533/);
   const [{ attachments, events }] = (await app.stored()).trips;
   expect(events[0].ticketIds).toEqual(attachments.map(({ id }) => id));
+});
+
+it("lists only an event's own tickets in the editor of a big trip, and the rest in a sheet", async () => {
+  const attachments = Array.from({ length: 300 }, (_, index) =>
+    anAttachment({ id: `${index}`, kind: "url", url: "https://example.com", fileName: `Voucher ${index}` }),
+  );
+  const app = await launchApp({
+    trips: [aTrip({ id: "lisbon", attachments, events: [aFlight({ id: "out", ticketIds: ["299"] })] })],
+    path: routes.editEvent("lisbon", "out"),
+  });
+  await see("Voucher 299");
+  expect(screen.getAllByText(/^Voucher/)).toHaveLength(1);
+  await press("Choose from 300 documents");
+  await press(/^Voucher 3\b/, "checkbox");
+  await press("Done");
+  await waitFor(() => expect(screen.getAllByText(/^Voucher/)).toHaveLength(2));
+  await press("Save");
+  await waitFor(async () => expect((await app.stored()).trips[0].events[0].ticketIds).toEqual(["299", "3"]));
 });
 
 it("mounts the engine's WebView on first use, again when the system kills it, and drops it when idle", async () => {
