@@ -55,9 +55,10 @@ function tripAround(run: Dated[], trips: TripRecord[]): string | undefined {
     })
     .sort((a, b) => daysBetween(a.startDate, a.endDate) - daysBetween(b.startDate, b.endDate));
   const references = new Set(run.flatMap(({ bookingRef }) => bookingRef ?? []));
+  if (around || references.size === 0) return around?.id;
   const sharesReference = ({ events }: TripRecord) =>
     events.some(({ bookingRef = "" }) => references.has(bookingRef));
-  return (around ?? trips.find(sharesReference)?.trip)?.id;
+  return trips.find(sharesReference)?.trip.id;
 }
 
 function nextTrip(trips: TripRecord[], today: IsoDate): string | undefined {

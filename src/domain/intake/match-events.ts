@@ -14,7 +14,7 @@ interface Arrival {
   isSeparate?: boolean;
 }
 
-const HALF_YEAR_DAYS = 183;
+const YEAR_DAYS = 365;
 
 const marksOf = (booking: Booking) => [
   categoryOf(booking),
@@ -39,12 +39,10 @@ const asSavedIn = ({ startTimeZone }: TripEvent, finding: Finding) =>
 
 function isSame({ finding, edits }: Arrival, event: TripEvent): boolean {
   const stored = bookingOf(event);
-  return [asSavedIn(event, finding), ...(edits ? [bookingWith(finding, edits)] : [])].some((booking) => {
-    // A pass without a year must not be taken for the same day's flight of an earlier year.
-    const isNear = Math.abs(daysBetween(booking.start, stored.start)) < HALF_YEAR_DAYS;
-    const sharesReference = booking.bookingRef && referenceKey(booking) === referenceKey(stored);
-    return (isNear || sharesReference) && isSameEvent(booking, stored);
-  });
+  return (
+    isSameEvent(asSavedIn(event, finding), stored) ||
+    Boolean(edits && isSameEvent(bookingWith(finding, edits), stored))
+  );
 }
 
 /** The traveler may have given the event a time or a title of their own, or have linked this very file to it. */
@@ -62,7 +60,35 @@ function isSameButEdited(arrival: Arrival, event: TripEvent): boolean {
 }
 
 /** The same for a date in any year, and with its day and month in either order. */
-const dayKey = (at: string) => [at.slice(5, 7), at.slice(8, 10)].sort().join("-");
+function dayKey(at: string): string {
+  const [month, day] = [at.slice(5, 7), at.slice(8, 10)];
+  return month < day ? `${month}-${day}` : `${day}-${month}`;
+}
+
+/** The few events that are worth comparing with each arrival, of a library that can hold ten thousand. */
+function shortlists(arrivals: readonly Arrival[], events: readonly TripEvent[]): Map<Arrival, TripEvent[]> {
+  const startsOf = ({ finding, edits }: Arrival) => [
+    ...new Set([finding.start, edits?.startAt ?? finding.start]),
+  ];
+  const keys = arrivals.flatMap((arrival) => [
+    referenceKey(arrival.finding),
+    ...startsOf(arrival).map(dayKey),
+  ]);
+  const byKey = new Map(keys.map((key) => [key, [] as TripEvent[]]));
+  for (const event of events) {
+    for (const key of [referenceKey(event), dayKey(event.startAt)]) if (key) byKey.get(key)?.push(event);
+  }
+  // A pass without a year must not be taken for the same day's flight of an earlier year.
+  const near = (start: string) =>
+    byKey.get(dayKey(start))?.filter(({ startAt }) => Math.abs(daysBetween(start, startAt)) < YEAR_DAYS) ??
+    [];
+  return new Map(
+    arrivals.map((arrival) => [
+      arrival,
+      [...(byKey.get(referenceKey(arrival.finding)) ?? []), ...startsOf(arrival).flatMap(near)],
+    ]),
+  );
+}
 
 /** The stored event that each arrival is about, if any. */
 export function matchEvents<Item extends Arrival>(
@@ -70,22 +96,13 @@ export function matchEvents<Item extends Arrival>(
   events: readonly TripEvent[],
 ): Map<Item, TripEvent> {
   const seekers = arrivals.filter(({ isSeparate }) => !isSeparate);
-  const keysOf = ({ finding, edits }: Arrival) => [
-    referenceKey(finding),
-    dayKey(finding.start),
-    edits?.startAt && dayKey(edits.startAt),
-  ];
-  // Comparing names is slow, and a library can hold ten thousand events.
-  const shortlists = new Map(seekers.flatMap(keysOf).map((key) => [key, [] as TripEvent[]]));
-  for (const event of events) {
-    for (const key of [referenceKey(event), dayKey(event.startAt)]) if (key) shortlists.get(key)?.push(event);
-  }
-  return pairUp(seekers, (arrival) => keysOf(arrival).flatMap((key) => shortlists.get(key) ?? []), [
+  const candidates = shortlists(seekers, events);
+  return pairUp(seekers, (arrival) => candidates.get(arrival) ?? [], [
     ({ finding }, event) => !finding.cancelled && isAlike(asSavedIn(event, finding), bookingOf(event)),
     (arrival, event) => !arrival.finding.cancelled && isSame(arrival, event),
     (arrival, event) => !arrival.finding.cancelled && isSameButEdited(arrival, event),
     ({ finding }, event) => !finding.cancelled && isRebookingOf(finding, bookingOf(event)),
-    // Last, since a change also lists the old leg as cancelled. Another reference is another booking of the place.
+    // Cancellations come last, since a change also lists the old leg as cancelled. They spare a second booking.
     (arrival, event) =>
       !referencesDiffer(arrival.finding, event) &&
       (isSame(arrival, event) || isSameButEdited(arrival, event)),
