@@ -6,6 +6,7 @@ import { emptyReview, type Source, withSources } from "../../domain/intake/revie
 import type { IncomingFile } from "../../ports/pickers";
 import { attempt, showMessage } from "../../ui/sheets/dialogs";
 import { withProgress } from "../../ui/sheets/progress";
+import { toast } from "../../ui/toast";
 import { importExport, isExport } from "../backup/import-flow";
 import { askPassword } from "../documents/ask-password";
 import { reviewChanger, showReview, useOpenReviews } from "./open-reviews";
@@ -19,7 +20,8 @@ async function receiveBookings(app: AppContext, files: IncomingFile[]): Promise<
   const sources = await withProgress("Reading", (task) =>
     readSources(app, files, { ...task, askPassword }, byId[frontId]?.sources),
   );
-  if (!sources?.length) return;
+  if (!sources) return;
+  if (sources.length === 0) return toast("Already in this review");
   if (sources.every(isRefused))
     return showMessage(
       "Nothing was imported",
