@@ -13,7 +13,7 @@ export const asLine = (text: string): string => singleSpaced(text).normalize().s
 
 export const withoutLeadingZeros = (text: string): string => text.replace(/^0+(?=\d)/, "");
 
-const capitalized = (name: string) =>
+export const capitalized = (name: string): string =>
   name === name.toUpperCase()
     ? name.toLowerCase().replace(/(^|[ '-])./g, (start) => start.toUpperCase())
     : name;

@@ -20,14 +20,13 @@ const extractorOf = ({ backend, store }: Drafter) => backend.connect(store.libra
 /** Sends no text. */
 export const aiStatus = (app: Drafter): Promise<ExtractorStatus> => extractorOf(app).extractorStatus();
 
-/** What the traveler is asked to let go. A PDF's columns are kept apart by two spaces. */
+/** What the traveler is asked to let go. Its line ends are those that a text field shows. */
 export const textForAi = (review: Review): string =>
   maskText(
     sourcesWithText(review)
       .map(({ text }) => text.trim())
       .join("\n\n")
-      .replace(/\r\n?/g, "\n")
-      .replace(/ {3,}/g, "  "),
+      .replace(/\r\n?/g, "\n"),
   );
 
 /** Sends exactly `text`, which the traveler has seen and confirmed. */

@@ -1,5 +1,6 @@
 import type { PlanContext } from "../../domain/intake/plan";
 import type { TripRecord } from "../../domain/records/library";
+import { capitalized } from "../../readers/spelling";
 import { townIn } from "../../readers/text/places/zone-of-place";
 import type { Needs } from "../app-context";
 import { deviceToday, deviceZone } from "../device-time";
@@ -8,5 +9,5 @@ export const planContext = (app: Needs<"device" | "clock">, trips: TripRecord[])
   trips,
   today: deviceToday(app),
   homeZone: deviceZone(app),
-  townIn,
+  townIn: (text) => capitalized(townIn(text) ?? "") || undefined,
 });
