@@ -11,7 +11,7 @@ import { LockedPdf } from "../documents/examination";
 import { type Attacher, refuseUnsaved, stageAttachment } from "../documents/stage-attachment";
 import { planContext } from "./plan-context";
 
-export interface SavedReview {
+interface SavedReview {
   plans: TripPlan[];
   /** What the traveler must be told of alerts that moved. */
   notices: string[];

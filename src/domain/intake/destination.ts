@@ -45,7 +45,7 @@ export function destinationOf(events: BookedEvent[], geography: Geography): stri
       .flatMap(({ type, address, locationText, title }) => [
         address,
         locationText,
-        type === "hotel" || !(address || locationText) ? title : undefined,
+        type === "hotel" ? title : / in (.+)/.exec(title)?.[1],
       ])
       .map((text) => text && geography.townIn(text))
       .find(Boolean);

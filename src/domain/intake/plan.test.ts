@@ -48,7 +48,7 @@ describe("a new trip", () => {
     ["another airport home", [OUT, flight("LIS-HAM", "05-14T07:25")], "Lisbon"],
     ["stations", [train("Berlin Hbf", "Hamburg-Altona", "2027-05-10T08:00")], "Hamburg"],
     ["a concert", [{ ...SHOW, address: "Rua Nova 12, 4000-110 Porto" }], "Porto"],
-    ["a concert in no known place", [SHOW], "Fado night"],
+    ["a match in no known place", [{ ...SHOW, title: "Rovers v Porto" }], "Rovers v Porto"],
   ])("is named for where it goes, given %s", (_, findings, destination) => {
     expect(tripsFor(findings)).toMatchObject([{ destination }]);
   });

@@ -34,7 +34,7 @@ function statusOf({ action, item, differences }: Step): { label: string; tone: T
 
 function noteOf({ action, item, voidTicketIds }: Step): string | undefined {
   if (action === "remove") return "This event and its alerts will be removed. Its documents stay.";
-  if (item.finding.cancelled) return "It is not in this trip, so there is nothing to remove.";
+  if (item.finding.cancelled) return "No saved event matches it, so there is nothing to remove.";
   return voidTicketIds.length > 0 ? "The old boarding pass moves to Documents." : undefined;
 }
 
