@@ -2,8 +2,9 @@ import Camera from "lucide-react-native/icons/camera";
 import FileGlyph from "lucide-react-native/icons/file";
 import ImageGlyph from "lucide-react-native/icons/image";
 import Link from "lucide-react-native/icons/link";
-import type { Needs } from "../../actions/app-context";
+import type { AppContext } from "../../actions/app-context";
 import type { NewDocument } from "../../actions/documents/stage-attachment";
+import { lockOf } from "../../actions/lock/lock";
 import { linkProblem } from "../../domain/documents/link";
 import { askText, showMenu } from "../../ui/sheets/dialogs";
 
@@ -31,12 +32,13 @@ export interface PickerOptions {
 
 /** The attachment picker. Resolves to nothing when it is cancelled, or fails and says why. */
 export async function pickDocuments(
-  { pickers }: Needs<"pickers">,
+  app: AppContext,
   { title = "Attach", several = true, links = true }: PickerOptions = {},
 ): Promise<NewDocument[]> {
+  const { pickers } = app;
   let picked: NewDocument[] = [];
   const from = (source: () => Promise<NewDocument[]>) => async () => {
-    picked = await source();
+    picked = await lockOf(app).errand(source);
   };
   await showMenu(title, [
     { label: "Photo", icon: ImageGlyph, run: from(() => pickers.pickPhotos({ several })) },

@@ -1,7 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import X from "lucide-react-native/icons/x";
-import { lockOf } from "../../actions/lock/lock";
 import { describeDocument } from "../../domain/documents/describe-document";
 import { formatSize } from "../../domain/documents/limits";
 import { newId } from "../../domain/ids";
@@ -32,7 +31,7 @@ export function ScansField({ value, onChange }: { value: ScanEntry[]; onChange(s
   const app = useApp();
 
   async function add() {
-    const picked = await lockOf(app).errand(() => pickDocuments(app, { title: "Add scan", links: false }));
+    const picked = await pickDocuments(app, { title: "Add scan", links: false });
     const added = picked.flatMap((file) => ("read" in file ? { id: newId(), file } : []));
     onChange([...value, ...added]);
   }
