@@ -12,7 +12,7 @@ export function LockGate({ scope, children }: { scope: Scope; children: ReactNod
   if (!isLocked && !hasOpened) setOpened(true);
   return (
     <>
-      <Column grow aria-hidden={isLocked} style={isLocked && styles.hidden}>
+      <Column grow collapsable={false} aria-hidden={isLocked} style={isLocked && styles.hidden}>
         {hasOpened && children}
       </Column>
       {isLocked && (scope === "documents" ? <LockedDocuments /> : <LockedApp />)}
