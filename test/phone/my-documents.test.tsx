@@ -249,17 +249,17 @@ it("with the whole app locked, opens the next ticket unasked and nothing else", 
   const app = await launchLocked({ lock: "app", clock: fakeClock("2027-05-10T09:00:00Z") });
   await see("Your trips are locked");
   expect(phone.hiddenInAppSwitcher).toBe(true);
+  for (const path of [routes.nextTicket, `${routes.event("lisbon", "flight")}/ticket`]) {
+    await after(() => app.notifications.tap(path));
+    await see("Admit one");
+    await press("Back");
+    await see("Your trips are locked");
+  }
   await after(() => showMessage("You already have Lisbon"));
   expectUnseen(/Add trip|You already have/);
   await press(/ticket/i);
   await see("Admit one");
   expectUnseen(/You already have/);
-  for (const path of [routes.nextTicket, `${routes.event("lisbon", "flight")}/ticket`]) {
-    await press("Back");
-    await see("Your trips are locked");
-    await after(() => app.notifications.tap(path));
-    await see("Admit one");
-  }
   expect(phone.unlockPrompts).toEqual([]);
 
   await after(() => phone.openUrl(`traveldocs://${routes.tripDocuments("lisbon")}`));
