@@ -6,7 +6,7 @@ import { dateOf, type IsoDate, timeOf } from "../../domain/time/dates";
 import { calendarOf } from "../../readers/text/calendar";
 import { clockText } from "../../readers/text/draft";
 import { cleanLines } from "../../readers/text/layout/clean-text";
-import { scanPage, scanValues } from "../../readers/text/tokens/scan-page";
+import { scanPage } from "../../readers/text/tokens/scan-page";
 
 export type SourceFacts = ReturnType<typeof sourceFacts>;
 
@@ -21,7 +21,7 @@ const swapped = (date: IsoDate) => `${date.slice(0, 4)}-${date.slice(8, 10)}-${d
 /** Tells what a text states, however it spells it. A model's answer is held against this. */
 export function sourceFacts(text: string, today: IsoDate) {
   const lines = cleanLines(text);
-  const page = scanPage(lines) ?? scanValues(lines);
+  const page = scanPage(lines);
   const dates = page.dates.map(calendarOf(page, { today }));
   const times = new Set(page.times.map(clockText));
   const numbers = new Set(page.services.flatMap((service) => Object.values(service.numbers)).map(squeezed));
