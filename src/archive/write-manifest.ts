@@ -24,6 +24,7 @@ export function writeManifest(contents: Contents, now: Instant): Written {
     attachments: attachmentsIn({ trips, vault }).map((attachment) => ({
       ...attachment,
       prepared: undefined,
+      unreadable: undefined,
     })),
     expenses: trips.flatMap(({ expenses }) => expenses),
     ...(contents.settings && {

@@ -95,5 +95,6 @@ export const attachmentForm = (attachment: Written, now: string): Written => ({
   mimeType: "",
   ...attachment,
   prepared: undefined,
+  unreadable: undefined,
   ...(attachment.kind === "url" ? { localPath: undefined } : { url: undefined }),
 });

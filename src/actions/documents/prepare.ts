@@ -58,7 +58,11 @@ export const markPrepared = ({ store }: Needs<"store">, labelsByPath: LabelsByPa
     for (const stored of attachmentsIn(library).filter(({ localPath }) => labelsByPath.has(localPath))) {
       stored.prepared = true;
       const labels = labelsByPath.get(stored.localPath);
-      if (!labels) continue;
+      if (!labels) {
+        stored.unreadable = true;
+        continue;
+      }
+      delete stored.unreadable;
       stored.tickets = labels.map(
         (label) => stored.tickets?.find(({ codeKey }) => codeKey === label.codeKey) ?? label,
       );

@@ -72,6 +72,7 @@ async function stageFile(app: Attacher, staging: Staging, file: IncomingFile, op
     fileName: name,
     sizeBytes: bytes.length,
     ...(examined && { prepared: true, tickets: labelCodes(examined.prepared.codes) }),
+    ...(examined?.prepared.problem && { unreadable: true }),
     ...(examined?.password && { password: examined.password }),
   };
 }

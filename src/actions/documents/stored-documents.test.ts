@@ -71,9 +71,11 @@ test("a ticket that once took too long is read again when it is opened after a l
   const first = await imported(await boardingPassPdf(), {}, onRender);
   expect((await loadPrepared(first.app, first.attachment)).problem).toBe("Too slow.");
   const app = await restart(first.app);
+  expect(recordOf(app).attachments[0].unreadable).toBe(true);
   await loadPrepared(app, recordOf(app).attachments[0]);
   await vi.waitUntil(() => recordOf(app).attachments[0].tickets, 30_000);
   expect((await loadPrepared(app, recordOf(app).attachments[0])).codes).toHaveLength(1);
+  expect(recordOf(app).attachments[0].unreadable).toBeUndefined();
 });
 
 test("of 200 pages scrolled past, only those that stay in view are rendered, and only once", async () => {

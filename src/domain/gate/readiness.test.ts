@@ -23,3 +23,9 @@ test("a saved copy beside a link, or a ticket held in another app, is enough", (
   const events = [aFlight({ ticketIds: ["link", "pdf"] }), aFlight({ ticketElsewhere: true }), anEvent()];
   expect(gaps({ events })).toEqual([]);
 });
+
+test("a file that cannot be shown is no ticket to travel with", () => {
+  const withBroken = [...attachments, anAttachment({ id: "broken", unreadable: true })];
+  const events = [aFlight({ ticketIds: ["broken"] }), aFlight({ ticketIds: ["broken", "pdf"] })];
+  expect(gaps({ attachments: withBroken, events })).toEqual(["1 ticket cannot be shown"]);
+});

@@ -8,7 +8,7 @@ import { isScannable, ticketsFor } from "../tickets/ticket";
 import type { Instant } from "../time/dates";
 
 /** Where the ticket of a coming event is. */
-export type TicketState = "stored" | "elsewhere" | "link" | "missing";
+export type TicketState = "stored" | "elsewhere" | "unreadable" | "link" | "missing";
 
 export interface Readiness {
   /** The coming journeys, and other coming events that have a ticket, in time order. */
@@ -17,12 +17,13 @@ export interface Readiness {
 }
 
 function ticketState(record: TripRecord, event: TripEvent): TicketState {
-  const kinds = ticketsFor(record, event)
+  const documents = ticketsFor(record, event)
     .filter((ticket) => !ticket.label || isScannable(ticket))
-    .map(({ attachment }) => attachment.kind);
-  if (kinds.some((kind) => kind !== "url")) return "stored";
+    .map(({ attachment }) => attachment);
+  if (documents.some(({ kind, unreadable }) => kind !== "url" && !unreadable)) return "stored";
   if (event.ticketElsewhere) return "elsewhere";
-  return kinds.length > 0 ? "link" : "missing";
+  if (documents.some(({ unreadable }) => unreadable)) return "unreadable";
+  return documents.length > 0 ? "link" : "missing";
 }
 
 export function readinessOf(record: TripRecord, now: Instant): Readiness {
@@ -42,6 +43,7 @@ export function readinessGaps({ tickets, blockedAlerts }: Readiness): string[] {
   const gap = (size: number, one: string, many?: string) => (size > 0 ? [plural(size, one, many)] : []);
   return [
     ...gap(count("missing"), "journey with no ticket", "journeys with no ticket"),
+    ...gap(count("unreadable"), "ticket cannot be shown", "tickets cannot be shown"),
     ...gap(count("link"), "ticket is only a link", "tickets are only links"),
     ...gap(blockedAlerts, "blocked alert"),
   ];

@@ -42,6 +42,8 @@ export const Attachment = type({
   "tickets?": TicketLabel.array(),
   /** Its page images, text and codes exist on this device. Never exported. */
   "prepared?": "boolean",
+  /** Preparing it failed, so this device cannot show it. Never exported. */
+  "unreadable?": "boolean",
   addedAt: InstantText,
 });
 export type Attachment = typeof Attachment.infer;

@@ -15,6 +15,7 @@ import { useApp, useNow, useTrip } from "../shell/app-context";
 
 const STATE_NAMES: Record<TicketState, string> = {
   missing: "No ticket",
+  unreadable: "Its file cannot be shown",
   link: "Only a link",
   elsewhere: "In another app",
   stored: "On this device",
