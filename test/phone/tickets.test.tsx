@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 import { attachDocuments } from "../../src/actions/documents/attach-documents";
 import { routes } from "../../src/domain/routes";
 import { bcbpOf, bytesOf, pkpassOf } from "../support/booking-files";
@@ -7,6 +8,7 @@ import { fakeClock } from "../support/fake-device";
 import { incomingFile } from "../support/fake-exchange";
 import { aFlight, aTrip } from "../support/records";
 import { launchApp, phone, press, screen, see } from "./support/launch-app";
+import { laidOutViews } from "./support/layout";
 import { settle } from "./support/phone";
 
 const drawing = { kind: "vector", width: 8, height: 8, margin: 2, rowHeight: 1, rows: ["f", "9", "9", "f"] };
@@ -90,4 +92,12 @@ it("shows a code, its page, a Wallet pass, a text and a link", async () => {
   await press("Next ticket");
   await press("Open link");
   expect(phone.sent.links).toEqual(["https://example.com/booking"]);
+});
+
+it("gives a PDF's pages the whole stage", async () => {
+  await openTicketFromNextCard();
+  await press("Original");
+  await see("Page 1 of 2");
+  const pages = (await laidOutViews()).findLast(({ type }) => type === "RCTScrollView");
+  expect(pages.height).toBe(StyleSheet.flatten(pages.props.style).height);
 });
