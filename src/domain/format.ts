@@ -26,13 +26,17 @@ export function createFormat({ locale, uses24HourClock }: Conventions) {
   const dayMonth = printer({ day: "numeric", month: "short" });
   const day = printer({ weekday: "short", day: "numeric", month: "short" });
   const numeric = printer({ day: "numeric", month: "numeric", year: "numeric" });
-  const twelveHour = printer({ hour: "numeric", minute: "2-digit", hour12: true });
+  // Not hour12, with which older engines, Hermes among them, may count the hours from 0 to 11.
+  const twelveHour = printer({ hour: "numeric", minute: "2-digit", hourCycle: "h12" });
   const monthSpellings = [printer({ month: "long" }), dayMonth];
 
   function order(): DateHabits["order"] {
-    const sample = numeric("2033-11-22");
-    if (sample.indexOf("33") < sample.indexOf("11")) return "ymd";
-    return sample.indexOf("22") < sample.indexOf("11") ? "dmy" : "mdy";
+    const sample = [...numeric("2033-11-22")];
+    // Each part is found by changing it, since Hermes on iOS keeps to the locale's own digits.
+    const placeOf = (changed: IsoDate) => [...numeric(changed)].findIndex((sign, at) => sign !== sample[at]);
+    const month = placeOf("2033-12-22");
+    if (placeOf("2034-11-22") < month) return "ymd";
+    return placeOf("2033-11-23") < month ? "dmy" : "mdy";
   }
 
   function time(at: string): string | undefined {
