@@ -39,6 +39,8 @@ const config: ExpoConfig = {
     infoPlist: {
       NSCameraUsageDescription: "Photograph a ticket, receipt or passport to keep it on this phone.",
       NSPhotoLibraryUsageDescription: "Choose photos of tickets and documents to keep with your trips.",
+      // Without it, "Save Image" in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: "Save a picture of a ticket or document to your photos.",
       CFBundleDocumentTypes: [
         {
           CFBundleTypeName: "Travel document",

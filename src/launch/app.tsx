@@ -84,7 +84,7 @@ export function App({ launch, loadApp }: AppProps) {
   const isCovered = first !== null && (!relief || isPressed);
   return (
     <View style={ground}>
-      <View style={ground} aria-hidden={isCovered}>
+      <View style={ground} collapsable={false} aria-hidden={isCovered}>
         <RelieveFirstPaint value={relieve}>{content}</RelieveFirstPaint>
       </View>
       {isCovered && (

@@ -19,8 +19,12 @@ class UnlessBroken extends Component<PropsWithChildren> {
 
 /** The top of the home screen, exactly where the app will draw it. */
 export function FirstPaint(card: ComponentProps<typeof NextCardView>) {
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[useIsWide() && styles.pane, { paddingTop: useSafeAreaInsets().top }]}>
+    <View
+      role="main"
+      style={[useIsWide() && styles.pane, { paddingTop: top, marginLeft: left, marginRight: right }]}
+    >
       <HomeHeader />
       <View style={styles.list}>
         <UnlessBroken>

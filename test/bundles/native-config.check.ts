@@ -91,6 +91,7 @@ describe("iOS", () => {
       "NSFaceIDUsageDescription",
       // expo-dev-client adds this one, and a build step that takes it out of releases.
       "NSLocalNetworkUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();

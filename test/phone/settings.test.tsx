@@ -23,3 +23,13 @@ it("keeps a server's address only once the server has answered", async () => {
   await see("trips.example.com");
   expect((await app.stored()).settings.backendUrl).toBe("trips.example.com");
 });
+
+it("says why a release build takes no http:// address", async () => {
+  const app = await launchApp({ path: routes.settings, backend: { canChooseServer: true } });
+  await press(/^Server/);
+  await type("Address", "Http://trips.example.com:8787");
+  const release = jest.replaceProperty(globalThis, "__DEV__", false);
+  await press("Save").finally(release.restore);
+  await see(/Use an https/);
+  expect((await app.stored()).settings.backendUrl).toBeUndefined();
+});

@@ -10,7 +10,8 @@ import { useApp } from "../shell/app-context";
 
 export const useAlertStatus = create<AlertStatus & { keeper?: AlertKeeper }>(() => ({}));
 
-function follow(path: string): void {
+/** Opens what a tap outside the app asked for. */
+export function followTap(path: string): void {
   // That one only asked for the app to be opened.
   if (path === routes.home) return;
   // A menu left open would cover the ticket.
@@ -29,5 +30,5 @@ export function useAlertKeeper(): void {
     });
     return keeper.stop;
   }, [app]);
-  useEffect(() => app.notifications.onOpen(follow), [app]);
+  useEffect(() => app.notifications.onOpen(followTap), [app]);
 }

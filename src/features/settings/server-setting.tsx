@@ -9,6 +9,10 @@ import { askText } from "../../ui/sheets/dialogs";
 import { withProgress } from "../../ui/sheets/progress";
 import { useApp, useLibrary } from "../shell/app-context";
 
+/** Android blocks it in a release build, which would look like a bad connection. */
+const unencrypted = (address: string) =>
+  !__DEV__ && /^\s*http:/i.test(address) && "Use an https:// address. Plain http:// is not encrypted";
+
 export function ServerSetting() {
   const app = useApp();
   const ownUrl = useLibrary(({ settings }) => settings.backendUrl);
@@ -28,7 +32,7 @@ export function ServerSetting() {
         autoCapitalize: "none",
         autoCorrect: false,
       },
-      check: (text) => tooLong(text, MAX_LINE_LENGTH),
+      check: (text) => tooLong(text, MAX_LINE_LENGTH) || unencrypted(text),
     });
     if (typed === undefined) return;
     const backendUrl = filled(typed);

@@ -1,8 +1,7 @@
-import { router } from "expo-router";
 import { useEffect } from "react";
 import { keepRatesReady } from "../../actions/costs/keep-rates-ready";
 import { keepDocumentsPrepared } from "../../actions/documents/keep-prepared";
-import { useAlertKeeper } from "../alerts/use-alert-keeper";
+import { followTap, useAlertKeeper } from "../alerts/use-alert-keeper";
 import { receiveFiles } from "../intake/receive-files";
 import { useApp } from "./app-context";
 
@@ -15,7 +14,7 @@ export function useHousekeeping(): void {
   }, [app]);
   useEffect(() => keepDocumentsPrepared(app), [app]);
   useEffect(() => keepRatesReady(app), [app]);
-  useEffect(() => app.shortcuts?.onOpen((route) => router.push(route)), [app]);
+  useEffect(() => app.shortcuts?.onOpen(followTap), [app]);
   useEffect(() => app.inbox.onFiles((files) => void receiveFiles(app, files)), [app]);
   useAlertKeeper();
 }

@@ -1,7 +1,11 @@
 import MapPinned from "lucide-react-native/icons/map-pinned";
+import { Platform } from "react-native";
 import { EmptyState } from "../../ui/empty-state";
 import { useIsWide } from "../../ui/layout";
 import { TripsScreen } from "./trips-screen";
+
+const HAND_OVER =
+  Platform.OS === "web" ? "drop a booking anywhere on this window" : "share a booking to this app";
 
 /** On a wide window the list already stands in its own pane. */
 export function HomeScreen() {
@@ -10,7 +14,7 @@ export function HomeScreen() {
     <EmptyState
       icon={MapPinned}
       title="Where to next?"
-      message="Open a trip from the list, or drop a booking anywhere on this window."
+      message={`Open a trip from the list, or ${HAND_OVER}.`}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { lazy } from "../../domain/lazy";
 import { CURRENCIES } from "../../domain/money/currencies";
 import { formatMoney } from "../../domain/money/format-money";
@@ -9,6 +10,8 @@ import { type FieldProps, FieldRow } from "./field-frame";
 import { SelectField } from "./select-field";
 import { TextField, type TextFieldProps } from "./text-field";
 
+// iOS's numeric pad has no minus for a refund. Android's has, and the other name would give it letters.
+const AMOUNT_KEYS = Platform.OS === "android" ? "numeric" : "numbers-and-punctuation";
 const COMMON_CURRENCIES = ["EUR", "USD", "GBP", "JPY", "CHF", "CAD", "AUD"];
 
 const searchCurrencies = lazy(() =>
@@ -45,8 +48,7 @@ export function MoneyField({ value, onChange, fixedCurrency, ...field }: MoneyFi
         hint={money?.byLocale ? `Read as ${formatMoney(money, locale)}` : field.hint}
         value={value.text}
         onChange={(text) => onChange({ ...value, text })}
-        // iOS's decimal pad has no minus for a refund, and only one of the two decimal marks.
-        keyboardType="numbers-and-punctuation"
+        keyboardType={AMOUNT_KEYS}
         autoCorrect={false}
       />
       {!fixedCurrency && (

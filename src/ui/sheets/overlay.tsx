@@ -3,6 +3,8 @@ import { BackHandler, Modal, Platform, StyleSheet, View } from "react-native";
 
 interface OverlayProps {
   label: string;
+  /** Out of sight, so Back is not meant for it. */
+  withheld?: boolean;
   onDismiss(): void;
   children: ReactNode;
 }
@@ -17,14 +19,15 @@ function BrowserOverlay({ label, onDismiss, children }: OverlayProps) {
 }
 
 /** Not a Modal: iOS drops a picker or share sheet that is asked for while one is closing. */
-function PhoneOverlay({ label, onDismiss, children }: OverlayProps) {
+function PhoneOverlay({ label, withheld, onDismiss, children }: OverlayProps) {
   useEffect(() => {
+    if (withheld) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       onDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, [withheld, onDismiss]);
   return (
     <View
       role="dialog"

@@ -21,7 +21,7 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
   useEffect(() => drop.set(withTiming(0, { duration: RISE.duration })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   return (
-    <Overlay label={sheet.title} onDismiss={sheet.dismiss}>
+    <Overlay label={sheet.title} withheld={sheet.withheld} onDismiss={sheet.dismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
@@ -59,12 +59,19 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
   );
 }
 
-/** Draws the sheets of `presentSheet` over the app. */
+/** Draws the sheets of `presentSheet` over the app, and keeps the app clear of a notch at its side. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const sheets = useOpenSheets();
+  const { left, right } = useSafeAreaInsets();
   return (
     <>
-      <Column grow aria-hidden={sheets.some(({ withheld }) => !withheld)}>
+      {/* Were it collapsable, each change of aria-hidden would detach the native screens and attach them again. */}
+      <Column
+        grow
+        collapsable={false}
+        style={{ marginLeft: left, marginRight: right }}
+        aria-hidden={sheets.some(({ withheld }) => !withheld)}
+      >
         {children}
       </Column>
       {sheets.map((sheet) => (

@@ -17,6 +17,8 @@ const KEYWORDS = {
   overflow: "OVERFLOW",
   display: "DISPLAY",
 };
+/** What a ScrollView adds by itself, and its mock does not. */
+const SCROLLS = { flexGrow: 1, flexShrink: 1, overflow: "scroll" };
 /** No font is loaded, so every text is one short line. */
 const ANY_TEXT = { width: 60, height: 22 };
 
@@ -45,7 +47,7 @@ export async function laidOutViews() {
   function build({ type, props, children }) {
     const node = yoga.Node.create(config);
     views.push({ type, props, node });
-    applyStyle(yoga, node, props.style);
+    applyStyle(yoga, node, [type === "RCTScrollView" && SCROLLS, props.style]);
     if (type.startsWith("Text")) node.setMeasureFunc(() => ANY_TEXT);
     else for (const child of children ?? []) node.insertChild(build(child), node.getChildCount());
     return node;
