@@ -101,3 +101,21 @@ it("gives a PDF's pages the whole stage", async () => {
   const pages = (await laidOutViews()).findLast(({ type }) => type === "RCTScrollView");
   expect(pages.height).toBe(StyleSheet.flatten(pages.props.style).height);
 });
+
+it.each([
+  [4032, 3024, "none"],
+  [8160, 6120, "resize"],
+])("decodes a photo of %i by %i in full only if Android can draw it", async (width, height, resizeMethod) => {
+  const app = await launchApp({
+    engine: { ...engine, scanImage: async () => ({ size: { width, height }, codes: [] }) },
+    trips: [aTrip({ id: "trip" })],
+    prepare: (app) =>
+      attachDocuments(app, { holderId: "trip" }, [
+        incomingFile("photo.jpg", Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)),
+      ]),
+  });
+  const [photo] = (await app.stored()).trips[0].attachments;
+  await act(async () => router.push(routes.ticket("trip", photo.id)));
+  await press("Zoom in");
+  expect((await screen.findByLabelText("photo.jpg")).props.resizeMethod).toBe(resizeMethod);
+});

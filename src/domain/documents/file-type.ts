@@ -35,7 +35,7 @@ export interface FileType {
   extension: Extension;
 }
 
-const ALLOWED_TYPES = Object.keys(TYPES).join(", ").replace("jpg", "jpg, jpeg");
+export const ALLOWED_TYPES = Object.keys(TYPES).join(", ").replace("jpg", "jpg, jpeg");
 
 const OTHER_SPELLINGS = new Map(
   Object.entries({ jpeg: "jpg", heif: "heic", htm: "html", text: "txt", json: "txt", jsonld: "txt" }),

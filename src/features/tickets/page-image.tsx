@@ -11,11 +11,15 @@ import { useLoaded } from "./use-loaded";
 
 // iOS decodes an image at the size of its view, so the view is laid out larger and scaled down to stay sharp in a zoom.
 const OVERSIZE = 2;
+/** Android ends an app that draws a bitmap of over 100 MB, at four bytes a pixel. */
+const MOST_PIXELS_IN_FULL = 20_000_000;
 
 interface PageImageProps extends Size {
   pages: Pages;
   page: number;
   label: string;
+  /** The pixels of a picture, which is shown from its own file. */
+  original?: Size;
   isTurned: boolean;
 }
 
@@ -24,11 +28,13 @@ export const PageImage = memo(function PageImage({
   pages,
   page,
   label,
+  original,
   width,
   height,
   isTurned,
 }: PageImageProps) {
   const { files } = useApp();
+  const isHuge = original && original.width * original.height > MOST_PIXELS_IN_FULL;
   const { value: uri, error } = useLoaded(
     useCallback(
       async (signal: AbortSignal) => {
@@ -50,7 +56,7 @@ export const PageImage = memo(function PageImage({
           accessible
           aria-label={label}
           accessibilityIgnoresInvertColors
-          resizeMethod="none"
+          resizeMethod={isHuge ? "resize" : "none"}
           fadeDuration={0}
           style={[styles.picture, { width: width * OVERSIZE, height: height * OVERSIZE }]}
         />

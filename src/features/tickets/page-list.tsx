@@ -51,7 +51,8 @@ export function PageList({
     <FlatList
       ref={ref}
       tabIndex={0}
-      style={{ width: stage.width, height: stage.height }}
+      // The zoom view starts one point tall and takes its child's size, so a list that shrank to fit would stay so.
+      style={{ width: stage.width, height: stage.height, flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ paddingBottom: roomBelowLastPage }}
       data={slots}
       getItemLayout={(_, index) => slots[index] ?? { index, offset: 0, length: 0 }}
@@ -70,6 +71,7 @@ export function PageList({
               label={attachment.kind === "pdf" ? `Page ${index + 1}` : attachment.fileName}
               width={width}
               height={height}
+              original={attachment.kind === "image" ? sizes[index] : undefined}
               isTurned={isTurned}
             />
           )}
