@@ -16,6 +16,7 @@ import { browserPickers } from "./adapters/pickers";
 import { withRegionCurrency } from "./adapters/region-currency";
 import { wakeLockScreen } from "./adapters/screen";
 import { browserSharing } from "./adapters/sharing";
+import { browserWayfinding } from "./adapters/wayfinding";
 import { browserLaunch } from "./launch";
 
 export async function openBrowserApp(): Promise<ReactNode> {
@@ -41,6 +42,7 @@ export async function openBrowserApp(): Promise<ReactNode> {
     ui: {
       PickerButton,
       guardTab,
+      wayfinding: browserWayfinding(),
     },
   });
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
+import { SubmitOnEnter } from "./fields/text-field";
 import { Column, Inline } from "./layout";
-import { goBack } from "./navigation";
+import { goBack, useScreenTitle } from "./navigation";
 import { Heading } from "./text";
 import { column, makeStyles, space } from "./theme";
 
@@ -16,15 +17,18 @@ interface PageProps {
   actions?: ReactNode;
   /** The main action. */
   footer?: ReactNode;
+  /** What Enter does in the fields of a short form. */
+  onSubmit?(): unknown;
   /** Off for a page that brings its own list. */
   scroll?: boolean;
   children: ReactNode;
 }
 
 /** A screen with a title bar, clear of the notch, the home bar and the keyboard. */
-export function Page({ title, parent, actions, footer, scroll = true, children }: PageProps) {
+export function Page({ title, parent, actions, footer, onSubmit, scroll = true, children }: PageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useScreenTitle(title);
   const bottom = footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
@@ -40,7 +44,7 @@ export function Page({ title, parent, actions, footer, scroll = true, children }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
         >
-          {children}
+          <SubmitOnEnter value={onSubmit}>{children}</SubmitOnEnter>
         </ScrollView>
       ) : (
         <Column grow style={[column, { paddingBottom: bottom }]}>

@@ -19,6 +19,12 @@ export interface TabGuard {
   release(): void;
 }
 
+/** Names the browser's tab and moves its focus. A phone's own navigation tells where the traveler is. */
+export interface Wayfinding {
+  enterScreen(title: string): void;
+  leaveSheet(): void;
+}
+
 /** What fields and screens need to know of the device. It is read again on every return to the foreground. */
 export interface Surroundings {
   format: Format;
@@ -27,6 +33,7 @@ export interface Surroundings {
   /** A 44-point button that opens the platform's own date or time picker. */
   PickerButton: ComponentType<PickerButtonProps>;
   guardTab?(): TabGuard;
+  wayfinding?: Wayfinding;
 }
 
 export const SurroundingsContext = createContext<Surroundings | undefined>(undefined);

@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { useScaledSize } from "./text-scale";
 import { type ColorName, typeScale, useColors } from "./theme";
 
 export interface TextProps extends NativeTextProps {
@@ -20,12 +21,14 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  const scaledSize = useScaledSize(typeScale[variant], props);
   return (
     <NativeText
       {...props}
       style={[
         styles.base,
         styles[variant],
+        scaledSize,
         { color: colors[color] },
         strong && styles.strong,
         tabular && styles.tabular,

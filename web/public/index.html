@@ -12,9 +12,13 @@
     <link rel="icon" href="/icons/icon-192.png">
     <link rel="apple-touch-icon" href="/icons/icon-192.png">
     <style>
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; overscroll-behavior: none; background: light-dark(#f2f3f5, #0d0e11); }
+      html, body, #root { height: 100%; margin: 0; overscroll-behavior: none; }
+      body { overflow: hidden; background: light-dark(#f2f3f5, #0d0e11); }
       #root { display: flex; }
+      /* Two tones show on any ground, and a ring drawn inwards is never clipped. */
+      :focus-visible { outline: 2px solid light-dark(#15171c, #f3f4f6); outline-offset: -2px; }
+      :focus-visible:not(input, textarea, [tabindex="-1"]) { box-shadow: inset 0 0 0 4px light-dark(#ffffff, #0d0e11); }
+      h1:focus-visible { outline: none; }
       .picker-button { position: relative; display: grid; place-items: center; width: 44px; height: 44px; }
       .picker-button:active { opacity: 0.6; }
       .picker-button input { position: absolute; inset: 0; box-sizing: border-box; width: 100%; height: 100%; opacity: 0; cursor: pointer; }

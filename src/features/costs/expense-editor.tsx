@@ -70,6 +70,7 @@ export function ExpenseEditor({ record, expense }: { record: TripRecord; expense
     <Page
       title={expense ? "Edit expense" : "New expense"}
       parent={parent}
+      onSubmit={submit}
       footer={<Button grow label="Save" busy={editor.isSaving} onPress={submit} />}
     >
       <MoneyField label="Amount" autoFocus={!expense} {...field("money")} />

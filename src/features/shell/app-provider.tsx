@@ -8,7 +8,7 @@ import { type Surroundings, SurroundingsContext } from "../../ui/surroundings";
 import { AppHandle, NowContext } from "./app-context";
 
 /** The parts of the interface that each platform draws or does in its own way. */
-export type PlatformUi = Pick<Surroundings, "PickerButton" | "guardTab">;
+export type PlatformUi = Pick<Surroundings, "PickerButton" | "guardTab" | "wayfinding">;
 
 const readMoment = (app: AppContext) => ({
   ...app.device.region(),

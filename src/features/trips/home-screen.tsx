@@ -2,6 +2,7 @@ import MapPinned from "lucide-react-native/icons/map-pinned";
 import { Platform } from "react-native";
 import { EmptyState } from "../../ui/empty-state";
 import { useIsWide } from "../../ui/layout";
+import { useScreenTitle } from "../../ui/navigation";
 import { TripsScreen } from "./trips-screen";
 
 const HAND_OVER =
@@ -9,6 +10,7 @@ const HAND_OVER =
 
 /** On a wide window the list already stands in its own pane. */
 export function HomeScreen() {
+  useScreenTitle("Trips");
   if (!useIsWide()) return <TripsScreen />;
   return (
     <EmptyState

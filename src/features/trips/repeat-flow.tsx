@@ -8,6 +8,7 @@ import { routes } from "../../domain/routes";
 import { addDays, daysBetween, type IsoDate, isIsoDate } from "../../domain/time/dates";
 import { Button } from "../../ui/button";
 import { DateField } from "../../ui/fields/date-time-fields";
+import { SubmitOnEnter } from "../../ui/fields/text-field";
 import { presentSheet } from "../../ui/sheets/present";
 import { useFormat } from "../../ui/surroundings";
 import { Text } from "../../ui/text";
@@ -19,8 +20,9 @@ function NewStart({ trip, onChoose }: { trip: Trip; onChoose(date: IsoDate): voi
   const range = isIsoDate(date)
     ? format.dateRange(date, addDays(date, daysBetween(trip.startDate, trip.endDate)))
     : undefined;
+  const submit = () => (range ? onChoose(date) : setPressed(true));
   return (
-    <>
+    <SubmitOnEnter value={submit}>
       <Text>The same plan on new dates, without the old tickets, references and costs.</Text>
       <DateField
         label="New start date"
@@ -29,8 +31,8 @@ function NewStart({ trip, onChoose }: { trip: Trip; onChoose(date: IsoDate): voi
         hint={range}
         error={wasPressed && !range ? NOT_A_DATE : undefined}
       />
-      <Button label="Repeat trip" onPress={() => (range ? onChoose(date) : setPressed(true))} />
-    </>
+      <Button label="Repeat trip" onPress={submit} />
+    </SubmitOnEnter>
   );
 }
 

@@ -12,12 +12,14 @@ import type { TripRow } from "../../domain/trips/trip-rows";
 import { IconButton } from "../../ui/button";
 import { type Glyph, Icon } from "../../ui/icon";
 import { Inline } from "../../ui/layout";
+import { openFromList } from "../../ui/navigation";
 import { useFormat } from "../../ui/surroundings";
 import { Tappable } from "../../ui/tappable";
 import { Text } from "../../ui/text";
-import { radius, space, TAP_SIZE } from "../../ui/theme";
+import { makeStyles, radius, space, TAP_SIZE } from "../../ui/theme";
 import { useApp } from "../shell/app-context";
 import { FavoriteStar } from "./favorite-star";
+import { useIsOpenTrip } from "./open-trip";
 import { StatusChip } from "./status-chip";
 import { TripCover } from "./trip-cover";
 import { showTripMenu } from "./trip-menu";
@@ -30,7 +32,7 @@ function DragHandle() {
       testID="drag-handle"
       onStartShouldSetResponder={() => true}
       onResponderGrant={useReorderableDrag()}
-      style={styles.handle}
+      style={useStyles().handle}
     >
       <Icon glyph={GripHorizontal} color="onPicture" />
     </View>
@@ -39,7 +41,9 @@ function DragHandle() {
 
 export const TripCard = memo(function TripCard({ record, aboveId, belowId }: Omit<TripRow, "key">) {
   const app = useApp();
+  const styles = useStyles();
   const { trip } = record;
+  const isOpen = useIsOpenTrip(trip.id);
   const move = (label: string, icon: Glyph, targetId?: string) =>
     targetId !== undefined && { label, icon, run: () => moveTrip(app, trip.id, targetId) };
   const openMenu = () =>
@@ -47,8 +51,10 @@ export const TripCard = memo(function TripCard({ record, aboveId, belowId }: Omi
   return (
     <View style={styles.card}>
       <TripCover record={record} />
+      {isOpen && <View style={styles.openMark} />}
       <Tappable
-        onPress={() => router.navigate(routes.trip(trip.id))}
+        aria-current={isOpen ? "page" : undefined}
+        onPress={() => (isOpen ? router.dismissTo : openFromList)(routes.trip(trip.id))}
         onLongPress={openMenu}
         style={styles.face}
       >
@@ -76,7 +82,7 @@ export const TripCard = memo(function TripCard({ record, aboveId, belowId }: Omi
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   card: {
     marginBottom: space.md,
     borderRadius: radius.card,
@@ -93,6 +99,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     outlineOffset: -3,
   },
+  openMark: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 3,
+    borderColor: colors.ink,
+    borderRadius: radius.card,
+    boxShadow: `inset 0 0 0 2px ${colors.ground}`,
+  },
   destination: { paddingRight: TAP_SIZE },
   corner: { position: "absolute", top: space.sm, right: space.xs },
   handle: {
@@ -106,4 +119,4 @@ const styles = StyleSheet.create({
     // A browser would otherwise scroll the list under the finger.
     ...Platform.select<object>({ web: { touchAction: "none", cursor: "grab" } }),
   },
-});
+}));

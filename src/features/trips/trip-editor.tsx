@@ -45,6 +45,7 @@ export function TripEditor({ record }: { record?: TripRecord }) {
     <Page
       title={record ? "Edit trip" : "New trip"}
       parent={parent}
+      onSubmit={submit}
       footer={<Button grow label="Save" busy={editor.isSaving} onPress={submit} />}
     >
       <MainTripFields editor={editor} />

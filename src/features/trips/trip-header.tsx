@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TripRecord } from "../../domain/records/library";
 import { IconButton } from "../../ui/button";
 import { Column, Inline } from "../../ui/layout";
-import { goBack } from "../../ui/navigation";
+import { goBack, useScreenTitle } from "../../ui/navigation";
 import { useFormat } from "../../ui/surroundings";
 import { Heading, Text } from "../../ui/text";
 import { column, space } from "../../ui/theme";
@@ -24,6 +24,7 @@ const LONG_NAME = 18;
 export function TripHeader({ record }: { record: TripRecord }) {
   const app = useApp();
   const { trip } = record;
+  useScreenTitle(trip.destination);
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.xs }]}>
       {useIsFocused() && <StatusBar style="light" />}

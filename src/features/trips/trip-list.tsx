@@ -11,6 +11,7 @@ import { attempt } from "../../ui/sheets/dialogs";
 import { Heading } from "../../ui/text";
 import { column, space } from "../../ui/theme";
 import { useApp } from "../shell/app-context";
+import { OpenTripProvider } from "./open-trip";
 import { TripCard } from "./trip-card";
 
 const keyOf = (row: ListRow) => row.key;
@@ -45,18 +46,20 @@ export function TripList({ trips, header, empty }: TripListProps) {
   }
 
   return (
-    <ReorderableList
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      onReorder={reorder}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
-      initialNumToRender={7}
-      maxToRenderPerBatch={4}
-      windowSize={5}
-    />
+    <OpenTripProvider>
+      <ReorderableList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        onReorder={reorder}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.content}
+        initialNumToRender={7}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+      />
+    </OpenTripProvider>
   );
 }
 

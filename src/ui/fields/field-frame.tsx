@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Column, Inline } from "../layout";
 import { Text } from "../text";
+import { useFontScale } from "../text-scale";
 import { makeStyles, radius, space, typeScale } from "../theme";
 
 export interface FieldProps<Value> {
@@ -36,7 +37,7 @@ const NARROWEST_FIELD = 150;
 
 /** Fields side by side, which stack on a narrow screen or in large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
+  const flexBasis = NARROWEST_FIELD * useFontScale();
   return (
     <Inline wrap gap="md" align="flex-start">
       {Children.toArray(children)

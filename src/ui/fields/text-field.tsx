@@ -1,12 +1,16 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
-import { TAP_SIZE, useColors } from "../theme";
+import { useScaledSize } from "../text-scale";
+import { TAP_SIZE, typeScale, useColors } from "../theme";
 import { FieldFrame, type FieldProps, useFieldStyles } from "./field-frame";
 
 export interface TextFieldProps extends FieldProps<string>, Omit<TextInputProps, "value" | "onChange"> {
   /** A button at the end of the box. */
   accessory?: ReactNode;
 }
+
+/** Around a short form: what Enter does in its one-line fields. */
+export const SubmitOnEnter = createContext<(() => unknown) | undefined>(undefined);
 
 export function TextField({
   label,
@@ -19,6 +23,8 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const field = useFieldStyles();
+  const scaledSize = useScaledSize({ fontSize: typeScale.body.fontSize }, input);
+  const submit = use(SubmitOnEnter);
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <View style={styles.holder}>
@@ -28,12 +34,15 @@ export function TextField({
           accessibilityHint={error}
           placeholderTextColor={useColors().muted}
           autoComplete="off"
+          {...(submit &&
+            !input.multiline && { onSubmitEditing: () => submit(), enterKeyHint: "go", blurOnSubmit: false })}
           {...input}
           ref={focusRef}
           onChangeText={onChange}
           style={[
             field.box,
             field.text,
+            scaledSize,
             input.multiline && styles.multiline,
             Boolean(accessory) && styles.beforeAccessory,
             Boolean(error) && field.wrong,

@@ -51,7 +51,9 @@ export function useEditor<Form extends FieldValues>(schema: Schema<Form>, initia
       onChange: (value) => change({ [name]: value }),
       focusRef: (target) => void focusTargets.set(name, target),
     }),
-    submit: (save) =>
+    // Enter can be pressed again while the first save runs.
+    submit: async (save) =>
+      form.formState.isSubmitting ||
       form.handleSubmit(
         (valid) => attempt(() => save(valid)),
         (problems) => [...focusTargets].find(([name, target]) => target && name in problems)?.[1]?.focus(),

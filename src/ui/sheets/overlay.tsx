@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, Modal, Platform, StyleSheet, View } from "react-native";
+import { useSurroundings } from "../surroundings";
 
 interface OverlayProps {
   label: string;
@@ -11,6 +12,9 @@ interface OverlayProps {
 
 /** Modal brings the focus trap and the Escape key. */
 function BrowserOverlay({ label, onDismiss, children }: OverlayProps) {
+  const { wayfinding } = useSurroundings();
+  // Modal forgets its opener when a field inside takes the focus, or one sheet leads to the next.
+  useEffect(() => wayfinding?.leaveSheet, [wayfinding]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onDismiss}>
       {children}

@@ -35,3 +35,8 @@ export function presentSheet<Result>(
     useOpenSheets.setState((sheets) => [...sheets, sheet], true);
   });
 }
+
+/** Closes the sheets that hold no typed text or running work. */
+export function dismissLooseSheets(): void {
+  for (const sheet of useOpenSheets.getState()) if (!sheet.sticky) sheet.dismiss();
+}
