@@ -3,17 +3,13 @@ import { removeAttachment } from "../../domain/documents/attachments";
 import type { Attachment } from "../../domain/records/attachment";
 import type { Expense } from "../../domain/records/expense";
 import { freshRecord } from "../../domain/records/fresh-record";
-import { type Library, requireTrip, type TripRecord } from "../../domain/records/library";
+import { requireTrip, type TripRecord } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
 import { isoInstant } from "../../domain/time/dates";
 import type { IncomingFile } from "../../ports/pickers";
 import type { Needs } from "../app-context";
-import {
-  type Attacher,
-  type AttachOptions,
-  refuseUnsaved,
-  stageAttachment,
-} from "../documents/stage-attachment";
+import { commitWithFile } from "../commit-with-file";
+import type { Attacher, AttachOptions } from "../documents/stage-attachment";
 
 /** A new receipt, or "none" to remove the old one. */
 export type ReceiptChange = IncomingFile | "none";
@@ -39,24 +35,18 @@ function replaceReceipt(record: TripRecord, expense: Expense, receipt?: Attachme
   if (oldId && !isInUse(record, oldId)) removeAttachment(record, oldId);
 }
 
-/** The expense and its receipt are saved together or not at all. */
 function commitWithReceipt(
   app: Attacher,
   tripId: string,
   { receipt, ...options }: SaveOptions,
   edit: (record: TripRecord) => Expense,
 ): Promise<void> {
-  const recipe = (attachment?: Attachment) => (library: Library) => {
+  const file = receipt === "none" ? undefined : receipt;
+  return commitWithFile(app, tripId, { ...options, file }, (library, attachment) => {
     const record = requireTrip(library, tripId);
     const expense = edit(record);
     if (receipt) replaceReceipt(record, expense, attachment);
-  };
-  if (!receipt || receipt === "none") return app.store.commit(recipe());
-  return app.store
-    .stage(async (staging) =>
-      staging.commit(recipe(await stageAttachment(app, staging, tripId, receipt, options))),
-    )
-    .catch(refuseUnsaved);
+  });
 }
 
 export const createExpense = (

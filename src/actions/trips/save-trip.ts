@@ -5,7 +5,8 @@ import { emptyTripRecord, type Library, requireTrip, type TripRecord } from "../
 import { isoInstant } from "../../domain/time/dates";
 import type { TripDetails } from "../../domain/trips/trip-form";
 import { bytesSource } from "../../ports/file-store";
-import { type Attacher, refuseUnsaved, stageAttachment } from "../documents/stage-attachment";
+import { commitWithFile } from "../commit-with-file";
+import type { Attacher } from "../documents/stage-attachment";
 
 /** A JPEG for a new cover, or "none" to remove the old one. */
 export type CoverChange = Uint8Array | "none";
@@ -24,15 +25,11 @@ function commitWithCover(
   cover: CoverChange | undefined,
   recipe: (library: Library) => void,
 ): Promise<void> {
-  const withCover = (attachment?: Attachment) => (library: Library) => {
+  const file = cover && cover !== "none" ? { name: "Cover.jpg", ...bytesSource(cover) } : undefined;
+  return commitWithFile(app, tripId, { file }, (library, attachment) => {
     recipe(library);
     if (cover) replaceCover(requireTrip(library, tripId), attachment);
-  };
-  if (!cover || cover === "none") return app.store.commit(withCover());
-  const file = { name: "Cover.jpg", ...bytesSource(cover) };
-  return app.store
-    .stage(async (staging) => staging.commit(withCover(await stageAttachment(app, staging, tripId, file))))
-    .catch(refuseUnsaved);
+  });
 }
 
 /** Resolves to the id of the new trip, which goes to the top of the list. */

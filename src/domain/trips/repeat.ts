@@ -1,6 +1,7 @@
 import { restoreAlerts } from "../alerts/recompute";
 import { durationMs, endOf, startInstant, startOf } from "../events/span";
 import { newId } from "../ids";
+import { pick } from "../pick";
 import type { TripEvent } from "../records/event";
 import { freshRecord } from "../records/fresh-record";
 import { emptyTripRecord, type TripRecord } from "../records/library";
@@ -15,6 +16,23 @@ import {
 } from "../time/dates";
 import { instantOf, stampAt } from "../time/zones";
 
+/** What is kept is listed, so that nothing of the old booking can slip through. */
+const KEPT_FIELDS = [
+  "type",
+  "kind",
+  "title",
+  "startTimeZone",
+  "endTimeZone",
+  "origin",
+  "destination",
+  "number",
+  "terminal",
+  "locationText",
+  "address",
+  "airportIdent",
+  "notes",
+] as const;
+
 /** The same wall time, whatever the season does to the offset. */
 function later({ at, zone }: ZonedTime, days: number): string {
   const [date, time] = [addDays(dateOf(at), days), timeOf(at)];
@@ -22,40 +40,9 @@ function later({ at, zone }: ZonedTime, days: number): string {
 }
 
 function repeatedEvent(old: TripEvent, tripId: string, days: number, now: Instant): TripEvent {
-  // What is kept is listed, so that nothing of the old booking can slip through.
-  const {
-    type,
-    kind,
-    title,
-    startTimeZone,
-    endTimeZone,
-    origin,
-    destination,
-    number,
-    terminal,
-    locationText,
-    address,
-    airportIdent,
-    notes,
-  } = old;
-  const plan = {
-    type,
-    kind,
-    title,
-    startTimeZone,
-    endTimeZone,
-    origin,
-    destination,
-    number,
-    terminal,
-    locationText,
-    address,
-    airportIdent,
-    notes,
-  };
   const end = endOf(old);
   const event = {
-    ...plan,
+    ...pick(old, KEPT_FIELDS),
     ...freshRecord(now),
     tripId,
     ticketIds: [],
