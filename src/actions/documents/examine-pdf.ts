@@ -2,6 +2,7 @@ import { Refusal } from "../../domain/refusal";
 import { stopIfCancelled, type Task } from "../../domain/task";
 import { type DocumentEngine, EngineUnavailable, type PdfDocument } from "../../ports/document-engine";
 import { pageText } from "../../readers/text/page-text";
+import { readText } from "../../readers/text/read-text";
 import { type Examination, type ExamineOptions, LockedPdf } from "./examination";
 import type { PlacedCode } from "./label-codes";
 
@@ -30,10 +31,12 @@ async function examinePages(pdf: PdfDocument, task: Task) {
     stopIfCancelled(task);
     try {
       if (page < FIRST_PAGES_RENDERED) pageImages.set(page, await pdf.render(page));
-      texts.push(pageText(await pdf.text(page)));
+      const text = pageText(await pdf.text(page));
+      texts.push(text);
       const isSearched = page <= (codes.at(-1)?.at ?? -1) + MAX_PAGES_WITHOUT_CODE;
       const found = isSearched ? await pdf.codes(page) : [];
-      codes.push(...found.map((code) => ({ ...code, at: page })));
+      for (const code of found)
+        codes.push({ ...code, at: page, readBeside: (today) => readText(text, { today }) });
       if (found.length > 0 && !pageImages.has(page) && pageImages.size < MAX_PAGES_RENDERED) {
         pageImages.set(page, await pdf.render(page));
       }

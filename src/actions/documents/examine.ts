@@ -4,15 +4,18 @@ import type { Prepared } from "../../domain/documents/prepared";
 import type { AttachmentKind } from "../../domain/records/attachment";
 import { Refusal, reasonOf } from "../../domain/refusal";
 import { Cancelled } from "../../domain/task";
+import type { IsoDate } from "../../domain/time/dates";
 import { EngineUnavailable } from "../../ports/document-engine";
 import { visibleText } from "../../readers/visible-text";
 import { openWalletPasses } from "../../readers/wallet-pass/open-wallet-passes";
+import { passFindings } from "../../readers/wallet-pass/pass-findings";
 import type { Needs } from "../app-context";
+import { deviceToday } from "../device-time";
 import type { Examination, ExamineOptions } from "./examination";
 import { examinePdf } from "./examine-pdf";
 import { orderCodes, type PlacedCode } from "./label-codes";
 
-type Examiner = Needs<"engine" | "device" | "files">;
+type Examiner = Needs<"engine" | "device" | "clock" | "files">;
 
 /** Large enough to be a trip's cover. */
 const PICTURE_THUMBNAIL_SIDE = 1024;
@@ -29,11 +32,13 @@ async function examinePicture({ engine }: Examiner, bytes: Uint8Array): Promise<
 async function examinePasses({ engine, device }: Examiner, bytes: Uint8Array): Promise<Examination> {
   const opened = await openWalletPasses(bytes, device.region().locale);
   const codes: PlacedCode[] = [];
-  for (const [at, { barcode, otherBarcodes }] of opened.entries()) {
+  for (const [at, pass] of opened.entries()) {
+    const { barcode, otherBarcodes } = pass;
+    const readBeside = async (today: IsoDate) => passFindings(pass, today);
     // Any scanner for one two-dimensional format reads the others, but some read only linear codes.
     const linear = otherBarcodes.find(({ format }) => format === "code128");
     for (const code of [barcode, linear])
-      if (code) codes.push({ ...code, at, drawing: await engine.drawCode(code) });
+      if (code) codes.push({ ...code, at, readBeside, drawing: await engine.drawCode(code) });
   }
   const passes = opened.map(({ pass }) => pass);
   const lines = passes.flatMap(({ organization, description, fields }) => [
@@ -96,7 +101,7 @@ export async function examine(
     return { problem: problemOf(error) };
   });
   const { pages = [], passes = [], problem, text, thumbnail, pageImages = [], password } = found;
-  const prepared = { pages, codes: orderCodes(found.codes ?? []), passes, problem };
+  const prepared = { pages, codes: await orderCodes(found.codes ?? [], deviceToday(app)), passes, problem };
   return {
     prepared,
     password,

@@ -10,7 +10,7 @@ import { examine } from "./examine";
 import { labelCodes } from "./label-codes";
 import { readPrepared } from "./read-prepared";
 
-export type Preparer = Needs<"store" | "files" | "engine" | "device" | "coordinator">;
+export type Preparer = Needs<"store" | "files" | "engine" | "device" | "clock" | "coordinator">;
 
 /** An import can put another file under the same id, so the path is compared too. */
 function stillStored(library: Library, attachment: Attachment): Attachment | undefined {

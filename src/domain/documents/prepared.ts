@@ -1,3 +1,4 @@
+import type { TicketLabel } from "../records/attachment";
 import type { CodeDrawing, CodeFormat } from "../tickets/barcode";
 import type { WalletPass } from "../tickets/wallet-pass";
 
@@ -14,6 +15,8 @@ export interface PreparedCode {
   drawing: CodeDrawing;
   /** Index of the page, or of the pass, that carries it. */
   at: number;
+  /** What that page or pass tells of it, where there are other codes to tell it from. */
+  beside?: Pick<TicketLabel, "traveler" | "seat" | "covers">;
 }
 
 /** What is worked out once, when a file is attached, so that showing it runs no reader. */

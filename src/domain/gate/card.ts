@@ -1,3 +1,4 @@
+import { pick } from "../pick";
 import type { TripRecord } from "../records/library";
 import { routes } from "../routes";
 import { isScannable, type Ticket, ticketsFor } from "../tickets/ticket";
@@ -12,15 +13,17 @@ interface EventCard {
   scanned?: Ticket;
 }
 
-export function cardOf({ record, event, start }: Claim): EventCard {
+export function cardOf({ record, event, start, role }: Claim): EventCard {
   const tickets = ticketsFor(record, event);
   const scannable = tickets.filter(isScannable);
-  const ticketId = tickets[0]?.attachment.id ?? event.ticketIds[0];
+  // On the way to a hotel, its address for the driver matters more than its confirmation.
+  const opensEvent = role === "stay" && scannable.length === 0;
+  const ticketId = opensEvent ? undefined : (tickets[0]?.attachment.id ?? event.ticketIds[0]);
   const tripId = record.trip.id;
   return {
     scanned: scannable[0],
     card: {
-      event: Object.fromEntries(CARD_FIELDS.map((name) => [name, event[name]])) as GateCard["event"],
+      event: pick(event, CARD_FIELDS),
       start,
       route: ticketId ? routes.ticket(tripId, ticketId, event.id) : routes.event(tripId, event.id),
       hasTicket: ticketId !== undefined,

@@ -8,6 +8,12 @@ import { endOfDay } from "../time/zones";
 /** How long after its start a departure may still be waiting, and an event with no end may still admit. */
 export const DELAY_ALLOWANCE_MS = 3 * HOUR_MS;
 
+/** A ride's ticket is still asked for after its scheduled arrival: on a late train, and at the exit barrier. */
+const ALIGHTING_MS = HOUR_MS / 2;
+
+export const alightingMs = ({ event, hasTicket }: Pick<Claim, "event" | "hasTicket">): number =>
+  hasTicket && isJourney(event) && event.type !== "flight" ? ALIGHTING_MS : 0;
+
 /** An event's claim to the Next card. */
 export interface Claim {
   record: TripRecord;
@@ -54,6 +60,6 @@ export function claimOf(record: TripRecord, event: TripEvent): Claim {
     return { ...claim, role: "stay", done, until: Math.max(end, start + DELAY_ALLOWANCE_MS) };
   }
   const done = end > start ? end : undefined;
-  const until = done && !isDeparture ? done : Math.max(end, start + DELAY_ALLOWANCE_MS);
+  const until = done && !isDeparture ? done : Math.max(end + alightingMs(claim), start + DELAY_ALLOWANCE_MS);
   return { ...claim, role: isDeparture ? "departure" : "appointment", done, until };
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, type Instant } from "../time/dates";
-import type { Claim } from "./claim";
+import { alightingMs, type Claim } from "./claim";
 import { CODE_LEAD_MS } from "./glance";
 
 /** This long before its start, the traveler may be on the way to an event. */
@@ -25,8 +25,10 @@ function fromDeparture(departure: Claim, next: Claim): Instant {
   const { done, hasTicket, isTimed } = departure;
   if (next.role === "appointment" && hasTicket && !next.hasTicket) return NEVER;
   if (!isTimed) return next.isTimed ? approach(next) : NEVER;
-  if (!next.isTimed || (done && done <= next.start)) return Math.max(done ?? NEVER, due(next));
-  return halfway(departure, next);
+  if (next.isTimed && !(done && done <= next.start)) return halfway(departure, next);
+  if (!done) return NEVER;
+  const alighted = Math.min(done + alightingMs(departure), approach(next));
+  return Math.max(done, alighted, due(next));
 }
 
 function fromAppointment(appointment: Claim, next: Claim): Instant {

@@ -49,6 +49,16 @@ describe("the Next card", () => {
       "10 09:05": "Second",
     }));
 
+  test("keeps a train's ticket for the exit barrier, unless a connection waits", () =>
+    expectCards(
+      [
+        train("Out", "10 08:00", "10 09:00"),
+        train("On", "10 09:20", "10 10:00"),
+        train("Back", "10 18:00", "10 22:00"),
+      ],
+      { "10 09:00": "On", "10 10:29": "On", "10 10:30": "Back", "10 22:29": "Back", "10 22:30": undefined },
+    ));
+
   test("goes to a connection halfway when the landing is not known", () =>
     expectCards([train("First", "10 08:00"), train("Second", "10 09:00")], {
       "10 08:29": "First",

@@ -22,6 +22,10 @@ export const TicketLabel = type({
   "traveler?": Line,
   "seat?": Line,
   "legs?": type({ "from?": Line, "to?": Line, "number?": Line, "seat?": Line }).array(),
+  /** The rides or admissions that its own page or pass tells of, in a document with several codes. */
+  "covers?": type({ start: Line, "from?": Line, "to?": Line, "number?": Line }).array(),
+  /** It holds a web address with no serial number. */
+  "mayBeAdvert?": "boolean",
 });
 export type TicketLabel = typeof TicketLabel.infer;
 

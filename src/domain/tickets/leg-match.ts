@@ -24,7 +24,7 @@ function marksOf(event: TripEvent): string[][] {
 }
 
 /** Counts how many of the leg's origin, destination and number an event shares. A codeshare has another number. */
-function agreementWith({ from, to, number }: Leg): (event: TripEvent) => number {
+export function agreementWith({ from, to, number }: Leg): (event: TripEvent) => number {
   const legMarks = [plain(from), plain(to), plainNumber(number)];
   return (event) => legMarks.filter((mark, at) => mark && marksOf(event)[at]?.includes(mark)).length;
 }

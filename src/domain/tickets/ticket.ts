@@ -1,6 +1,8 @@
+import { isStay } from "../events/category";
 import type { Attachment, TicketLabel } from "../records/attachment";
 import type { TripEvent } from "../records/event";
 import type { TripRecord } from "../records/library";
+import { coveringFirst } from "./coverage";
 import { type Leg, legFor } from "./leg-match";
 
 export interface Bearer {
@@ -34,18 +36,23 @@ export function ticketsIn(attachment: Attachment): Ticket[] {
 /** A label's own seat is that of its first leg. */
 export const isLaterLeg = ({ label, leg }: Ticket): boolean => leg !== undefined && leg !== label?.legs?.[0];
 
-/** A code that names no journey beside codes that do, such as an advert's on a boarding pass. */
-const isSideCode = ({ attachment, label }: Ticket): boolean =>
-  !label?.legs?.length && Boolean(attachment.tickets?.[0]?.legs?.length);
+/** An advert's code, or one that names no journey beside codes that do. A show's only code may be a short link. */
+function isSideCode({ attachment, label, event }: Ticket): boolean {
+  const [main] = attachment.tickets ?? [];
+  if (label?.mayBeAdvert)
+    return !main?.mayBeAdvert || Boolean(event && (event.type === "flight" || isStay(event)));
+  return !label?.legs?.length && Boolean(main?.legs?.length);
+}
 
 /** Its code is what a gate would scan. */
 export const isScannable = (ticket: Ticket): boolean => ticket.label !== undefined && !isSideCode(ticket);
 
-const RANK = { namesThisLeg: 0, scannable: 1, storedFile: 2, link: 3, sideCode: 4 };
+const RANK = { namesThisLeg: 0, scannable: 1, mayBeAdvert: 2, storedFile: 3, link: 4, sideCode: 5 };
 
 function rankOf(ticket: Ticket): number {
   if (ticket.leg) return RANK.namesThisLeg;
-  if (ticket.label) return isScannable(ticket) ? RANK.scannable : RANK.sideCode;
+  if (isScannable(ticket)) return ticket.label?.mayBeAdvert ? RANK.mayBeAdvert : RANK.scannable;
+  if (ticket.label) return RANK.sideCode;
   return ticket.attachment.kind === "url" ? RANK.link : RANK.storedFile;
 }
 
@@ -53,7 +60,7 @@ function rankOf(ticket: Ticket): number {
 export function ticketsFor({ events, attachments }: TripContents, event: TripEvent): Ticket[] {
   const matches = event.ticketIds
     .flatMap((ticketId) => attachments.find(({ id }) => id === ticketId) ?? [])
-    .flatMap(ticketsIn)
+    .flatMap((attachment) => coveringFirst(ticketsIn(attachment), event, events))
     .map((ticket) => ({ ticket, leg: legFor(ticket.label?.legs ?? [], event, events) }));
   // A boarding pass is for its own flights alone. A rail ticket may cover legs that it does not name.
   const isExact = event.type === "flight" || matches.some(({ leg }) => typeof leg === "object");
