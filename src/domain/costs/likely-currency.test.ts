@@ -27,3 +27,8 @@ it.each([
 ])("starts from the last expense, or else the country: %#", (fields, currency) => {
   expect(likelyCurrency(aTrip(fields), "2027-01-07")).toBe(currency);
 });
+
+it("leaves the last expense's currency behind with its country", () => {
+  const record = { ...tour, expenses: [anExpense({ currency: "USD", date: "2027-05-11" })] };
+  expect(["2027-05-12", "2027-05-13"].map((today) => likelyCurrency(record, today))).toEqual(["USD", "KRW"]);
+});

@@ -22,7 +22,11 @@ export function localCurrency(record: TripRecord, today: IsoDate): string | unde
   return undefined;
 }
 
-/** What the next expense is likely to be in: as the one entered last, or else the country's. */
+/** What the next expense is likely to be in: as the one entered last, until the trip moves on to another currency. */
 export function likelyCurrency(record: TripRecord, today: IsoDate): string | undefined {
-  return record.expenses.at(-1)?.currency ?? localCurrency(record, today);
+  const [last, local] = [record.expenses.at(-1), localCurrency(record, today)];
+  if (!last) return local;
+  const hasMovedOn =
+    tripStatus(record.trip, today) === "Ongoing" && local !== localCurrency(record, last.date);
+  return hasMovedOn ? local : last.currency;
 }
