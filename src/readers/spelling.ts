@@ -62,7 +62,8 @@ export function moneyOf(price = "", currency = ""): Money | undefined {
 export function seatInHall(seat?: string, row?: string, section?: string): string | undefined {
   if (!row && !section) return seat;
   if (row && seat && /^\d*[A-Z]$/.test(seat)) return /\d/.test(seat) ? seat : `${row}${seat}`;
-  return [section, row && `row ${row}`, seat && `seat ${seat}`]
+  const block = section?.replace(/^([A-Z]{0,2}\d+[A-Z]?|[A-Z]{1,2})$/, "Block $1");
+  return [block, row && `row ${row}`, seat && `seat ${seat}`]
     .filter(Boolean)
     .join(", ")
     .replace(/^row/, "Row");

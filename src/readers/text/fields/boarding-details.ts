@@ -1,5 +1,5 @@
 import { addDays, dateOf, hasTime, MINUTE_MS, wallMs } from "../../../domain/time/dates";
-import { withoutLeadingZeros } from "../../spelling";
+import { seatInCoach, seatInHall, withoutLeadingZeros } from "../../spelling";
 import { type Draft, wallTime } from "../draft";
 import { inSameColumn, type Line, positionOf, type Token } from "../page";
 import type { Meaning } from "../vocabulary/language";
@@ -15,6 +15,7 @@ const PLATFORM = valuePattern("\\d{1,3}(?: ?[A-G]-[A-G]|[A-Za-z])?|[A-Z]");
 
 const SEAT = valuePattern("[A-Z]?\\d{1,3}[A-L]?");
 const COACH_OR_ROW = valuePattern("\\d{1,3}|[A-Z]{1,2}");
+const BLOCK = valuePattern("[A-Z]{0,2}\\d{1,3}[A-Z]?|[A-Z][A-Za-z]{0,11}");
 const MAX_BOARDING_MINUTES = 180;
 
 /** It belongs with the leg's origin or departure, and not with its destination or arrival. */
@@ -55,8 +56,9 @@ export function boardingDetails(draft: Draft, section: Line[], lines: Line[]): P
   }
   const seat = fields("seat", SEAT)[0]?.value;
   const group = fields(type === "event" ? "row" : "coach", COACH_OR_ROW)[0]?.value;
+  const inHall = () => seat && seatInHall(seat, group, fields("block", BLOCK)[0]?.value);
   return {
     gate: atDeparture("platform", PLATFORM),
-    seat: seat && group ? `${type === "event" ? "Row" : "Coach"} ${group}, seat ${seat}` : seat,
+    seat: type === "event" ? inHall() : seatInCoach(seat, group),
   };
 }

@@ -83,7 +83,7 @@ const PAPERWORK: Meaning[] = [
   "time",
 ];
 
-function capitalisedRuns(line: Line): Word[][] {
+function capitalisedRuns(line: Line, kind: Meaning): Word[][] {
   return line.cells.flatMap(({ words }) => {
     const runs: Word[][] = [[]];
     words.forEach((word, index) => {
@@ -98,7 +98,14 @@ function capitalisedRuns(line: Line): Word[][] {
         isFree &&
         (isCapitalised(word.text) || isJoining || (index === 0 && means(labelOn(line, word), "hotel"))) &&
         !means(labelOn(line, word), ...PAPERWORK);
-      const isSetOff = /[,:!?(【】]| - |\. /.test(line.text.slice(words[index - 1]?.end, word.start));
+      const gap = line.text.slice(words[index - 1]?.end, word.start);
+      // An act and its show make one title. A lone word before a colon is more likely a label.
+      const followsAct =
+        kind === "event" &&
+        run.length === index &&
+        !run.slice(-1).some((last) => labelOn(line, last)) &&
+        (gap === " - " || (gap === ": " && index > 1));
+      const isSetOff = !followsAct && /[,:!?(【】]| - |\. /.test(gap);
       if (belongs && !isSetOff) run.push(word);
       else runs.push(belongs ? [word] : []);
     });
@@ -135,7 +142,7 @@ function titleOf(words: Word[], line: Line, lines: Line[], kind: Meaning) {
 /** The name of the hotel, restaurant or show: by its label, or else the title that the text makes most of. */
 export function titleNear(near: Line[], lines: Line[], kind: Meaning): string | undefined {
   const titles = near.flatMap((line) =>
-    capitalisedRuns(line).flatMap((words) => titleOf(words, line, lines, kind)),
+    capitalisedRuns(line, kind).flatMap((words) => titleOf(words, line, lines, kind)),
   );
   const byText = groupBy(titles, ({ text }) => keyOf(text));
   const best = cheapest(titles, ({ text, line, points }) => {

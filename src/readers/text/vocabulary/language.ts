@@ -32,6 +32,7 @@ type Field =
   | "arrivalTerminal"
   | "seat"
   | "coach"
+  | "block"
   | "row"
   /** The airline's own reference, where an agency prints its own too. */
   | "carrierReference"

@@ -42,6 +42,7 @@ export const dutch: Language = {
     platform: "spoor, perron",
     seat: "stoel, zitplaats, plaats",
     coach: "rijtuig",
+    block: "vak",
     row: "rij",
     reference:
       "boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer, reserveringscode, bevestigingsnummer",

@@ -54,6 +54,7 @@ export const english: Language = {
     arrivalTerminal: "arrival terminal",
     seat: "seat, seats",
     coach: "coach, carriage, car",
+    block: "block, section, sector",
     row: "row",
     carrierReference:
       "airline reference, airline booking reference, airline booking ref, airline confirmation, airline record locator, airline locator, airline pnr, airline ref, airline reservation code, airline booking code, flight booking ref, check-in reference, check-in code",
@@ -79,7 +80,7 @@ export const english: Language = {
     until: "until, before, no later than",
     booking: "booking, booked, reservation, reserved, confirmation, confirmed, order",
     station:
-      "station, central, airport, international, intl, parkway, street, st, cross, port, harbour, harbor, pier, coach station, bus station, bus terminal, bus stop, ferry terminal",
+      "station, central, airport, international, intl, parkway, street, st, cross, port, harbour, harbor, pier, coach station, bus station, bus terminal, bus stop, ferry terminal, hl.n., sbb",
     honorific: "mr, mrs, ms, miss, mstr, dr",
     clock: "at, hrs, o'clock",
     filler:

@@ -42,6 +42,7 @@ export const french: Language = {
     platform: "voie, quai",
     seat: "place, places, siège",
     coach: "voiture",
+    block: "bloc, secteur",
     row: "rang",
     reference:
       "référence de réservation, numéro de réservation, code de réservation, n° de réservation, numéro de confirmation, référence de dossier, référence dossier, dossier voyage, dossier, référence de votre réservation",

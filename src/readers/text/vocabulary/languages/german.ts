@@ -46,6 +46,7 @@ export const german: Language = {
     platform: "gleis, gl, bahnsteig",
     seat: "sitzplatz, sitzplätze, platz, plätze, sitz, pl",
     coach: "wagen, wg",
+    block: "sektor",
     row: "reihe",
     carrierReference: "airline-buchungscode, buchungscode der fluggesellschaft, airline-buchungsnummer",
     reference:

@@ -44,6 +44,7 @@ export const italian: Language = {
     platform: "binario",
     seat: "posto, posti",
     coach: "carrozza",
+    block: "settore",
     row: "fila",
     reference:
       "codice di prenotazione, codice prenotazione, numero di prenotazione, numero prenotazione, numero di conferma, codice biglietto",

@@ -42,6 +42,7 @@ export const portuguese: Language = {
     platform: "plataforma, linha",
     seat: "assento, lugar, poltrona",
     coach: "carruagem",
+    block: "setor",
     row: "fila",
     carrierReference: "número de reserva da transportadora",
     reference:

@@ -45,6 +45,7 @@ export const swedish: Language = {
     arrivalTerminal: "ankomstterminal",
     seat: "plats, sittplats, säte",
     coach: "vagn",
+    block: "sektion",
     row: "rad",
     carrierReference: "flygbolagets bokningsreferens, flygbolagets bokningsnummer",
     reference: "bokningsreferens, bokningsnummer, bokningsnr, bokningskod, bekräftelsenummer",
