@@ -16,3 +16,7 @@ export const boardingFacts = (
     { label: gateName(categoryOf(event)), value: event.gate ?? "" },
     { label: "Seat", value: event.seat ?? "" },
   ].filter(({ value }) => value);
+
+/** "Seat 14A", but "Coach 7, seat 44". */
+export const factInWords = ({ label, value }: Fact): string =>
+  value.toLowerCase().includes(label.toLowerCase()) ? value : `${label} ${value}`;

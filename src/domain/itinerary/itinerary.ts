@@ -2,11 +2,12 @@ import { categoryOf, defaultTitle, isJourney, isStay } from "../events/category"
 import { endOf, startOf } from "../events/span";
 import { timeline } from "../events/timeline";
 import { END_NAMES } from "../events/wording";
+import { zoneLabel } from "../events/zone-label";
 import type { Format } from "../format";
 import type { Place, TripEvent } from "../records/event";
 import type { TripRecord } from "../records/library";
 import { dateOf, hasTime, type ZonedTime } from "../time/dates";
-import { showSameTime, zoneCity } from "../time/zones";
+import { showSameTime } from "../time/zones";
 
 export interface ItineraryEntry {
   event: TripEvent;
@@ -28,13 +29,15 @@ export function itineraryOf({ trip, events }: TripRecord, format: Format): Itine
     const names = END_NAMES[categoryOf(event)];
     const [start, end] = [startOf(event), endOf(event)];
     const own = (isStayEnd && end) || start;
-    const zoneOf = (time: ZonedTime) =>
-      hasTime(time.at) && !showSameTime(time, trip.homeTimeZone) && `${zoneCity(time.zone)} time`;
+    const zoneOf = (time: ZonedTime, origin?: Place) =>
+      hasTime(time.at) &&
+      !showSameTime(time, trip.homeTimeZone) &&
+      zoneLabel(time.zone, origin ? { origin } : event);
     function line(name: string, time?: ZonedTime, place?: Place) {
       const when =
         time && (dateOf(time.at) === dateOf(own.at) ? format.time(time.at) : format.dayAndTime(time.at));
       const where = place?.code && place.code !== place.name ? `${place.name} (${place.code})` : place?.name;
-      const words = [where, [when, time && zoneOf(time)].filter(Boolean).join(" ")]
+      const words = [where, [when, time && zoneOf(time, place)].filter(Boolean).join(" ")]
         .filter(Boolean)
         .join(", ");
       return words && `${name}: ${words}`;

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { createFormat } from "../format";
 import { addDays, isClockTime, isIsoDate, twoDigits } from "./dates";
-import { parseTypedDate, parseTypedTime } from "./typed";
+import { parseComingDate, parseTypedDate, parseTypedTime } from "./typed";
 
 const formatFor = (locale) => createFormat({ locale, uses24HourClock: false });
 const read = (text, locale = "en-GB") => parseTypedDate(text, formatFor(locale).dateHabits(), "2027-01-07");
@@ -79,4 +79,9 @@ it("gives a real date and time or none, whatever is typed", () => {
       expect(isClockTime(parseTypedTime(text) ?? "00:00")).toBe(true);
     }),
   );
+});
+
+it("takes a plan's date without a year to be today or later", () => {
+  const coming = (text) => parseComingDate(text, formatFor("en-GB").dateHabits(), "2027-01-07");
+  expect(["6 Dec", "6 Jan", "7 Jan"].map(coming)).toEqual(["2027-12-06", "2028-01-06", "2027-01-07"]);
 });

@@ -1,5 +1,5 @@
 import { fold } from "../fold";
-import { daysBetween, type IsoDate, makeDate, twoDigits } from "./dates";
+import { addDays, daysBetween, type IsoDate, makeDate, twoDigits } from "./dates";
 
 export interface DateHabits {
   /** How the device's locale orders `05/10/2027`. */
@@ -53,6 +53,10 @@ export function parseTypedDate(text: string, habits: DateHabits, near: IsoDate):
   // Nobody who writes dates with dots puts the month first.
   return habits.order === "dmy" || plain.includes(".") ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
 }
+
+/** For a plan: a date without a year is the next such day, even if it has only just passed. */
+export const parseComingDate: typeof parseTypedDate = (text, habits, today) =>
+  parseTypedDate(text, habits, addDays(today, RECENT_DAYS));
 
 /** Reads `8:05`, `0805`, `8.05`, `20h05`, `8 pm` or `8時5分` as `HH:mm`. */
 export function parseTypedTime(text: string): string | undefined {
