@@ -1,4 +1,4 @@
-import type { PlanContext } from "../../domain/intake/plan";
+import type { PlanContext } from "../../domain/intake/assign-trips";
 import type { TripRecord } from "../../domain/records/library";
 import { capitalized } from "../../readers/spelling";
 import { townIn } from "../../readers/text/places/zone-of-place";

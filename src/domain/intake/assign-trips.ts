@@ -2,15 +2,19 @@ import { isJourney } from "../events/category";
 import type { TripRecord } from "../records/library";
 import { addDays, dateOf, daysBetween, type IsoDate } from "../time/dates";
 import { bookingWith } from "./booked-event";
+import { continuedTrip, PAUSE_DAYS, type Placed } from "./continued-trip";
+import type { Geography } from "./destination";
 import { matchEvents, referenceKey } from "./match-events";
 import type { Entry, Review, ReviewItem } from "./review";
 import type { Booking } from "./same-booking";
 import { isSameName } from "./same-name";
 
-type Dated = Booking & { item: ReviewItem };
+export interface PlanContext extends Geography {
+  trips: TripRecord[];
+  today: IsoDate;
+}
 
-/** The longest pause within one trip. */
-const PAUSE_DAYS = { atHome: 1, away: 21, beforeTheWayBack: 90 };
+type Dated = Placed & { item: ReviewItem };
 
 /** The first and the last day that anything happens on. */
 export function daysSpanned(bookings: Pick<Booking, "start" | "end">[]) {
@@ -41,24 +45,30 @@ function runsOf(items: ReviewItem[]): Dated[][] {
   return runs;
 }
 
-/** The shortest trip that has half of the run's days, give or take a day, or else one with its reference. */
-function tripAround(run: Dated[], trips: TripRecord[]): string | undefined {
+/**
+ * The shortest trip that has half of the run's days, give or take a day, or that the run brings the traveler to.
+ * Or else one with its reference, or one that it continues.
+ */
+function tripAround(run: Dated[], trips: TripRecord[], geography: Geography): string | undefined {
   const { startDate, endDate } = daysSpanned(run);
   const [from, to] = [addDays(startDate, -1), addDays(endDate, 1)];
   const [around] = trips
-    .map(({ trip }) => trip)
-    .filter((trip) => trip.startDate <= to && trip.endDate >= from)
-    .filter((trip) => {
+    .filter(({ trip }) => trip.startDate <= to && trip.endDate >= from)
+    .filter(({ trip, events }) => {
+      const isWithin = trip.startDate >= startDate && trip.endDate <= endDate;
+      if (isWithin && run.some(isJourney) && !events.some(isJourney)) return true;
       const daysBefore = Math.max(0, daysBetween(startDate, trip.startDate) - 1);
       const daysAfter = Math.max(0, daysBetween(trip.endDate, endDate) - 1);
       return 2 * (daysBefore + daysAfter) <= daysBetween(startDate, endDate);
     })
+    .map(({ trip }) => trip)
     .sort((a, b) => daysBetween(a.startDate, a.endDate) - daysBetween(b.startDate, b.endDate));
+  if (around) return around.id;
   const references = new Set(run.flatMap(({ bookingRef }) => bookingRef ?? []));
-  if (around || references.size === 0) return around?.id;
   const sharesReference = ({ events }: TripRecord) =>
     events.some(({ bookingRef = "" }) => references.has(bookingRef));
-  return trips.find(sharesReference)?.trip.id;
+  return ((references.size > 0 && trips.find(sharesReference)) || continuedTrip(run, trips, geography))?.trip
+    .id;
 }
 
 function nextTrip(trips: TripRecord[], today: IsoDate): string | undefined {
@@ -67,12 +77,12 @@ function nextTrip(trips: TripRecord[], today: IsoDate): string | undefined {
 }
 
 /** The trip that each entry goes to: the traveler's choice, or else the likeliest. A new trip takes an entry's id. */
-export function assignTrips(review: Review, trips: TripRecord[], today: IsoDate): Map<Entry, string> {
+export function assignTrips(review: Review, { trips, today, ...geography }: PlanContext): Map<Entry, string> {
   const assigned = new Map<Entry, string>();
   const matches = matchEvents(review.items, review.tripId ? [] : trips.flatMap(({ events }) => events));
   for (const run of runsOf(review.items)) {
     const ofRun = run.map(({ item }) => item.tripId ?? matches.get(item)?.tripId).find(Boolean);
-    const suggested = ofRun ?? review.tripId ?? tripAround(run, trips) ?? run[0]?.item.id ?? "";
+    const suggested = ofRun ?? review.tripId ?? tripAround(run, trips, geography) ?? run[0]?.item.id ?? "";
     for (const { item } of run) assigned.set(item, item.tripId ?? matches.get(item)?.tripId ?? suggested);
   }
   const [main = review.tripId] = assigned.values();

@@ -90,6 +90,32 @@ describe("a stored trip", () => {
     ]);
     expect(confirmed(reviewing([flight("BER-LIS", "06-15T07:25")]), [lisbon])).toHaveLength(2);
   });
+
+  const hotel = (address, start, end) => ({ ...SHOW, type: "hotel", title: "Hotel", address, start, end });
+  const toParis = train("Berlin Hbf", "Paris Est", "2027-05-10T08:00");
+
+  it.each([
+    ["a flight and its hotel", [OUT], [hotel("Rua Nova 1, Lisbon", "2027-05-10", "2027-05-17")], 1],
+    [
+      "flights and their first hotel",
+      [OUT, flight("LIS-BER", "05-30T07:25")],
+      [hotel("Faro", "2027-05-10", "2027-05-12")],
+      1,
+    ],
+    ["the way out and the way back", [OUT], [flight("LIS-BER", "06-20T07:25")], 1],
+    [
+      "trains from two stations of a town",
+      [toParis],
+      [train("Paris Nord", "Bruxelles-Midi", "2027-05-14T09:00")],
+      1,
+    ],
+    ["a return and the next trip", [OUT, BACK], [flight("BER-FCO", "05-18T09:00")], 2],
+    ["only the way home and the next trip", [BACK], [flight("BER-FCO", "05-18T09:00")], 2],
+    ["only the way out and the next trip", [OUT], [flight("BER-FCO", "05-18T09:00")], 2],
+  ])("is continued or not, whichever comes first of %s", (_, one, other, count) => {
+    expect(confirmed(reviewing(other), confirmed(reviewing(one)))).toHaveLength(count);
+    expect(confirmed(reviewing(one), confirmed(reviewing(other)))).toHaveLength(count);
+  });
 });
 
 it.each([

@@ -1,11 +1,11 @@
 import { startInstant } from "../events/span";
 import { emptyTripRecord, type TripRecord } from "../records/library";
 import { MAX_DESTINATION_LENGTH } from "../records/trip";
-import { type IsoDate, isoInstant } from "../time/dates";
+import { isoInstant } from "../time/dates";
 import type { TripDetails } from "../trips/trip-form";
-import { assignTrips, daysSpanned } from "./assign-trips";
+import { assignTrips, daysSpanned, type PlanContext } from "./assign-trips";
 import { bookingOf } from "./booked-event";
-import { destinationOf, type Geography } from "./destination";
+import { destinationOf } from "./destination";
 import { planSteps, type Step, storedIdIn } from "./plan-steps";
 import type { Entry, Review, ReviewFile } from "./review";
 
@@ -21,11 +21,6 @@ export interface TripPlan {
   looseFiles: Entry[];
   /** Those that the trip does not hold yet. */
   newFiles: ReviewFile[];
-}
-
-export interface PlanContext extends Geography {
-  trips: TripRecord[];
-  today: IsoDate;
 }
 
 export const takesEffect = ({ action, item }: Step): boolean => action !== "none" && !item.isRemoved;
@@ -66,7 +61,7 @@ function planTrip(tripId: string, review: Review, context: PlanContext): TripPla
 
 /** All that confirming a review would do to the stored trips. */
 export function planReview(review: Review, context: PlanContext): TripPlan[] {
-  const assigned = assignTrips(review, context.trips, context.today);
+  const assigned = assignTrips(review, context);
   return [...new Set(assigned.values())].map((tripId) => {
     const goesHere = (entry: Entry) => assigned.get(entry) === tripId;
     const part = { items: review.items.filter(goesHere), looseFiles: review.looseFiles.filter(goesHere) };
