@@ -7,8 +7,7 @@ import { flightNumbersIn } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
 import { zoneOfPlace } from "../text/places/zone-of-place";
-import { referenceIn, trainNumberIn } from "../text/short-text";
-import { AIRLINES } from "../text/vocabulary/airlines";
+import { flightNumberIn, referenceIn, trainNumberIn } from "../text/short-text";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { type CalendarEntry, openingLines } from "./calendar-entries";
 import { headlineRoute } from "./headline-route";
@@ -18,9 +17,6 @@ const LABELLED_LINE = /^([^\s:]{1,20}(?: [^\s:]{1,3})?): +(\S.*)/;
 
 const airportsIn = (text: string) =>
   [...new Set(text.match(/\b[A-Z]{3}\b/g))].flatMap((code) => airportByCode(code) ?? []);
-
-const knownFlightIn = (text: string) =>
-  flightNumbersIn(text).find((number) => number.slice(0, 2) in AIRLINES);
 
 /** The value of a line such as "Platform: 4". */
 const labelledIn = (description: string, meaning: Meaning) =>
@@ -46,7 +42,7 @@ function vehicleOf(entry: CalendarEntry): EventCategory | undefined {
   if (flight && airportsIn(summary).length >= 2) return "flight";
   if (!isRoute) return undefined;
   if (train) return "train";
-  if (knownFlightIn(summary)) return "flight";
+  if (flightNumberIn(summary)) return "flight";
   // Between two places, a vehicle in the notes is the way to go. At a football match it is only advice.
   if (!labelledIn(description, "to") && !ends.every(zoneOfPlace)) return undefined;
   const notes = openingLines(description).join("\n");
@@ -94,7 +90,7 @@ function journeyOf(entry: CalendarEntry, isFlight: boolean, reading: Finding | u
   });
   const notes = openingLines(description).join("\n");
   const number = isFlight
-    ? (flightNumbersIn(summary)[0] ?? reading?.number ?? knownFlightIn(notes))
+    ? (flightNumbersIn(summary)[0] ?? reading?.number ?? flightNumberIn(`${summary}\n${notes}`))
     : (trainNumberIn(summary) ?? reading?.number ?? trainNumberIn(notes));
   return { origin, destination, number };
 }

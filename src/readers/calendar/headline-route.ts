@@ -3,7 +3,7 @@ import { labelsIn, means } from "../text/vocabulary/lexicon";
 import type { Meaning } from "../text/vocabulary/meanings-in";
 import { wordsOf } from "../text/words";
 
-const ARROW = /-{1,2}>|=>|[→➔➞➡⟶✈>]| [-–—] /;
+const ARROW = /-{1,2}>|=>|[→➔➞➡⟶✈>]| [-–—/] /;
 // Shorter ones begin names: La Rochelle, Den Haag.
 const SHORTEST_LEAD_IN = 4;
 

@@ -14,6 +14,20 @@ const MAX_CELL_LINES = 8;
 const isHidden = ({ name, attribs }: HtmlElement) =>
   UNSEEN.has(name) || "hidden" in attribs || /(^|[;\s])display\s*:\s*none/i.test(attribs.style ?? "");
 
+const isBlock = ({ name, attribs }: HtmlElement) =>
+  BLOCKS.has(name) || /(^|[;\s])display\s*:\s*(block|flex)/i.test(attribs.style ?? "");
+
+/**
+ * A footnote's mark, or an element right after another, which a style sheet most likely sets apart. Editors also
+ * split a word or a number over several elements, and that stays whole.
+ */
+function isSetApart({ name, attribs, prev, firstChild }: HtmlElement, before: string): boolean {
+  if (/display\s*:\s*inline-block/i.test(attribs.style ?? "")) return true;
+  const seam = before.slice(-2) + (firstChild?.type === "text" ? firstChild.data.slice(0, 2) : "");
+  if (name === "sup") return /^.\w\d$/.test(seam);
+  return prev !== null && isElement(prev) && /^\w([A-Za-z)][A-Z\d]|\d[A-Z])./.test(seam);
+}
+
 /** Sets a row's cells side by side, line by line, with a tab between them. */
 function rowLines(row: HtmlElement): string[] {
   const cells: string[][] = [];
@@ -43,12 +57,13 @@ function linesOf(nodes: HtmlNode[]): string[] {
   const visit = (node: HtmlNode, keepsSpaces: boolean) => {
     if (node.type === "text") line += node.data;
     if (!isElement(node) || isHidden(node)) return;
-    const isBlock = BLOCKS.has(node.name);
+
     const keepsSpacesWithin = keepsSpaces || node.name === "pre";
-    if (isBlock) endLine(keepsSpaces);
+    if (isBlock(node)) endLine(keepsSpaces);
+    else if (isSetApart(node, line)) line += " ";
     if (node.name === "tr") for (const rowLine of rowLines(node)) lines.push(rowLine);
     else for (const child of node.children) visit(child, keepsSpacesWithin);
-    if (isBlock) endLine(keepsSpacesWithin);
+    if (isBlock(node)) endLine(keepsSpacesWithin);
   };
   for (const node of nodes) visit(node, false);
   endLine(false);

@@ -124,8 +124,15 @@ export function markupFindings(json: unknown, surroundings: Surroundings): Findi
     .filter(({ type }) => type.endsWith("Reservation"))
     .flatMap((reservation) => reservation.items("reservationFor").map((thing) => ({ thing, reservation })));
   checkBookingCount(reserved.length);
-  if (reserved.length > 0)
-    return reserved.flatMap(({ thing, reservation }) => findingsOf(thing, reservation, surroundings));
+  if (reserved.length > 0) {
+    const whole = items.find(({ type }) => type === "ReservationPackage");
+    return reserved
+      .flatMap(({ thing, reservation }) => findingsOf(thing, reservation, surroundings))
+      .map((finding) => ({
+        ...finding,
+        bookingRef: finding.bookingRef ?? (whole && bookingDetails(whole).bookingRef),
+      }));
+  }
   // A page about one concert is worth offering. A list of them is an advert.
   const [only, ...others] = items.filter((item) => THING_READERS.has(kindOf(item)));
   if (!only || others.length > 0) return [];

@@ -3,6 +3,7 @@ import { flightNumber } from "../spelling";
 import type { Subject } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
 import { zoneOfPlace } from "../text/places/zone-of-place";
+import { airlineIn } from "../text/short-text";
 import type { SchemaItem } from "./schema-item";
 
 type ThingReader = (thing: SchemaItem, reservation: SchemaItem) => Subject;
@@ -56,11 +57,12 @@ function trainNumber(trip: SchemaItem): string | undefined {
 export const THING_READERS = new Map<string, ThingReader>(
   Object.entries<ThingReader>({
     Flight: (flight) => {
-      const airline = flight.item("airline", "provider", "carrier");
+      const airline = flight.item("airline", "provider", "carrier").text("iataCode", "name") ?? "";
+      const number = flight.text("flightNumber");
       return {
         type: "flight",
         ...route(flight, ["Airport"], airportOf),
-        number: flightNumber(flight.text("flightNumber"), airline.text("iataCode", "name")),
+        number: flightNumber(number, airline) ?? flightNumber(number, airlineIn(airline)),
         terminal: flight.text("departureTerminal"),
         gate: flight.text("departureGate"),
       };

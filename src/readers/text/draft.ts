@@ -21,7 +21,7 @@ export interface Draft {
   /** Where a leg's origin and departure are printed, and where its destination and arrival are. */
   leaving?: Token[];
   reaching?: Token[];
-  reference?: { code: string; linesAway: number };
+  reference?: { code: string; isGuess?: boolean; linesAway: number };
 }
 
 export const clockText = ({ minutes }: TimeToken): string =>

@@ -2,25 +2,30 @@
 // that are printed around each, and settle what is cancelled or told twice. docs/text-reader.md says more.
 
 import { isStay } from "../../domain/events/category";
-import { type Finding, withDoubt } from "../../domain/intake/finding";
+import { type Doubt, type Finding, hasDoubt, withDoubt } from "../../domain/intake/finding";
 import type { TextRun } from "../../ports/document-engine";
 import { calendarOf, type ReadingContext } from "./calendar";
 import type { Draft, Reading } from "./draft";
+import { referencesOf } from "./fields/assign-references";
 import { boardingDetails } from "./fields/boarding-details";
 import { withChanges } from "./fields/changes";
 import { listedSeats } from "./fields/listed-seats";
-import { type Reference, referencesIn, referencesOf } from "./fields/references";
+import { isLabelledReference, type Reference, referencesIn } from "./fields/references";
 import { sectionOf } from "./fields/sections";
 import { totalOf } from "./fields/total";
 import { travelersIn } from "./fields/travelers";
 import { inTravelOrder } from "./in-travel-order";
+import { withCapitals } from "./layout/capitals";
 import { cleanLines } from "./layout/clean-text";
+import { unfoldHalves, unfoldStacks } from "./layout/lost-columns";
 import { unfoldPanels } from "./layout/panels";
 import { chooseLegs } from "./legs/choose-legs";
 import type { Leg } from "./legs/leg";
 import { legDrafts } from "./legs/leg-drafts";
+import { loneRide } from "./legs/lone-ride";
 import { cheapest, present } from "./lists";
-import { outingDrafts } from "./outings";
+import { outingDrafts } from "./outings/outing-drafts";
+import { UNNAMED_OUTING } from "./outings/outing-kind";
 import { type Line, linesBetween } from "./page";
 import { pageText } from "./page-text";
 import { withoutRepeats } from "./repeats";
@@ -30,6 +35,10 @@ import { topicsOf } from "./topics";
 
 /** Below that of a pass or of markup, which state what the text only shows. */
 const CONFIDENCE = 0.75;
+const GUESSED_REFERENCE: Doubt = {
+  about: "reference",
+  reason: "The booking reference has no clear label, so it is a guess.",
+};
 
 interface Layout {
   reading: Reading;
@@ -45,23 +54,35 @@ async function layoutOf(texts: string[] | undefined, context: ReadingContext): P
   return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
 }
 
-/** The page read line by line, or panel by panel where that makes better legs. */
+/** The page read line by line, or with its columns unfolded where that makes better legs. */
 async function bestLayout(texts: string[], context: ReadingContext): Promise<Layout | undefined> {
   const across =
     (await layoutOf(texts, context)) ??
     (await layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context));
-  const unfolded = across && (await layoutOf(unfoldPanels(across.reading.lines), context));
-  return cheapest(present(across, unfolded), ({ score }) => -score);
+  if (!across) return undefined;
+  const layouts: (Layout | undefined)[] = [across];
+  for (const unfold of [unfoldPanels, unfoldHalves, unfoldStacks])
+    layouts.push(await layoutOf(unfold(across.reading.lines), context));
+  return cheapest(present(...layouts), ({ score }) => -score);
 }
 
 /** In the order of the page. */
 function draftsOf({ reading, legs }: Layout, references: Reference[]): Draft[] {
   const journeys = legDrafts(legs, reading);
-  const sure = journeys.filter(({ doubts }) => doubts.every(({ about }) => about !== "reading"));
-  const taken = new Set(sure.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
-  const stays = stayDrafts(reading, taken);
-  const outings = sure.length + stays.length === 0 ? outingDrafts(reading, references.length > 0) : [];
-  return outings.length > 0 ? outings : [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
+  const placed = journeys.filter(
+    (leg) => !hasDoubt(leg, "reading") && (leg.finding.origin ?? leg.finding.destination),
+  );
+  const taken = new Set(placed.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
+  const hasReference = references.some(isLabelledReference);
+  const stays = stayDrafts(reading, taken, hasReference);
+  // A ticket's directions and opening hours can pass for a poor journey.
+  const isTrip = stays.length > 0 || placed.some((leg) => !hasDoubt(leg, "zone") && !hasDoubt(leg, "number"));
+  const outings = isTrip ? [] : outingDrafts(reading, hasReference);
+  const trip = [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
+  if (outings.some(({ doubts }) => !doubts.includes(UNNAMED_OUTING))) return outings;
+  if (trip.length > 0) return trip;
+  const rides = legDrafts(loneRide(reading), reading);
+  return rides.length > 0 ? rides : outings;
 }
 
 const withoutUnknowns = <T extends object>(fields: T) =>
@@ -84,7 +105,7 @@ function withFields(drafts: Draft[], lines: Line[], references: Reference[]): Dr
 
 /** The legs, stays and events in a text, or in the pages of a PDF. Rejects with a Refusal past a limit. */
 export async function readText(source: string | TextRun[][], context: ReadingContext): Promise<Finding[]> {
-  const text = typeof source === "string" ? source : source.map(pageText).join("\n\n");
+  const text = typeof source === "string" ? withCapitals(source) : source.map(pageText).join("\n\n");
   const layout = await bestLayout(cleanLines(text), context);
   if (!layout) return [];
   const { lines } = layout.reading;
@@ -100,6 +121,9 @@ export async function readText(source: string | TextRun[][], context: ReadingCon
       cost,
       confidence: CONFIDENCE,
     };
-    return draft.doubts.reduce(withDoubt, withoutUnknowns(finding));
+    return present(...draft.doubts, draft.reference?.isGuess && GUESSED_REFERENCE).reduce(
+      withDoubt,
+      withoutUnknowns(finding),
+    );
   });
 }

@@ -1,4 +1,5 @@
 import { categoryOf, isJourney, isStay } from "../../domain/events/category";
+import { hasDoubt } from "../../domain/intake/finding";
 import { dateOf, hasTime } from "../../domain/time/dates";
 import { type Draft, routeOf } from "./draft";
 import { cheapest, groupBy, present } from "./lists";
@@ -54,7 +55,14 @@ function withoutScraps(drafts: Draft[]): Draft[] {
     // A hotel's directions and a hire car's "arriving on" name trains and flights too.
     if (whole.length === 0)
       return !hasStay || draft.doubts.every(({ about }) => about !== "reading" && about !== "place");
-    return number && (end || (origin && destination)) && !numbers.has(number) && !routes.has(routeOf(draft));
+    if (!origin && !destination && whole.every(({ finding }) => finding.type !== draft.finding.type))
+      return false;
+    return (
+      number &&
+      (end || (origin && destination && !hasDoubt(draft, "reading"))) &&
+      !numbers.has(number) &&
+      !routes.has(routeOf(draft))
+    );
   });
 }
 

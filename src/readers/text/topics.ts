@@ -1,6 +1,7 @@
 import { cheapest } from "./lists";
 import type { Line } from "./page";
 import { STRENGTH } from "./tokens/airport-mentions";
+import { mentions } from "./tokens/labels";
 import type { Meaning } from "./vocabulary/language";
 import { means } from "./vocabulary/lexicon";
 
@@ -30,13 +31,14 @@ const PROSE_WEIGHT = 0.3;
 /** Trains, buses and hire cars go to airports too. */
 const AIRPORT_WEIGHT = 0.4;
 
-function weightOn(line: Line, topic: Topic): number {
+function weightOn(line: Line, topic: Topic, countsCodes: boolean): number {
+  if (mentions(line, "directions")) return 0;
   const words = line.labels
     .filter((label) => means(label, ...SIGNS[topic]))
     .reduce((sum, label) => sum + (topic === "flight" && means(label, "station") ? AIRPORT_WEIGHT : 1), 0);
   const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
   const codes =
-    topic === "flight"
+    topic === "flight" && countsCodes
       ? line.airports.filter((airport) => airport.isCode && airport.strength > STRENGTH.large).length
       : 0;
   return (words + numbers + codes) * (line.isProse ? PROSE_WEIGHT : 1);
@@ -56,6 +58,13 @@ function spread(weights: number[]): number[] {
 }
 
 export function topicsOf(lines: Line[]): TopicFinder {
-  const weights = new Map(TOPICS.map((topic) => [topic, spread(lines.map((line) => weightOn(line, topic)))]));
+  const countOf = (signs: Meaning[]) => lines.filter((line) => mentions(line, ...signs)).length;
+  // Stations and ports have codes of three letters too, and most are also some airport's.
+  const countsCodes =
+    countOf(SIGNS.flight) >= countOf([...SIGNS.train, "bus", "ferry", "coach"]) ||
+    lines.some(({ services }) => services.some(({ isSure, numbers }) => isSure && numbers.flight));
+  const weights = new Map(
+    TOPICS.map((topic) => [topic, spread(lines.map((line) => weightOn(line, topic, countsCodes)))]),
+  );
   return (line, among) => cheapest(among, (topic) => -(weights.get(topic)?.[line.index] ?? 0) || Infinity);
 }

@@ -4,7 +4,7 @@ import { dateOf, type IsoDate, timeOf } from "../../domain/time/dates";
 import { LIMITS } from "../limits";
 import { localTime } from "../local-time";
 import { asLine } from "../spelling";
-import { datesIn, timesIn } from "../text/short-text";
+import { datesIn, hoursIn } from "../text/short-text";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { parseWrittenTime } from "../written-time";
 
@@ -16,6 +16,8 @@ export interface MeaningfulField extends PassField {
 export interface Moment {
   date?: IsoDate;
   time?: string;
+  /** The end of a range that begins at `time`. */
+  until?: string;
   zone?: string;
   doubts: Doubt[];
 }
@@ -23,6 +25,8 @@ export interface Moment {
 const VAGUE: Meaning[] = ["date", "time", "station"];
 // Dashes, dots and notes stand where a gate or a seat is not known yet.
 const UNKNOWN_VALUE = /^([-–—.*?_ ]*|n\/a|tb[acd])$/i;
+const LABELLED_LINE = /^([^:\d]{2,25}): +(\S.{0,60})\r?$/;
+const MAX_LISTED_LINES = 20;
 
 /** The label is what the traveler reads. The key helps where the label is missing or says little. */
 function meaningsOf({ key, label = "" }: PassField): Meaning[] {
@@ -31,16 +35,25 @@ function meaningsOf({ key, label = "" }: PassField): Meaning[] {
   return [...labelled, ...meaningsIn(key.replace(/([a-z])([A-Z])/g, "$1 $2").replace(/[_.]/g, " "))];
 }
 
-export const meaningfulFields = ({ fields }: WalletPass): MeaningfulField[] =>
-  Object.values(fields)
-    .flat()
+/** A field on the back may be a whole list, with a label and a value on each line. */
+const listedIn = ({ value }: PassField): PassField[] =>
+  value.split("\n", MAX_LISTED_LINES).flatMap((line) => {
+    const [, label, listed] = LABELLED_LINE.exec(line) ?? [];
+    return listed ? { key: "", label, value: listed } : [];
+  });
+
+export function meaningfulFields({ fields }: WalletPass): MeaningfulField[] {
+  const listed = fields.back.flatMap(listedIn);
+  const back = new Set([...fields.back, ...listed]);
+  return [...Object.values(fields).flat(), ...listed]
     .filter(({ value }) => !UNKNOWN_VALUE.test(value))
     .map((field) => ({
       ...field,
       value: field.value.slice(0, LIMITS.fieldLength),
       meanings: meaningsOf(field),
-      isOnBack: fields.back.includes(field),
+      isOnBack: back.has(field),
     }));
+}
 
 /** Those that mean any of `wanted`, in that order, and none of `unwanted`. */
 export const fieldsMeaning = (
@@ -59,7 +72,7 @@ function momentOf({ value, shows, isUtc }: PassField, near: IsoDate, zone: strin
   const written = shows && parseWrittenTime(value);
   if (!written) {
     const [reading] = datesIn(value, near);
-    return { date: reading?.date, time: timesIn(value)[0], doubts: reading?.doubts ?? [] };
+    return { date: reading?.date, ...hoursIn(value), doubts: reading?.doubts ?? [] };
   }
   const local = localTime(isUtc ? written : { wall: written.wall }, zone, { trustsInstant: true });
   const time = shows === "date" ? undefined : timeOf(local.wall);
@@ -71,7 +84,13 @@ export function momentIn(fields: PassField[], near: IsoDate, zone: string | unde
   const moments = fields.map((field) => momentOf(field, near, zone));
   const timed = moments.find(({ time }) => time);
   const dated = timed?.date ? timed : moments.find(({ date }) => date);
-  return { date: dated?.date, time: timed?.time, zone: timed?.zone ?? zone, doubts: dated?.doubts ?? [] };
+  return {
+    date: dated?.date,
+    time: timed?.time,
+    until: timed?.until,
+    zone: timed?.zone ?? zone,
+    doubts: dated?.doubts ?? [],
+  };
 }
 
 export const passText = ({ organization, description, fields }: WalletPass): string =>

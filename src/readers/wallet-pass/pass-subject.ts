@@ -7,7 +7,7 @@ import { type JsonObject, objectOf, textOf } from "../loose-json";
 import { flightNumber, flightNumbersIn, moneyOf, partyOf, seatInCoach, seatInHall } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";
-import { referenceIn, timesIn } from "../text/short-text";
+import { flightNumberIn, referenceIn, timesIn } from "../text/short-text";
 import { type Meaning, meaningsIn } from "../text/vocabulary/meanings-in";
 import { fieldsMeaning, firstValue, type MeaningfulField, passText } from "./pass-fields";
 
@@ -89,7 +89,8 @@ function journey({ pass, tags, codeLeg, fields }: PassSources, isFlight: boolean
       ? (tagged ??
         codeLeg?.number ??
         flightNumber(printed) ??
-        flightNumbersIn(pass.description).find((number) => number.endsWith(printed ?? "")))
+        flightNumbersIn(pass.description).find((number) => number.endsWith(printed ?? "")) ??
+        flightNumberIn(passText(pass)))
       : textOf(tags.vehicleNumber, printed, codeLeg?.number),
     terminal: textOf(
       tags.departureTerminal,

@@ -1,4 +1,4 @@
-import { categoryOf, type EventCategory, isJourney } from "../../domain/events/category";
+import { categoryOf, type EventCategory, isJourney, isStay } from "../../domain/events/category";
 import type { Doubt } from "../../domain/intake/finding";
 import type { PassField } from "../../domain/tickets/wallet-pass";
 import { dateOf, daysBetween, type IsoDate, timeOf } from "../../domain/time/dates";
@@ -19,7 +19,10 @@ const ROLES: Partial<Record<EventCategory, [start: Meaning[], end: Meaning[]]>> 
     ["checkOut", "departure", "to"],
   ],
   car: [["pickUp"], ["dropOff", "inbound"]],
-  event: [["start", "from"], ["to"]],
+  event: [
+    ["start", "from"],
+    ["end", "to"],
+  ],
 };
 const JOURNEY_ROLES: [Meaning[], Meaning[]] = [
   ["departure", "from"],
@@ -60,7 +63,7 @@ function printedMoments({ pass, fields }: PassSources, subject: Subject, near: I
   // A journey's two large fields pair each stop with its time, as the label or as the value.
   const [departure = [], arrival = []] = isJourney(subject) ? pass.fields.primary.map(bothHalves) : [];
   const { startZone, endZone } = subject;
-  const named = [...fieldsMeaning(fields, startRoles, OTHER_ROLES), ...departure];
+  const named = [...fieldsMeaning(fields, startRoles, OTHER_ROLES).flatMap(bothHalves), ...departure];
   const isUnderstood = ({ label }: PassField) => !label || meaningsIn(label).length > 0;
   const clear = [...named, ...general.filter(isUnderstood), ...fieldsMeaning(fields, ["doors"])];
   const validFrom = fieldsMeaning(fieldsMeaning(fields, ["aside"]), ["from", "start"]);
@@ -72,9 +75,16 @@ function printedMoments({ pass, fields }: PassSources, subject: Subject, near: I
   if (start.date && !momentIn(clear, near, startZone).date) start.doubts = [...start.doubts, LABEL_DOUBT];
   // An airline's time with no label is as often boarding as departure.
   if (subject.type === "flight") start.time = momentIn(named, near, startZone).time;
+  const end = momentIn(
+    [...fieldsMeaning(fields, endRoles, OTHER_ROLES), ...arrival],
+    start.date ?? near,
+    endZone,
+  );
+  // "Check-out 07:00 - 11:00" lasts until 11:00. So does "07:00 - 11:00" alone, unless that is for checking in.
+  end.time = end.until ?? end.time ?? (isStay(subject) ? undefined : start.until);
   return {
     start,
-    end: momentIn([...fieldsMeaning(fields, endRoles, OTHER_ROLES), ...arrival], start.date ?? near, endZone),
+    end,
     boarding: momentIn(fieldsMeaning(fields, ["boarding"]), near, startZone),
   };
 }

@@ -29,7 +29,7 @@ function textsFor(label: Label, line: Line, lines: Line[]): string[] {
   const texts = [rest.replace(/^(\(s\))?[\s.:#°)\]】]*/, "")];
   if (!isCaption(line, cell) && texts[0] && !rest.endsWith(":")) return texts;
   const next = line.cells[line.cells.indexOf(cell) + 1];
-  if (next && !(line.isCaption && isCaption(line, next))) texts.push(textOf(line, next));
+  if (next && !(line.isCaption && isCaption(line, next))) texts.push(textOf(line, next).replace(/^: ?/, ""));
   // In a list of label and value, what is below a label is the next label.
   if (next && line.cells.length === 2 && !line.isCaption && cell.left === 0) return texts;
   const under = (below?: Line) => {

@@ -1,9 +1,8 @@
-import { isJourney } from "../../../domain/events/category";
-import { type Draft, linesFrom, nearestDraft } from "../draft";
+import { flightNumber } from "../../spelling";
 import { cellAt } from "../layout/rows";
-import { countLeading } from "../lists";
-import type { Line } from "../page";
+import { type Line, linesBetween } from "../page";
 import { airportNamesIn } from "../places/airport-index";
+import { isUnread } from "../tokens/claim";
 import { mentions } from "../tokens/labels";
 import { LANGUAGES } from "../vocabulary/all-languages";
 import type { Meaning } from "../vocabulary/language";
@@ -19,21 +18,24 @@ export interface Reference {
 }
 
 const CARRIER_RANK = 3;
+/** Below zero, a code has no label of its own and only looks like a reference. */
+export const NEAR_LABEL_RANK = -1;
+const UNLABELLED_RANK = -2;
 const RANKS: [Meaning, number][] = [
   ["carrierReference", CARRIER_RANK],
   ["reference", 2],
   ["order", 1],
+  ["agencyReference", 0],
 ];
-/** Outranks any label, since an airline takes nothing else at check-in. */
-const LOCATOR_RANK = 3;
-const LOCATOR = /^[A-Z\d]{6}$/;
+export const LOCATOR = /^[A-Z\d]{6}$/;
 const GROUPED_DIGITS = "\\d{3,4}(?:[ .]\\d{3,4}){2,3}";
 const CAPITALS = "[A-Z\\d][A-Z\\d-]{3,22}[A-Z\\d](?:(?<=-\\d{1,20})/[A-Z\\d]{1,6})?";
 const MIXED_CASE = "(?=[A-Za-z]{0,10}\\d)[A-Za-z\\d]{6,20}$";
 const CODE = new RegExp(
-  `(?<![${LETTERS}\\d])(?:[A-Z\\d]{2}/)?(${GROUPED_DIGITS}|${CAPITALS}|^${MIXED_CASE}|^\\d{4}$)(?![${LETTERS}\\d@:]|[.,/]\\d)`,
+  `(?<![${LETTERS}\\d])(?:[A-Z\\d]{2}/)?(${GROUPED_DIGITS}|${CAPITALS}|^${MIXED_CASE}|^\\d{4}$)(?![${LETTERS}\\d@]|[.,:/]\\d)`,
 );
 const DATE = /^\d{4}-\d\d-\d\d$|^\d\d-\d\d-\d{4}$|^\d\d-?[A-Z]{3}-?(\d\d){0,2}$/;
+const AIR_TICKET_NUMBER = /^\d{3}-\d{10}$/;
 const MAX_WORDS_BEFORE = 4;
 const MAX_WEAK_CAPTION_WORDS = 3;
 const MAX_LETTERS_ONLY = 10;
@@ -41,7 +43,14 @@ const MAX_LETTERS_ONLY = 10;
 const TERSE =
   /(?:\b[A-Z\d]{2}\/|\/DC[A-Z\d]{2}\*|^\s*RP\/.* )([A-Z\d]{6})(?: \/E)?$|^([A-Z\d]{6})\/[A-Z\d]{2} /;
 
+const LOOSE_LOCATOR = /(?<![^\s(#:])[A-Z\d]{6}(?![^\s).,])/g;
+/** Unlike a name or a word in capitals. */
+const UNSPEAKABLE = /[^AEIOUY]{4}|Q[^U]/;
+const GUESS_REACH = 4;
+
 const NUMBERED = /^\s*(?:N[°o]\.?|Nr\.?|#) ?([A-Z]{0,4}\d{5,})$/;
+
+export const isLabelledReference = ({ rank }: Reference): boolean => rank >= 0;
 
 function isWord(code: string): boolean {
   const worded = { text: code, words: wordsOf(code) };
@@ -56,7 +65,7 @@ function isWord(code: string): boolean {
 function codeIn(text: string, isLabelSure: boolean): string | undefined {
   const match = CODE.exec(text);
   const code = match?.[1];
-  if (!code || DATE.test(code)) return undefined;
+  if (!code || DATE.test(code) || AIR_TICKET_NUMBER.test(code)) return undefined;
   const lead = text.slice(0, match.index);
   const words = wordsOf(lead);
   const labels = labelsIn({ text: lead, words }, LANGUAGES);
@@ -67,13 +76,40 @@ function codeIn(text: string, isLabelSure: boolean): string | undefined {
     return undefined;
   if (!isLabelSure && words.length > labels.length) return undefined;
   if (/\d/.test(code)) return code;
-  const standsAlone = !/^ [A-Z]{2}|^\//.test(text.slice(match.index + match[0].length));
+  const standsAlone = !/^ [A-Z]{2}|^[/:]/.test(text.slice(match.index + match[0].length));
   return standsAlone && !isWord(code) && (isLabelSure || LOCATOR.test(code)) ? code : undefined;
 }
 
 /** A word such as "booking" labels a code on another line only when little else stands with it. */
 const isWeakLabelClear = ({ value, line, label }: Field<string>) =>
   line.text.includes(value) || cellAt(line, label).words.length <= MAX_WEAK_CAPTION_WORDS;
+
+/** "Alaska Airlines HLKDPV", as agencies list them. */
+function afterAirline(line: Line): Reference | [] {
+  const [label] = line.labels;
+  const code = line.unread.slice(label?.end).replace(/^[\s:-]+/, "");
+  const isOwn =
+    label && means(label, "aviation") && !isUnread(line, label) && LOCATOR.test(code) && codeIn(code, true);
+  return isOwn ? { code, line, rank: CARRIER_RANK } : [];
+}
+
+/** The codes that have a locator's shape, on a line of their own or near a word for a booking. */
+function guessedIn(lines: Line[]): Reference[] {
+  return lines.flatMap((line) => {
+    const isAnnounced = linesBetween(lines, line.index - GUESS_REACH, line.index).some((above) =>
+      mentions(above, "carrierReference", "reference"),
+    );
+    const isLikely =
+      isAnnounced || mentions(line, "subject", "booking", "order") || LOCATOR.test(line.text.trim());
+    return (isLikely ? (line.unread.match(LOOSE_LOCATOR) ?? []) : [])
+      .filter((code) =>
+        /\d/.test(code)
+          ? /[A-Z]/.test(code) && (isAnnounced || !flightNumber(code))
+          : isAnnounced && UNSPEAKABLE.test(code),
+      )
+      .map((code) => ({ code, line, rank: isAnnounced ? NEAR_LABEL_RANK : UNLABELLED_RANK }));
+  });
+}
 
 export function referencesIn(lines: Line[]): Reference[] {
   const labelled = RANKS.flatMap(([meaning, rank]) =>
@@ -100,40 +136,8 @@ export function referencesIn(lines: Line[]): Reference[] {
     const code = isAboveLabel ? line.text.trim() : NUMBERED.exec(line.text)?.[1];
     return code ? { code, line, rank: 0 } : [];
   });
-  return [...labelled, ...terse, ...alone].sort((a, b) => a.line.index - b.line.index);
-}
-
-/** One ticket covers a train and the bus that it connects with. */
-const sellerOf = ({ finding }: Draft) =>
-  isJourney(finding) && finding.type !== "flight" ? "train" : finding.type;
-
-/** The best-ranked references for a draft's seller. In an agency's itinerary, the hotel's number stands by the hotel. */
-function referencesFor(draft: Draft, drafts: Draft[], references: Reference[]): Reference[] {
-  const { finding } = draft;
-  const own = references.filter(
-    ({ line }) => sellerOf(nearestDraft(drafts, line) ?? draft) === sellerOf(draft),
-  );
-  const eligible = own.length > 0 ? own : references;
-  const isLocator = (code: string) =>
-    isJourney(finding) && LOCATOR.test(code) && (finding.type === "flight" || /\D/.test(code));
-  const rankOf = ({ code, rank }: Reference) => rank + (isLocator(code) ? LOCATOR_RANK : 0);
-  const top = eligible.reduce((highest, reference) => Math.max(highest, rankOf(reference)), 0);
-  return eligible.filter((reference) => rankOf(reference) === top);
-}
-
-/** The booking reference of each draft. The drafts are in the order of the page. */
-export function referencesOf(drafts: Draft[], references: Reference[]): Draft["reference"][] {
-  const bySeller = new Map<string, { best: Reference[]; comeFirst: boolean }>();
-  return drafts.map((draft) => {
-    const best = bySeller.get(sellerOf(draft))?.best ?? referencesFor(draft, drafts, references);
-    // Where each leg has its own, they all stand on the same side of their legs as the first does.
-    const comeFirst =
-      bySeller.get(sellerOf(draft))?.comeFirst ?? (best[0]?.line.index ?? 0) <= draft.firstLine;
-    bySeller.set(sellerOf(draft), { best, comeFirst });
-    const own = comeFirst
-      ? best[countLeading(best, ({ line }) => line.index <= draft.lastLine) - 1]
-      : best[countLeading(best, ({ line }) => line.index < draft.firstLine)];
-    const reference = own ?? best.at(-1);
-    return reference && { code: reference.code, linesAway: linesFrom(draft, reference.line) };
-  });
+  const found = [...labelled, ...terse, ...alone, ...lines.flatMap(afterAirline)];
+  const known = new Set(found.map(({ code }) => code));
+  const guesses = guessedIn(lines).filter(({ code }) => !known.has(code));
+  return [...found, ...guesses].sort((a, b) => a.line.index - b.line.index);
 }

@@ -1,7 +1,6 @@
 import { checkLimit } from "../text-limits";
-import { LANGUAGES } from "../vocabulary/all-languages";
-import { monthNamed } from "../vocabulary/calendar-names";
-import { english } from "../vocabulary/languages/english";
+import { isDayAlone, isMonthAlone, withDateCardsJoined } from "./date-cards";
+import { unglue } from "./unglue";
 
 /** Longer lines are broken, which bounds the work that any pattern can do. */
 export const MAX_LINE_LENGTH = 600;
@@ -14,25 +13,11 @@ const EMPHASIS = /(?<![^\s(])[*_]{1,2}([^\s*_][^*_]{0,80})[*_]{1,2}(?![^\s.,:)])
 const ICON = /[\ue000-\uf8ff]/g;
 const ARROW = /[-=]{1,3}>|[→⇒⇨➔➜➝➞➡⟶►▶✈›»〜~]/g;
 const DIVIDER = / ?[|│┃•·]/g;
-const GLUED_DAY_AND_HOUR = /\b([A-Z][a-z]{2,8}) (\d{2,4})(:\d\d ?[AP]M)/g;
 /** Mailers wrap at about 72 characters. */
 const WRAPPED_LINE = /^(?=.{55,80}$)\S+(?: \S+){8,}$/;
 const LOWER_CASE_WORD = / [a-zà-ÿ]+(?= )/g;
 const DOUBLE_SPACED_SHARE = 0.9;
 const MIN_LOWER_CASE_WORDS = 4;
-
-/** Copying a web page runs its elements together: "May 36:00 PM". A day that the line has already named decides. */
-const unglue = (line: string) =>
-  line.replace(GLUED_DAY_AND_HOUR, (glued, month: string, digits: string, minutes: string, at: number) => {
-    const before = line.slice(0, at);
-    if (!monthNamed(month, [english]) || /\d\S{0,2} $/.test(before)) return glued;
-    const splits = [1, 2]
-      .map((length) => ({ day: digits.slice(0, length), hour: digits.slice(length) }))
-      .filter(({ day, hour }) => Number(day) <= 31 && /^(0?[1-9]|1[0-2])$/.test(hour));
-    const named: string[] = before.match(/\d+/g) ?? [];
-    const split = splits.length === 1 ? splits[0] : splits.find(({ day }) => named.includes(day));
-    return split ? `${month} ${split.day} ${split.hour}${minutes}` : glued;
-  });
 
 function breakUp(line: string): string[] {
   const pieces: string[] = [];
@@ -57,10 +42,10 @@ const runsOn = (line: string, next: string) =>
 /** A date or a time that is set in several sizes of type falls apart into lines: "14", "May", "2027", "8:15", "PM". */
 function completesValue(line: string, next: string): boolean {
   const [head, tail] = [line.trim(), next.trim()];
-  const isMonth = (word = "") => monthNamed(word, LANGUAGES) !== undefined;
+
   if (/^([ap]\.?m\.?|uhr|\+\d)$/i.test(tail)) return /\d$/.test(head);
-  if (/^\d\d?\.?$/.test(head)) return isMonth(/^([^\s\d.]+)\.?( \d{4})?$/.exec(tail)?.[1]);
-  return /^20\d\d$/.test(tail) && isMonth(/^(?:\d\d?\.? )?([^\s\d.]+)\.?$/.exec(head)?.[1]);
+  if (isDayAlone(head)) return isMonthAlone(tail);
+  return /^20\d\d$/.test(tail) && isMonthAlone(/(?:^|\b\d\d?\.? )([^\s\d.]+)\.?$/.exec(head)?.[1] ?? "");
 }
 
 const continues = (line: string, next = "") =>
@@ -91,7 +76,7 @@ export function cleanLines(text: string): string[] {
     .split(/\r\n|[\n\r\f\u2028\u2029]/)
     .flatMap(breakUp)
     .map(cleanLine);
-  const lines = singleSpacedLines(spaced);
+  const lines = withDateCardsJoined(singleSpacedLines(spaced));
   return lines
     .map((line, index) => line + (continues(line, lines[index + 1]) ? " " : "\n"))
     .join("")

@@ -22,7 +22,7 @@ export interface Row {
   isAfterGap: boolean;
 }
 
-const CELL = /\S+(?: \S+)*/g;
+export const CELL = /\S+(?: \S+)*/g;
 const TAB_WIDTH = 40;
 const PRINT_WIDTH = 1.5;
 /** A paragraph on one line takes as much room as it would in print. */

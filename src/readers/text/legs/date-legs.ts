@@ -3,7 +3,9 @@ import { addDays, daysBetween, type IsoDate } from "../../../domain/time/dates";
 import type { Calendar, DateReading } from "../calendar";
 import type { Reading } from "../draft";
 import { cheapest, present } from "../lists";
-import { type DateToken, linesApart, positionOf, tokensAround } from "../page";
+import { type DateToken, type Line, linesApart, linesBetween, positionOf, tokensAround } from "../page";
+import { DAY_MINUTES } from "../tokens/times";
+import { means } from "../vocabulary/lexicon";
 import { keysOf } from "../words";
 import { anchorOf, DATE_REACH, departureCost, sharedOffsets, TRAILING_LINES } from "./date-placing";
 import { type FlightTime, flightTime } from "./flight-time";
@@ -14,6 +16,8 @@ export interface DatedLeg extends Leg {
   date: IsoDate;
   arrivalDate: IsoDate;
   dateDoubts: Doubt[];
+  /** Its day is printed before any other part of it. */
+  isDatedAbove: boolean;
   flight?: FlightTime;
 }
 
@@ -71,14 +75,38 @@ function arrivalDateAmong(
   });
 }
 
+/** "Return: Monday 10 June" under the last leg of the way out. */
+const headsNextJourney = ({ line }: DateToken, leg: Leg) =>
+  line.index > leg.last.line.index && means(line.labels[0], "inbound");
+
+const isLabelledBelow = ({ role, line }: DateToken, leg: Leg) =>
+  (role === "date" || role === "departure") && line.index === leg.last.line.index + 1;
+
+const townOf = (stop?: Stop) => keysOf(stop?.name ?? "")[0];
+
+/** Where a day heads its legs, a date below a connection's departure is that of its arrival, or of what follows. */
+function isPastConnection({ line, role }: DateToken, leg: Leg, before: DatedLeg, isLast: boolean): boolean {
+  const connects = townOf(leg.from) === townOf(before.to) && townOf(leg.to) !== townOf(before.from);
+  const hasOtherOwner = !isLast || line.index <= (leg.arrives?.line.index ?? -1);
+  return before.isDatedAbove && connects && !role && line.index > anchorOf(leg).line.index && hasOtherOwner;
+}
+
+/** Only the printed length of a layover tells 25 hours from one. */
+function waitsOverADay({ departs }: Leg, { arrives }: Leg, lines: Line[]): boolean {
+  if (!departs || !arrives) return false;
+  const wait = DAY_MINUTES + ((departs.minutes - arrives.minutes + DAY_MINUTES) % DAY_MINUTES);
+  return linesBetween(lines, arrives.line.index, departs.line.index).some(({ durations }) =>
+    durations.some(({ minutes }) => minutes === wait),
+  );
+}
+
 /** A leg with no date of its own leaves on the day of its summary, or as soon as it can after the leg before. */
-function followingOn(leg: Leg, before: DatedLeg): DateReading | undefined {
+function followingOn(leg: Leg, before: DatedLeg, lines: Line[]): DateReading | undefined {
   const doubts = before.dateDoubts;
   if (leg.departs?.minutes === before.departs?.minutes || leg.from?.name === before.from?.name)
     return { date: before.date, doubts };
   const isNextDay = (leg.departs?.minutes ?? Infinity) < ((before.arrives ?? before.departs)?.minutes ?? 0);
-  const date = addDays(before.arrivalDate, Number(isNextDay));
-  const townOf = (stop?: Stop) => keysOf(stop?.name ?? "")[0];
+  const date = addDays(before.arrivalDate, Number(isNextDay) + Number(waitsOverADay(leg, before, lines)));
   const connects = townOf(leg.from) === townOf(before.to);
   // With no date, no number and no link to the journey, these are other times, such as opening hours.
   if (!connects && !leg.service && leg.departs?.role !== "departure") return undefined;
@@ -87,7 +115,7 @@ function followingOn(leg: Leg, before: DatedLeg): DateReading | undefined {
 }
 
 /** Gives each leg its days, from the top of the page down. A leg for which there is no date is left out. */
-export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedLeg[] {
+export function dateLegs(legs: Leg[], { dates: all, calendar, lines }: Reading): DatedLeg[] {
   const ofLegs = all.filter(mayBeOfALeg);
   // A ticket may print no day but the one on which it is valid.
   const dates = ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued");
@@ -105,17 +133,19 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
         !used.has(date) &&
         positionOf(date) > opening &&
         positionOf(date) < closing &&
-        (date.line !== before?.last.line || date.line === leg.first.line),
+        (date.line !== before?.last.line || date.line === leg.first.line) &&
+        !headsNextJourney(date, leg),
     );
     usualOffset = shared.get(leg) ?? usualOffset;
     const lastLine = leg.last.line.index + (shared.has(leg) ? TRAILING_LINES : trailingLines);
-    const own = departureDateAmong(
-      near.filter((date) => date.line.index <= lastLine),
+    const nearest = departureDateAmong(
+      near.filter((date) => date.line.index <= lastLine || (!next && isLabelledBelow(date, leg))),
       leg,
       calendar,
       usualOffset,
     );
-    const start = own ? calendar(own) : before && followingOn(leg, before);
+    const own = nearest && before && isPastConnection(nearest, leg, before, !next) ? undefined : nearest;
+    const start = own ? calendar(own) : before && followingOn(leg, before, lines);
     if (!start) return;
     if (own) usualOffset = own.line.index - anchorOf(leg).line.index;
     // Where the first leg has its date above it, a date below a leg heads the next one.
@@ -134,7 +164,8 @@ export function dateLegs(legs: Leg[], { dates: all, calendar }: Reading): DatedL
       ofLegs.length === 0 && own && NO_DATE,
       printedDay !== undefined && printedDay > arrival.arrivalDate && LATE_ARRIVAL,
     );
-    dated.push({ ...leg, date: start.date, dateDoubts, ...arrival });
+    const isDatedAbove = !own || own.line.index < leg.first.line.index;
+    dated.push({ ...leg, date: start.date, dateDoubts, isDatedAbove, ...arrival });
   });
   return dated;
 }

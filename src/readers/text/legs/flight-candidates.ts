@@ -128,7 +128,9 @@ export async function flightCandidates(reading: Reading, pairs: ScoredTimes[]): 
       topicAt(times.departs) === "flight",
     ),
   );
-  const sureNumbers = numbers.filter((service) => service.isSure && topicAt(service) === "flight");
+  const sureNumbers = numbers.filter(
+    (service) => speaksOfFlying && service.isSure && topicAt(service) === "flight",
+  );
   const untimed = await mapInTurns(sureNumbers, "legs", (service) =>
     candidatesAt(reading, service, { score: POINTS.noTimes }, [service], false),
   );

@@ -4,6 +4,7 @@ import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
 import {
   linesApart,
+  linesBetween,
   MODES,
   type Mode,
   type PlaceToken,
@@ -29,10 +30,11 @@ const POINTS = {
   number: 2.5,
   arrow: 1.5,
   /** Ferry and coach tickets often print no arrival. */
-  datedDeparture: 2,
+  clearDeparture: 2,
   /** For each end whose name is on the line of its time. */
   besideTime: 1,
   besideOtherTime: -2,
+  inSentence: -2,
   perLineFromTime: -0.2,
   perHour: -0.1,
   overlong: -2.5,
@@ -65,6 +67,9 @@ function closenessPoints(place: Token, time: Token, others: Token[]): number {
   );
 }
 
+/** A sentence has capitals for other reasons, so a stop in one needs its "from" or "to". */
+const isInSentence = ({ line, role }: Token) => line.isProse && line.cells.length === 1 && !role;
+
 function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: Token[]): number {
   const { from, to } = pair;
   if (!from || !to) return -Infinity;
@@ -72,7 +77,7 @@ function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: To
   const points =
     pair.score +
     parallelPoints(times, pair) * LAYOUT_WEIGHT +
-    (hasArrow ? POINTS.arrow : 0) +
+    (hasArrow ? POINTS.arrow : [from, to].filter(isInSentence).length * POINTS.inSentence) +
     closenessPoints(from, times.departs, others) +
     closenessPoints(to, times.arrives ?? times.departs, others);
   const limit = times.arrives ? ROUTE_POINTS.withArrival : ROUTE_POINTS.withoutArrival;
@@ -81,7 +86,9 @@ function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: To
 
 function ridePoints({ departs, arrives }: ScoredTimes, mode: Mode): number {
   if (!arrives)
-    return departs.line.dates.length > 0 && departs.line.times.length === 1 ? POINTS.datedDeparture : 0;
+    return (departs.line.dates.length > 0 || departs.role === "departure") && departs.line.times.length === 1
+      ? POINTS.clearDeparture
+      : 0;
   const minutes = (arrives.minutes - departs.minutes + DAY_MINUTES) % DAY_MINUTES;
   if (minutes === 0) return -Infinity;
   if (mode === "ferry") return 0;
@@ -106,7 +113,11 @@ function routesNear(reading: Reading, times: ScoredTimes): PlacePair<Stop>[] {
 
 /** The mode of a ride that has no number: what its own line says, or else the text around it. */
 function modeAt({ line }: Token, reading: Reading): Mode | undefined {
-  const topic = reading.topicAt(line, MODES);
+  const hasCoach = () =>
+    linesBetween(reading.lines, line.index - NAME_REACH.lines, line.index + NAME_REACH.lines).some(
+      (near) => mentions(near, "coach") && mentions(near, "seat"),
+    );
+  const topic = reading.topicAt(line, MODES) ?? (hasCoach() ? "train" : undefined);
   return topic === "flight" ? undefined : (GROUND_MODES.find((mode) => mentions(line, mode)) ?? topic);
 }
 
@@ -118,6 +129,7 @@ export async function groundCandidates(reading: Reading, pairs: ScoredTimes[]): 
   const numbers = reading.services.filter(
     (service) =>
       modeOf(service) &&
+      !mentions(service.line, "directions") &&
       (!service.numbers.flight || reading.topicAt(service.line, ["train", "flight"]) === "train"),
   );
   const candidates = await mapInTurns(pairs, "legs", (times) => {

@@ -4,7 +4,9 @@ import { type Draft, type Reading, wallTime } from "../draft";
 import { present } from "../lists";
 import type { Token } from "../page";
 import { rideZones } from "../places/ride-zones";
+import { bareNumberOf } from "./bare-numbers";
 import { type DatedLeg, dateLegs } from "./date-legs";
+import { leftoverDoubts } from "./leftovers";
 import type { Leg, Stop } from "./leg";
 
 /** A reading with fewer points than this is shown as a guess. */
@@ -12,7 +14,7 @@ const SURE_SCORE = 2;
 
 const placeOf = (stop?: Stop) => stop && (stop.airport ? airportPlace(stop.airport) : { name: stop.name });
 
-function flightDoubts({ from, to, flight, service }: DatedLeg): Doubt[] {
+function flightDoubts({ from, to, flight, service }: DatedLeg, bareNumber?: string): Doubt[] {
   const guessed = present(from, to).filter((stop) => stop.isGuess);
   return present<Doubt>(
     ...guessed.map(
@@ -22,7 +24,13 @@ function flightDoubts({ from, to, flight, service }: DatedLeg): Doubt[] {
       }),
     ),
     !(from && to) && { about: "place", reason: "The text does not name both airports." },
-    !service && { about: "number", reason: "No flight number was found." },
+    !service && {
+      about: "number",
+      reason: bareNumber
+        ? `The flight number has no label, so ${bareNumber} is a guess.`
+        : "No flight number was found.",
+    },
+
     flight?.isPlausible === false && {
       about: "time",
       reason: "The times do not fit a direct flight between these airports.",
@@ -32,9 +40,10 @@ function flightDoubts({ from, to, flight, service }: DatedLeg): Doubt[] {
 
 function draftOf(leg: DatedLeg, reading: Reading): Draft {
   const { mode, from, to, departs, arrives } = leg;
+  const bareNumber = mode === "flight" ? bareNumberOf(leg, reading.lines) : undefined;
   const { doubts, ...zones } =
     mode === "flight"
-      ? { startZone: from?.airport?.zone, endZone: to?.airport?.zone, doubts: flightDoubts(leg) }
+      ? { startZone: from?.airport?.zone, endZone: to?.airport?.zone, doubts: flightDoubts(leg, bareNumber) }
       : rideZones(from?.name ?? "", to?.name ?? "", reading);
   return {
     finding: {
@@ -44,7 +53,7 @@ function draftOf(leg: DatedLeg, reading: Reading): Draft {
       ...zones,
       origin: placeOf(from),
       destination: placeOf(to),
-      number: leg.service?.numbers[mode],
+      number: leg.service?.numbers[mode] ?? bareNumber,
     },
     doubts: present<Doubt>(
       ...leg.dateDoubts,
@@ -62,7 +71,12 @@ function draftOf(leg: DatedLeg, reading: Reading): Draft {
   };
 }
 
-export const legDrafts = (legs: Leg[], reading: Reading): Draft[] =>
-  dateLegs(legs, reading)
+export function legDrafts(legs: Leg[], reading: Reading): Draft[] {
+  const leftoverDoubtsOf = leftoverDoubts(legs, reading);
+  return dateLegs(legs, reading)
     .filter((leg) => leg.service || leg.flight?.isPlausible !== false)
-    .map((leg) => draftOf(leg, reading));
+    .map((leg) => {
+      const draft = draftOf(leg, reading);
+      return { ...draft, doubts: [...draft.doubts, ...leftoverDoubtsOf(leg)] };
+    });
+}

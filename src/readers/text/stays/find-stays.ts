@@ -26,11 +26,21 @@ const DAYS = { hotel: { min: 1, max: 120 }, car: { min: 0, max: 120 } };
 const PAIR_REACH = { count: 3, lines: 14, unlabelledLines: 3 };
 const NIGHTS_REACH = 8;
 
+export const isLabelledStay = ({ kind, begins }: Stay): boolean =>
+  STAY_ROLES[kind].begins.includes(begins.role);
+
 const isUnlabelled = ({ role }: DateToken) => role === undefined || role === "date";
 
 function kindOf(begins: DateToken, ends: DateToken, reading: Reading, taken: Set<Line>): Kind | undefined {
   if (begins.role === "checkIn" && ends.role === "checkOut") return "hotel";
-  const kind = reading.topicAt(begins.line, begins.role === "pickUp" ? ["car"] : TOPICS);
+  // A journey departs before it arrives. A hotel has them the other way round, and may name the guest's flights.
+  const isVisit =
+    begins.role === "arrival" &&
+    ends.role === "departure" &&
+    linesNear(reading.lines, ends.line)
+      .slice(0, NIGHTS_REACH)
+      .some((line) => mentions(line, "checkOut", "lodging", "nights"));
+  const kind = isVisit ? "hotel" : reading.topicAt(begins.line, begins.role === "pickUp" ? ["car"] : TOPICS);
   if ((kind !== "hotel" && kind !== "car") || (taken.has(begins.line) && begins.role !== "pickUp"))
     return undefined;
   const opens = STAY_ROLES[kind].begins.includes(begins.role);
@@ -86,7 +96,7 @@ export function findStays(reading: Reading, taken: Set<Line>): Stay[] {
     (begins, index) =>
       stayFrom(begins, dates.slice(index + 1, index + 1 + PAIR_REACH.count), reading, taken) ?? [],
   );
-  const isLabelled = ({ kind, begins }: Stay) => STAY_ROLES[kind].begins.includes(begins.role);
-  const labelledKinds = new Set(stays.filter(isLabelled).map(({ kind }) => kind));
-  return stays.filter((stay) => isLabelled(stay) || !labelledKinds.has(stay.kind));
+
+  const labelledKinds = new Set(stays.filter(isLabelledStay).map(({ kind }) => kind));
+  return stays.filter((stay) => isLabelledStay(stay) || !labelledKinds.has(stay.kind));
 }

@@ -1,3 +1,4 @@
+import type { Doubt } from "../../../domain/intake/finding";
 import { addDays } from "../../../domain/time/dates";
 import { type Draft, isOfTheTrip, type Reading, wallTime } from "../draft";
 import { addressNear, labelledText, linesNear } from "../fields/address";
@@ -15,16 +16,20 @@ import {
   tokensAround,
 } from "../page";
 import { venueZone } from "../places/venue-zone";
-import { mentions } from "../tokens/labels";
+import { mentions, says } from "../tokens/labels";
 import { isKnownPlace } from "../tokens/names";
 import { endOfRange } from "../tokens/times";
-import { findStays, STAY_ROLES, type Stay } from "./find-stays";
+import { findStays, isLabelledStay, STAY_ROLES, type Stay } from "./find-stays";
 
 const TIME_REACH = { count: 6, lines: 60 };
 const TIME_UNDER_DATE_LINES = 2;
 /** In lines of distance. */
 const UNLABELLED_COST = 0.5;
 const DESK_REACH = { above: 5, below: 3 };
+const MAY_BE_OFFER: Doubt = {
+  about: "reading",
+  reason: "These dates have no booking reference, and may only be an offer.",
+};
 
 /** After the date or under it, and not past the stay's other date. */
 function standsWith(time: TimeToken, date: DateToken, other?: DateToken): boolean {
@@ -47,8 +52,12 @@ function timeOf(stay: Stay, end: "begins" | "ends", { times }: Reading): TimeTok
   return cheapest(tokensAround(times, date ?? stay.begins, TIME_REACH).filter(isOfTheTrip), (time) => {
     const lines = linesApart(time, date ?? stay.begins);
     if (time.role === STAY_ROLES[stay.kind][end][0]) return lines;
+    // Beside a flight's number stands the flight's time.
     const isOwn =
-      date && time.role !== STAY_ROLES[stay.kind][otherEnd][0] && standsWith(time, date, stay[otherEnd]);
+      date &&
+      time.line.services.length === 0 &&
+      time.role !== STAY_ROLES[stay.kind][otherEnd][0] &&
+      standsWith(time, date, stay[otherEnd]);
     return isOwn ? lines + UNLABELLED_COST : Infinity;
   });
 }
@@ -81,7 +90,7 @@ function hireCarAt(line: Line, lines: Line[]) {
   };
 }
 
-export const stayDrafts = (reading: Reading, taken: Set<Line>): Draft[] =>
+export const stayDrafts = (reading: Reading, taken: Set<Line>, hasReference: boolean): Draft[] =>
   findStays(reading, taken).map((stay) => {
     const { kind, begins, ends = begins, days } = stay;
     const { date, doubts: dateDoubts } = reading.calendar(begins);
@@ -95,7 +104,11 @@ export const stayDrafts = (reading: Reading, taken: Set<Line>): Draft[] =>
         end: wallTime(addDays(date, days), until && (endOfRange(until) ?? until)),
         endZone: zone,
       },
-      doubts: [...dateDoubts, ...doubts],
+      doubts: present(
+        ...dateDoubts,
+        ...doubts,
+        !hasReference && (!isLabelledStay(stay) || says(reading.lines, "offer")) && MAY_BE_OFFER,
+      ),
       firstLine: begins.line.index,
       lastLine: ends.line.index,
     };

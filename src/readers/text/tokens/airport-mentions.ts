@@ -13,7 +13,7 @@ export interface Mention extends AirportToken {
 export const STRENGTH = { certain: 3, largeCode: 2.5, large: 2, small: 1.5, faint: 0.5 };
 
 /** Codes of airports that tickets far more often use for something else. */
-const COMMON_WORDS = new Set(
+export const COMMON_WORDS = new Set(
   (
     "THE AND FOR YOU ARE NOT ALL ANY ONE TWO PER VIA NON NEW OUT AIR BAG TAX VAT FEE PAX ADT CHD INF MRS REF PNR " +
     "TKT ETA ETD STD STA DEP ARR SEQ PIN APP PDF FAQ TEL FAX CAR BUS ICE TGV SAS KLM TAP ANA JAL LOT ITA USA UAE " +
@@ -60,6 +60,15 @@ function airfieldsIn(line: Line, names: Mention[]): Mention[] {
   });
 }
 
+/** "DEL-BOM" or "SFO to SAN". */
+function isInRoute({ text }: Line, { start, end }: Span): boolean {
+  const partners = [
+    /\b([A-Z]{3}) ?(?:[-→]|to) ?$/.exec(text.slice(0, start)),
+    /^ ?(?:[-→]|to) ?([A-Z]{3})\b/.exec(text.slice(end)),
+  ];
+  return partners.some((match) => match?.[1] && isCode(match[1]) && !COMMON_WORDS.has(match[1]));
+}
+
 /** 0 for a code that counts only if a name beside it vouches for it. */
 function codeStrength(line: Line, word: Word, airport: Airport): number {
   const isBracketed = /^[([].{3}[)\]]$/.test(line.text.slice(Math.max(0, word.start - 1), word.end + 1));
@@ -67,7 +76,9 @@ function codeStrength(line: Line, word: Word, airport: Airport): number {
     (other) => other.text.length <= 3 || !isUnread(line, other),
   );
   if (COMMON_WORDS.has(word.text) || isInLabel(line, word)) {
-    return airport.size === LARGE && (isBracketed || isAmongCodes) ? STRENGTH.large : 0;
+    return airport.size === LARGE && (isBracketed || isAmongCodes || isInRoute(line, word))
+      ? STRENGTH.large
+      : 0;
   }
   if (airport.size < SCHEDULED) return isBracketed ? STRENGTH.large : isAmongCodes ? STRENGTH.small : 0;
   if (isBracketed) return STRENGTH.certain;

@@ -4,7 +4,7 @@ import { type Label, means } from "../vocabulary/lexicon";
 import { overlaps } from "../words";
 import { isSmallWord, labelsOn } from "./labels";
 
-const MAX_CAPTION_LENGTH = 90;
+const MAX_CAPTION_LENGTH = 140;
 /** For one that ends in a colon or is in two languages, whose words need not all be known. */
 const MAX_CAPTION_WORDS = 8;
 /** A cell with more is a row of headings whose columns were lost. */

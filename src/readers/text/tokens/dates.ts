@@ -26,9 +26,10 @@ const YEAR_MONTH_DAY = new RegExp(
   `(?<![A-Z\\d]|\\d,? |\\b[A-Z]{2} )(${YEAR})[ /-]${MONTH}\\.?[ /-](\\d\\d?)${NOT_A_TIME}`,
   "gi",
 );
+const UNSEPARATED = /\b(20\d\d)(\d\d)(\d\d)\b/g;
 const IN_JAPANESE = new RegExp(`(?:(${YEAR}) ?年 ?)?(\\d\\d?) ?月 ?(\\d\\d?) ?日`, "g");
 const YEAR_LAST = new RegExp(
-  `(?<!\\d|\\d[.:/])(\\d\\d?)([-/.]) ?(\\d\\d?)\\2(?: ?(${YEAR})|(\\d\\d))(?!\\d|[.:/]\\d)`,
+  `(?<!\\d|\\d[.:/])(\\d\\d?)([-.]| ?/) ?(\\d\\d?)\\2(?: ?(${YEAR})|(\\d\\d))(?!\\d|[.:/]\\d)`,
   "g",
 );
 /** As reservation systems write it: 03MAY, 03MAY27. In "03MAY 2030 2145" there is no year, only times. */
@@ -39,12 +40,12 @@ const MONTH_DAY_YEAR = new RegExp(
   "gi",
 );
 const DAY_MONTH = new RegExp(
-  `(?<![A-Z\\d]|\\d[:.,])(\\d\\d?)${ORDINAL}(?:\\.? {0,2}|[-/\\t])(?:de |of )?${MONTH}\\.?` +
+  `(?<![A-Z\\d]|\\d[:.,])(\\d\\d?)${ORDINAL}(?:\\.? {0,2}|[-/\\t]| - (?=\\S+ - ${YEAR}))(?:de |of )?${MONTH}\\.?` +
     `(?:(?:[ ,/\\t-]{1,3}|,? del? )(${YEAR})(?!\\d)|([ /-]| ?['’])(\\d\\d)${NOT_A_TIME}(?! [${LETTERS}]{3,9} 20))?`,
   "gi",
 );
 const MONTH_DAY = new RegExp(`(?<![${LETTERS}])${MONTH}\\.? ?(\\d\\d?)${ORDINAL}${NOT_A_TIME}`, "gi");
-const WITHOUT_YEAR = /(?<![\d/]|\d[.:,])(\d\d?)(?:\. ?(\d\d?)\.|([/.])(\d\d?))(?![\d/]|[.,:]\d)/g;
+const WITHOUT_YEAR = /(?<![\d/]|\d[.:,])(\d\d?)(?:\. ?(\d\d?)\.|([/.-])(\d\d?))(?![\d/]|[.,:]\d)/g;
 const RANGE_OPENING = new RegExp(`(?<![\\d:.${LETTERS}])(\\d\\d?)\\.? ?(?:-|→|to|bis|au|al|a|t/m) ?$`);
 const RANGE_CLOSING = /^\D+\d\d?(?:st|nd|rd|th)? ?- ?(\d\d?)(?![\d:.]| ?[ap]m| [a-z]{3})/i;
 /** Come between a weekday and its date. */
@@ -115,6 +116,11 @@ export function claimDates(line: Line, languages: Language[]): DateToken[] {
     monthNamed(name, year || name.length > ABBREVIATION_LENGTH ? [...languages, ...LANGUAGES] : languages);
   const dates: DateToken[] = [
     ...claim(line, YEAR_FIRST, ([year, , month, day]) => validDate(year, Number(month), Number(day))),
+    ...claim(line, UNSEPARATED, ([year, month, day], span) =>
+      isLabelled(line, span, "date", "departure", "arrival")
+        ? validDate(year, Number(month), Number(day))
+        : undefined,
+    ),
     ...claim(line, IN_JAPANESE, ([year, month, day]) => validDate(year, Number(month), Number(day))),
     ...claim(line, YEAR_LAST, ([first, mark = "", second, year, shortYear]) =>
       dateInFigures(Number(first), Number(second), mark, year ?? shortYear),
@@ -139,7 +145,8 @@ export function claimDates(line: Line, languages: Language[]): DateToken[] {
     ...claim(line, WITHOUT_YEAR, ([first = "", dotted, mark = ".", second = dotted ?? ""], span) => {
       // "1/2" is a page, "24/7" a promise and "10.05" a time, unless a weekday or a label says otherwise.
       const precedesTime = /^\s+\d\d:\d\d/.test(line.text.slice(span.end));
-      const isDateShaped = dotted || ((mark === "/" || precedesTime) && first.length + second.length === 4);
+      const isDateShaped =
+        dotted || ((mark === "/" || (mark === "." && precedesTime)) && first.length + second.length === 4);
       const isVouchedFor = () => weekdayBeside(line, span, languages) || isLabelled(line, span, "date");
       return isDateShaped || isVouchedFor() ? dateInFigures(Number(first), Number(second), mark) : undefined;
     }),

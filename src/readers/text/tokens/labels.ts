@@ -18,6 +18,9 @@ export const labelOn = (line: Line, span: Span): Label | undefined =>
 export const mentions = (line: Line, ...meanings: Meaning[]): boolean =>
   line.labels.some((label) => means(label, ...meanings));
 
+export const says = (lines: Line[], ...meanings: Meaning[]): boolean =>
+  lines.some((line) => mentions(line, ...meanings));
+
 /** The labels that lead up to a span with only punctuation between, the nearest first. */
 export function labelsLeadingTo(line: Line, span: Span): Label[] {
   const leading: Label[] = [];

@@ -54,7 +54,12 @@ export function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | un
       const reach = HEADING.includes(role) || role === "checkIn" ? LINE_REACH.heading : LINE_REACH.other;
       return isTable || (!hasPassedValue && index - line.index <= reach) ? role : undefined;
     }
-    hasPassedValue ||= line[kind].some((other) => overlaps(other, cell));
+    // A sentence under a table's last row is in none of its columns.
+    const passed: Token[] =
+      kind === "dates" && cells.length === 1 && token.start > own.start
+        ? [...line.dates, ...line.times]
+        : line[kind];
+    hasPassedValue ||= passed.some((other) => overlaps(other, cell));
   }
   return undefined;
 }

@@ -3,7 +3,7 @@ import { means } from "../vocabulary/lexicon";
 import { KINDS } from "./role-kinds";
 import { roleAfter, roleBefore, roleByArrow, roleOfHours } from "./roles-beside";
 import { roleInColumn, roleInOrder, roleOfBlock, roleUnder } from "./roles-from-captions";
-import { MAX_TIME_GAP } from "./times";
+import { endOfRange, MAX_TIME_GAP } from "./times";
 
 /** The date of a forwarded e-mail's header, or of its "On …, someone wrote". */
 function isMailDate(line: Line, lines: Line[]): boolean {
@@ -37,6 +37,13 @@ export function assignRoles(line: Line, lines: Line[]): void {
       token.role = above ?? beside;
       token.isRoleFromAbove = above !== undefined;
     }
+  }
+  for (const time of line.times) {
+    const until = endOfRange(time);
+    if (until && time.role === "aside")
+      Object.assign(until, { role: "aside", isRoleFromAbove: time.isRoleFromAbove });
+    // Under "Flight time", 06:55 - 08:05 is no duration.
+    if (until && time.role === "duration") time.role = "time";
   }
   for (const date of line.dates) {
     if (isMailDate(line, lines)) date.role = "issued";

@@ -15,7 +15,7 @@ import { assignRoles } from "./roles";
 import { airlinesIn, claimServices } from "./services";
 import { claimDurations, claimTimes } from "./times";
 
-/** A station is looked for only this many lines from a time. */
+/** A station is looked for only this many lines from a date or a time. */
 const NAME_REACH = 8;
 
 const MESSAGE_LINES = 8;
@@ -114,7 +114,7 @@ export async function scanDocument(texts: string[]): Promise<Page | undefined> {
   for (const airport of findAirports(lines)) airport.line.airports.push(airport);
   await mapInTurns(lines, "lines", (line) => {
     const near = linesBetween(lines, line.index - NAME_REACH, line.index + NAME_REACH);
-    if (near.some(({ times }) => times.length > 0)) line.names = findNames(line);
+    if (near.some(({ times, dates }) => times.length + dates.length > 0)) line.names = findNames(line);
     assignRoles(line, lines);
   });
   return { lines, languages, ...tokensOf(lines) };

@@ -87,6 +87,13 @@ const isCodeshare = (line: Line, span: Span) =>
 const continuesList = ({ line, start }: ServiceToken, before?: ServiceToken) =>
   before && /^ ?[/,+&(] ?$/.test(line.text.slice(before.end, start));
 
+/** In capitals, small words look like airlines: "UP TO 50", "HALLS 1 ET 2". */
+const isWordOfPhrase = (line: Line, { start }: Span) =>
+  line.labels.some((label) => label.start === start && (isSmallWord(label) || means(label, "from", "to"))) &&
+  /[A-Z\d] $/.test(line.unread.slice(0, start)) &&
+  line.dates.length === 0 &&
+  !airlinesIn(line).some(({ end }) => end === start - 1);
+
 /** LH 717, which may also be a train: IC 148. */
 const claimCoded = (line: Line, above?: Line): ServiceToken[] =>
   claim(line, CODE_AND_NUMBER, ([code = "", gap, digits = ""], span) => {
@@ -98,6 +105,7 @@ const claimCoded = (line: Line, above?: Line): ServiceToken[] =>
       return undefined;
     if (mode) return { numbers: { flight }, isSure: true };
     if ((!gap && LOOKALIKE.test(code + digits)) || (!isKnown && /\d|-|\t/.test(code + gap))) return undefined;
+    if (gap && isWordOfPhrase(line, span)) return undefined;
     const isTrainToo = trainKindsIn(line).some((kind) => kind.start === span.start);
     const numbers = isTrainToo ? { flight, train: `${code} ${digits}` } : { flight };
     return { numbers, isSure: isKnown || isTrainToo };

@@ -10,7 +10,7 @@ export const DAY_MINUTES = 24 * 60;
 export const MAX_TIME_GAP = 8;
 
 const WORD_END = `(?![${LETTERS}])`;
-const HALF_DAY = `(?: ?([AaPp])\\.? ?[Mm]${WORD_END}\\.?|([AaPp])\\b)`;
+const HALF_DAY = `(?:\\s{0,3}([AaPp])\\.? ?[Mm](?:${WORD_END}|(?=[ECMP][SD]?T))\\.?|([AaPp])\\b)`;
 const HOURS = "(?:hours?|hrs?|h|std|stunden?|horas?|heures?|tim|t|u|uur|godz|hod|時間)";
 const MINUTES = "(?:minutes?|minuten|minutos|mins?|mn|m|分)";
 
@@ -43,6 +43,13 @@ function clockTime(hours: number, minutes: number, notation: TimeToken["notation
   return hour < 24 && minutes < 60 ? { minutes: hour * 60 + minutes, notation } : undefined;
 }
 
+/** Japanese puts the half of the day first, and a range may give it only once: "7:30 - 9:00 PM". */
+function impliedHalf({ text }: Line, { start, end }: Span, hours: number): string | undefined {
+  if (/午後 ?$/.test(text.slice(0, start))) return "p";
+  const closing = /^ ?(?:-|to) ?(\d\d?)(?::\d\d)? ?p\.?m\b/i.exec(text.slice(end));
+  return closing && text.charAt(start) !== "0" && hours <= Number(closing[1]) % 12 ? "p" : undefined;
+}
+
 /** "2h 35m". Without its last letter it is how the French write a time, and only a label can tell. */
 export const claimDurations = (line: Line): DurationToken[] =>
   claim(line, DURATION, ([hours, minutes]) => ({ minutes: Number(hours) * 60 + Number(minutes) }));
@@ -62,7 +69,9 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
   claim(line, ZONE_OFFSET, () => ({}));
   const times: TimeToken[] = [
     ...claim(line, HOURS_AND_MINUTES, ([hours, mark = "", minutes, ...halves], span) => {
-      const half = endsInWord(span) ? undefined : halves.find(Boolean);
+      const half = endsInWord(span)
+        ? undefined
+        : (halves.find(Boolean) ?? impliedHalf(line, span, Number(hours)));
       const hasClockWord =
         isLabelled(line, span, "clock") ||
         means(labelOn(line, { start: span.end, end: span.end + 2 }), "clock");

@@ -37,11 +37,15 @@ type Field =
   /** The airline's own reference, where an agency prints its own too. */
   | "carrierReference"
   | "reference"
+  /** The agency's own, which gives way to any other. */
+  | "agencyReference"
   /** Stands in where there is no reference. */
   | "order"
   /** A number that only looks like a reference. */
   | "otherNumber"
   | "traveler"
+  /** Goes with the number of people. */
+  | "party"
   | "nights"
   | "venue"
   | "address"
@@ -73,6 +77,10 @@ type Wording =
   /** Makes a sentence a rule or an offer, not news. */
   | "conditional"
   | "booking"
+  /** Tries to sell something. */
+  | "offer"
+  /** Tells the way to a place. */
+  | "directions"
   /** Part of a stop's name. */
   | "station"
   /** Part of a venue's name. */

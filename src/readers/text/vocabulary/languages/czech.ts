@@ -19,7 +19,8 @@ export const czech: Language = {
     date: "datum",
     time: "čas",
     duration: "doba jízdy, doba letu, délka letu, délka cesty",
-    issued: "datum vystavení, datum platby, datum nákupu, datum rezervace, vystaveno, odesláno",
+    issued:
+      "datum vystavení, datum platby, datum nákupu, datum rezervace, vystaveno, odesláno, zakoupeno, vytištěno, zaplaceno",
     aside: "platnost, platnosti, platí, narození, storno, snídaně",
     previous: "původní",
     replacement: "nový, nové, nová",
@@ -53,6 +54,7 @@ export const czech: Language = {
     subject: "předmět",
     cancelled: "zrušen, zrušena, zrušeno, stornována",
     conditional: "pokud, lze, může, nelze, v případě",
+    party: "osoby, počet osob",
     booking: "rezervace, potvrzení, potvrzena",
     station: "hl.n., nádraží, letiště, úan, autobusové nádraží",
     honorific: "pan, paní",

@@ -7,8 +7,9 @@ export const german: Language = {
   zone: "Europe/Berlin",
   dateOrder: "day-first",
   phrases: {
-    departure: "abfahrt, abflug, abfahrtszeit, abflugzeit, abflugdatum, abreise, abreisedatum, ab",
-    arrival: "ankunft, ankunftszeit, landung, anreise, anreisedatum, an",
+    departure:
+      "abfahrt, abflug, abfahrtszeit, abflugzeit, abflugdatum, abreise, abreisedatum, ab, abfahrtsdatum, abreisetag, abfahrtzeit",
+    arrival: "ankunft, ankunftszeit, landung, anreise, anreisedatum, an, ankunftsdatum, anreisetag",
     from: "von, abflugort, startbahnhof",
     to: "nach, ziel, zielort, zielbahnhof",
     boarding: "einstieg, einsteigezeit, einstiegszeit",
@@ -16,12 +17,13 @@ export const german: Language = {
     pickUp: "abholung, anmietung, abholdatum, mietbeginn",
     dropOff: "rückgabe, rückgabedatum, abgabe, mietende",
     doors: "einlass",
-    start: "beginn, anpfiff",
-    date: "datum, reisedatum, reisetag, fahrtantritt, termin, gültig am",
+    start: "beginn, anpfiff, veranstaltungsbeginn, startzeit, anstoß, spielbeginn, zeitfenster",
+    date: "datum, reisedatum, reisetag, fahrtantritt, termin, gültig am, besuchsdatum, besuchstag, veranstaltungsdatum, flugdatum, spieltag, wann",
     time: "zeit, uhrzeit",
-    duration: "dauer, flugdauer, flugzeit, reisezeit, fahrzeit, reisedauer, umsteigezeit",
+    duration:
+      "dauer, flugdauer, flugzeit, reisezeit, fahrzeit, reisedauer, umsteigezeit, fahrtzeit, fahrtdauer, umstiegszeit, gesamtreisezeit, wartezeit",
     issued:
-      "gebucht am, buchungsdatum, ausgestellt, ausstellungsdatum, bestelldatum, rechnungsdatum, kaufdatum, gesendet, erstellt, erfolgte am",
+      "gebucht am, buchungsdatum, ausgestellt, ausstellungsdatum, bestelldatum, rechnungsdatum, kaufdatum, gesendet, erstellt, erfolgte am, gekauft, bestellt am, bestellung vom, buchung vom, bezahlt am, gedruckt, druckdatum, auftragsdatum, zahlungsdatum",
     aside:
       "gültig, gültig ab, gültigkeit, geburtsdatum, stornierung, stornieren, stornierbar, erstattung, öffnungszeiten, frühstück, rezeption, fällig",
     previous:
@@ -35,12 +37,12 @@ export const german: Language = {
     railway: "bahn, hbf, hauptbahnhof, bahnhof, fahrkarte",
     bus: "fernbus, zob, busbahnhof",
     ferry: "fähre, schiff, überfahrt",
-    hotel: "unterkunft, ferienwohnung, pension, gasthof",
+    hotel: "unterkunft, ferienwohnung, pension, gasthof, jugendherberge, gästehaus, ferienhaus, campingplatz",
     lodging: "zimmer, doppelzimmer, einzelzimmer, aufenthalt",
     nights: "nacht, nächte, übernachtung, übernachtungen",
     car: "mietwagen, fahrzeug, autovermietung, oder ähnlich, fahrzeuggruppe",
-    restaurant: "tisch, tischreservierung",
-    event: "veranstaltung, konzert, vorstellung, ausstellung",
+    restaurant: "tisch, tischreservierung, gasthaus, wirtshaus, gaststätte",
+    event: "veranstaltung, konzert, vorstellung, ausstellung, führung, spiel, tournee, lesung",
     admission: "eintrittskarte, eintritt, karten, stehplatz, parkett, block",
     gate: "flugsteig",
     platform: "gleis, gl, bahnsteig",
@@ -50,8 +52,9 @@ export const german: Language = {
     row: "reihe",
     carrierReference: "airline-buchungscode, buchungscode der fluggesellschaft, airline-buchungsnummer",
     reference:
-      "buchungscode, buchungsnummer, buchungsnr, buchungsreferenz, reservierungsnummer, reservierungsnr, reservierungscode, bestätigungsnummer, auftragsnummer",
-    order: "bestellnummer, auftrag, buchung, reservierung, vorgangsnummer",
+      "buchungscode, buchungsnummer, buchungsnr, buchungsreferenz, reservierungsnummer, reservierungsnr, reservierungscode, bestätigungsnummer, auftragsnummer, auftragsnr, auftrags-nr, buchungs-nr, reservierungs-nr, buchungs-id, filekey, abholcode",
+    order:
+      "bestellnummer, auftrag, buchung, reservierung, vorgangsnummer, bestellnr, bestell-nr, bestellcode, referenz, referenznummer, bestellung",
     traveler: "reisender, reisende, passagier, passagiere, fluggast, fahrgast, gast, fahrer",
     venue: "veranstaltungsort, ort, spielstätte",
     address: "adresse, anschrift",
@@ -64,6 +67,10 @@ export const german: Language = {
     hall: "halle, stadion, oper, philharmonie, kino",
     end: "ende",
     until: "bis, bis zum, spätestens",
+    otherNumber: "kundennummer, ticketnummer, rechnungsnummer",
+    party: "personen, gäste",
+    offer: "jetzt buchen, tickets ab, tickets sichern",
+    directions: "anfahrt, öpnv, öffentlichen verkehrsmitteln, nächste haltestelle",
     booking: "buchung, gebucht, reservierung, reserviert, bestätigt, buchungsbestätigung, bestellung",
     station: "hbf, hb, hauptbahnhof, bahnhof, bf, flughafen, zob, busbahnhof",
     honorific: "herr, frau",

@@ -54,6 +54,7 @@ export const icelandic: Language = {
     subject: "efni",
     cancelled: "aflýst, afbókað, afbókuð, fellt niður",
     conditional: "ef, getur, ekki",
+    party: "gestir",
     booking: "bókun, staðfest, staðfesting",
     clock: "kl",
     filler: "þann, þitt, þín, og, er, fullorðinn",

@@ -55,6 +55,7 @@ export const japanese: Language = {
     subject: "件名",
     cancelled: "欠航, キャンセルされました, キャンセル完了, 取消完了, キャンセルを承りました",
     conditional: "場合",
+    party: "人数",
     booking: "予約, 購入",
     station: "駅, 空港",
     filler: "ご, 区間, 普通車, 普通席, 大人",

@@ -23,7 +23,8 @@ export const polish: Language = {
     date: "data",
     time: "godzina, czas",
     duration: "czas podróży, czas lotu, czas przejazdu",
-    issued: "data wystawienia, data zakupu, data rezerwacji, wystawiono, wysłano",
+    issued:
+      "data wystawienia, data zakupu, data rezerwacji, wystawiono, wysłano, zakupiono, wydrukowano, zapłacono",
     aside: "ważny, ważność, urodzenia, anulowanie, odwołanie, śniadanie",
     previous: "poprzedni, pierwotny",
     replacement: "nowy, nowa, nowe",
@@ -57,6 +58,7 @@ export const polish: Language = {
     subject: "temat",
     cancelled: "anulowana, anulowany, odwołany, odwołana",
     conditional: "jeśli, jeżeli, może, można, nie, w przypadku",
+    party: "osoby, liczba osób",
     booking: "rezerwacja, rezerwacji, potwierdzenie, potwierdzona",
     station: "główny, główna, gł, centralna, dworzec, lotnisko, dworzec autobusowy",
     honorific: "pan, pani",

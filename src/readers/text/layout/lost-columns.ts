@@ -1,0 +1,94 @@
+import type { Line } from "../page";
+import { labelsLeadingTo } from "../tokens/labels";
+import { means } from "../vocabulary/lexicon";
+import type { Span } from "../words";
+import { textOf } from "./rows";
+
+/** How many lines without values may come between two that belong to the blocks. */
+const MAX_PLAIN_LINES = 3;
+
+/** The two of "From: Leeds From: York". */
+function twinLabelsOn(line: Line): Span[] {
+  const [first] = line.labels;
+  const twins = line.labels.filter((label) => first && textOf(line, label) === textOf(line, first));
+  return twins.length === 2 && first?.start === 0 ? twins : [];
+}
+
+const valuesOn = (line: Line): Span[][] =>
+  twinLabelsOn(line).length > 0
+    ? [twinLabelsOn(line)]
+    : [line.services, line.dates, line.times, line.airports].filter((values) => values.length > 0);
+
+const showsTwoLegs = ({ services, labels, words }: Line) =>
+  (services.length === 2 && services.every(({ isSure }) => isSure)) ||
+  (words.length === 2 && means(labels[0], "outbound") && means(labels[1], "inbound"));
+
+/** The last line, going up or down from one that shows two legs, up to which all values come in pairs. */
+function edgeOfBand(twins: Line, step: 1 | -1, lines: Line[]): number {
+  let edge = twins.index;
+  for (
+    let line = lines[edge + step];
+    line && !(showsTwoLegs(line) && line.services.length === twins.services.length);
+    line = lines[line.index + step]
+  ) {
+    const values = valuesOn(line);
+    if (values.some(({ length }) => length % 2 === 1) || Math.abs(line.index - edge) > MAX_PLAIN_LINES) break;
+    if (values.length > 0) edge = line.index;
+  }
+  return edge;
+}
+
+/** Where the second half of a line's values begins, with its labels. */
+function middleOf(line: Line): number {
+  const seconds = valuesOn(line).flatMap((values) => values[values.length / 2] ?? []);
+  const starts = seconds.map((value) => (labelsLeadingTo(line, value).at(-1) ?? value).start);
+  return Math.min(line.text.length, ...starts);
+}
+
+/**
+ * Two legs that stood side by side and have lost their columns still have everything twice on each line. This is
+ * the page with the first halves of such lines set above the second halves. Nothing when it has none.
+ */
+export function unfoldHalves(lines: Line[]): string[] | undefined {
+  const texts = lines.map(({ text, isAfterGap }) => (isAfterGap ? ["", text] : [text]));
+  let reached = 0;
+  for (const twins of lines.filter(showsTwoLegs)) {
+    if (twins.index < reached) continue;
+    const first = Math.max(reached, edgeOfBand(twins, -1, lines));
+    reached = edgeOfBand(twins, 1, lines) + 1;
+    const band = lines.slice(first, reached);
+    const lefts = band.map((line) => line.text.slice(0, middleOf(line)).trim());
+    const rights = band.map((line) => line.text.slice(middleOf(line)));
+    texts.fill([], first, reached);
+    texts[first] = [...lefts, "", ...rights.filter(Boolean), ""];
+  }
+  return reached > 0 ? texts.flat() : undefined;
+}
+
+const isLoneNumber = (line?: Line) =>
+  line?.services[0]?.isSure === true && valuesOn(line).flat().length === 1;
+
+/**
+ * A table copied from a PDF may come column by column: all its numbers, then all its dates, and so on. This is the
+ * page with those values dealt back into rows. Nothing when no numbers are stacked so.
+ */
+export function unfoldStacks(lines: Line[]): string[] | undefined {
+  const first = lines.findIndex((line) => isLoneNumber(line) && isLoneNumber(lines[line.index + 1]));
+  if (first < 0) return undefined;
+  const valued = lines.slice(first).filter((line) => valuesOn(line).length > 0);
+  const rowCount = valued.findIndex((line) => !isLoneNumber(line));
+  const rows: Line[][] = Array.from({ length: Math.max(0, rowCount) }, () => []);
+  let reached = first;
+  while (rowCount > 0 && valued.length >= rowCount) {
+    const column = valued.splice(0, rowCount);
+    if (column.some(({ index }, row) => index - row !== column[0]?.index)) break;
+    column.forEach((line, row) => {
+      rows[row]?.push(line);
+      reached = line.index + 1;
+    });
+  }
+  return [lines.slice(0, first), ...rows, lines.slice(reached)].flatMap((block) => [
+    ...block.map(({ text }) => text),
+    "",
+  ]);
+}
