@@ -1,4 +1,5 @@
 import { type AiDraftEvent, MAX_DRAFT_EVENTS } from "../../src/domain/intake/ai-draft";
+import { daysSpanned } from "../../src/domain/intake/assign-trips";
 import type { Finding } from "../../src/domain/intake/finding";
 import { dateOf, isoInstant } from "../../src/domain/time/dates";
 import type { Clock } from "../../src/ports/clock";
@@ -35,9 +36,9 @@ export const sampleExtractor = (clock: Clock): ItineraryExtractor => ({
     const findings = (await readText(text, { today: dateOf(isoInstant(clock.now())) }))
       .filter((finding) => !finding.cancelled)
       .slice(0, MAX_DRAFT_EVENTS);
-    const days = findings.flatMap(({ start, end = start }) => [dateOf(start), dateOf(end)]).sort();
+    const days = findings.length > 0 ? daysSpanned(findings) : {};
     return {
-      trip: { destination: farthestPlace(findings), startDate: days[0], endDate: days.at(-1) },
+      trip: { destination: farthestPlace(findings), ...days },
       // An AiDraft leaves unknown fields out, as JSON does.
       events: JSON.parse(JSON.stringify(findings.map(draftEvent))),
       sample: true,

@@ -3,7 +3,7 @@ import type { Clock } from "../../src/ports/clock";
 import type { RateSource } from "../../src/ports/rate-source";
 
 /** Made-up but plausible units for one euro. */
-export const SAMPLE_RATES = {
+const SAMPLE_RATES = {
   EUR: 1,
   USD: 1.08,
   GBP: 0.85,

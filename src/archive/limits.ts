@@ -1,9 +1,10 @@
+import { sumBy } from "es-toolkit/math/sumBy";
 import { formatSize } from "../domain/documents/limits";
 
 const MEGABYTE = 1024 * 1024;
 
 /** The same for writing and reading, so that every backup can be restored. */
-export const LIMITS = {
+const LIMITS = {
   /** JSZip writes no Zip64, so with its headers an archive must stay below 4,096 MB and 65,535 entries. */
   unpackedBytes: 4000 * MEGABYTE,
   files: 20_000,
@@ -34,5 +35,4 @@ export function limitPassed(extent: Extent): string | undefined {
   );
 }
 
-export const totalSize = (files: { size: number }[]): number =>
-  files.reduce((sum, { size }) => sum + size, 0);
+export const totalSize = (files: { size: number }[]): number => sumBy(files, ({ size }) => size);

@@ -1,5 +1,6 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { Buffer } from "buffer";
+import { chunk } from "es-toolkit/array/chunk";
 import type { Pace } from "../domain/pace";
 import { reasonOf } from "../domain/refusal";
 import { MANIFEST_NAME } from "./entry-names";
@@ -16,9 +17,9 @@ export async function encodeManifest(manifest: Written, pace: Pace): Promise<Uin
   for (const [key, value] of Object.entries(manifest)) {
     add(`${pieces.length > 0 ? "," : "{"}\n"${key}": ${Array.isArray(value) ? "[" : JSON.stringify(value)}`);
     if (!Array.isArray(value)) continue;
-    for (let from = 0; from < value.length; from += RECORDS_A_PIECE) {
-      const lines = value.slice(from, from + RECORDS_A_PIECE).map((record) => `\n${JSON.stringify(record)}`);
-      add(`${from > 0 ? "," : ""}${lines.join(",")}`);
+    for (const [index, records] of chunk(value, RECORDS_A_PIECE).entries()) {
+      const lines = records.map((record) => `\n${JSON.stringify(record)}`);
+      add(`${index > 0 ? "," : ""}${lines.join(",")}`);
       await pace();
     }
     add("]");

@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit/array/maxBy";
 import { type Contents, type FileAttachment, filesIn } from "../domain/backup/contents";
 import { type FileType, sniffExportedFile } from "../domain/documents/file-type";
 import { checkFileSize } from "../domain/documents/limits";
@@ -73,7 +74,7 @@ export async function openArchive(source: ByteSource, clock: Clock, task: Task):
   async function unpackFiles(take: FileTaker, unpacking: Task) {
     const advance = pacer(clock, unpacking, totalSize(files));
     // One buffer serves every file, so that memory does not wait for the collector.
-    const space = new Uint8Array(files.reduce((largest, { size }) => Math.max(largest, size), 0));
+    const space = new Uint8Array(maxBy(files, ({ size }) => size)?.size ?? 0);
     for (const { attachment, unpack } of files) {
       const bytes = await unpack(space, advance);
       await take(

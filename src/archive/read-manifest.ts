@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import { MAX_ALERTS_PER_EVENT } from "../domain/alerts/event-alerts";
 import type { Contents } from "../domain/backup/contents";
 import type { Pace } from "../domain/pace";
@@ -114,7 +115,7 @@ export async function readManifest(parsed: unknown, now: string, pace: Pace): Pr
   });
 
   return {
-    trips: ranked.sort((a, b) => a.sortIndex - b.sortIndex).map(({ record }) => record),
+    trips: sortBy(ranked, ["sortIndex"]).map(({ record }) => record),
     vault,
     settings: manifest.settings ? at("settings", () => records.readSettings(manifest.settings)) : undefined,
     exportedAt: InstantText.allows(manifest.exportedAt) ? manifest.exportedAt : undefined,

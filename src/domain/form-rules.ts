@@ -1,5 +1,5 @@
 /** A message for each field that is wrong, in a traveler's words. */
-export type FormProblems<Form> = Partial<Record<keyof Form, string | false | undefined>>;
+type FormProblems<Form> = Partial<Record<keyof Form, string | false | undefined>>;
 
 interface Rejecting {
   reject(problem: { path: string[]; message: string }): unknown;

@@ -1,8 +1,8 @@
 import { Refusal } from "../domain/refusal";
 
-export const STORE_VERSION = 1;
+const STORE_VERSION = 1;
 
-export class NewerVersion extends Refusal {
+class NewerVersion extends Refusal {
   constructor() {
     super(
       "Your trips were saved by a newer version of this app",

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { DERIVED_FOLDER, ORIGINALS_FOLDER } from "../domain/documents/paths";
 import { GLANCE_KEY } from "../domain/gate/glance-key";
 import type { Ledger } from "./ledger";
@@ -14,7 +15,7 @@ export async function eraseEverything(ledger: Ledger): Promise<void> {
   const doomedKeys = (await keyValues.keys()).filter((key) => key !== ROOT_KEY && key !== GLANCE_KEY);
   await keyValues.remove([GLANCE_KEY]);
   // Batches and not the top folders, so that a sweep that finishes late spares the files added since.
-  await ledger.replaceRoot({ ...EMPTY_ROOT, doomedKeys, doomedFiles: [...new Set(paths.map(batchOf))] });
+  await ledger.replaceRoot({ ...EMPTY_ROOT, doomedKeys, doomedFiles: uniq(paths.map(batchOf)) });
   // Unlike a part's key, the others that were doomed here may be used again.
   await ledger.writeRoot(ledger.root);
 }

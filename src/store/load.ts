@@ -20,7 +20,7 @@ export interface RecordStorage extends KeyValueStore {
 async function rebuildRoot(keyValues: KeyValueStore): Promise<Root> {
   const keys = (await keyValues.keys()).filter(isPartKey).sort((a, b) => revisionOfKey(a) - revisionOfKey(b));
   const newest = new Map(keys.map((key) => [nameOfKey(key), key]));
-  const last = keys[keys.length - 1];
+  const last = keys.at(-1);
   return { ...EMPTY_ROOT, revision: last ? revisionOfKey(last) : 0, parts: [...newest.values()].reverse() };
 }
 

@@ -7,7 +7,7 @@ import { unseal } from "./envelope";
 export type Part = TripRecord | Vault | Settings | RateTable;
 
 /** By name: `trip:<id>` for each trip in order, `vault`, `settings` and `rates`. */
-export type Parts = Map<string, Part>;
+type Parts = Map<string, Part>;
 
 const TRIP = "trip:";
 const SCHEMAS: Record<string, { assert(data: unknown): Part }> = {

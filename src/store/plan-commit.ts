@@ -4,7 +4,7 @@ import type { Library } from "../domain/records/library";
 import { seal } from "./envelope";
 import { filesOf, nameOfKey, type Part, parsePart, partKey, splitLibrary } from "./parts";
 
-export interface CommitPlan {
+interface CommitPlan {
   /** Every readable part after the commit, by key. */
   parts: Map<string, Part>;
   writes: [key: string, text: string][];

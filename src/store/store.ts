@@ -7,7 +7,7 @@ import { discardLeftovers, findUnknownFiles, type Leftovers } from "./leftovers"
 import type { DamagedRecord } from "./load";
 import { abandonDeadStagings, runStaging, type Staging } from "./staging";
 
-export type { Recipe, Staging };
+export type { Staging };
 
 export class Store {
   private constructor(private readonly ledger: Ledger) {}

@@ -1,6 +1,7 @@
 import { createCanvas, loadImage, Path2D } from "@napi-rs/canvas";
 import { expect } from "chai";
 import { pathOf } from "../../src/domain/tickets/barcode";
+import { bytesOf } from "../support/booking-files";
 import {
   aCode,
   boardingPassCode,
@@ -33,7 +34,6 @@ trailer <</Root 1 0 R>>`;
 /** An EXIF segment that says "turn a quarter clockwise". */
 const TURNED = Buffer.from("ffe100224578696600004d4d002a00000008000101120003000000010006000000000000", "hex");
 
-const bytesOf = (text) => new TextEncoder().encode(text);
 const failureOf = (promise) =>
   promise.then(
     () => "no failure",

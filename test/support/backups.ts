@@ -4,10 +4,8 @@ import { importArchive, inspectArchive } from "../../src/actions/backup/import";
 import { attachmentsIn, filesIn, mapAttachments } from "../../src/domain/backup/contents";
 import { VAULT_ID } from "../../src/domain/records/library";
 import { bytesSource } from "../../src/ports/file-store";
-import { aFlight, anAttachment, aTrip } from "./records";
+import { aFlight, anAttachment, aTrip, MADE } from "./records";
 import { testApp } from "./test-app";
-
-const MADE = { createdAt: "2027-01-01T00:00:00.000Z", updatedAt: "2027-01-01T00:00:00.000Z" };
 
 /** Passes for a PDF, and holds every byte value. */
 export const pdfBytes = (label) => Uint8Array.from([...strToU8(`%PDF-1.7 ${label}\n`), ...Array(256).keys()]);

@@ -1,4 +1,5 @@
 import { createCanvas } from "@napi-rs/canvas";
+import { MADE } from "./records";
 
 let made = 0;
 
@@ -10,8 +11,7 @@ export const anExpense = (fields = {}) => ({
   category: "transport",
   amount: "100.00",
   currency: "USD",
-  createdAt: "2027-01-01T00:00:00.000Z",
-  updatedAt: "2027-01-01T00:00:00.000Z",
+  ...MADE,
   ...fields,
 });
 

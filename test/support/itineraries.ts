@@ -24,7 +24,7 @@ Paid with card 4111 1111 1111 1111
 Contact: ngozi@example.com, +49 30 5550 1234
 `;
 
-export const calendarOf = (...lines) =>
+const calendarOf = (...lines) =>
   ["BEGIN:VCALENDAR", "VERSION:2.0", "BEGIN:VEVENT", ...lines, "END:VEVENT", "END:VCALENDAR"].join("\r\n");
 
 export const concert = (...lines) =>

@@ -1,4 +1,4 @@
-const MADE = { createdAt: "2027-01-01T00:00:00.000Z", updatedAt: "2027-01-01T00:00:00.000Z" };
+export const MADE = { createdAt: "2027-01-01T00:00:00.000Z", updatedAt: "2027-01-01T00:00:00.000Z" };
 
 let made = 0;
 const nextId = (kind) => `${kind}-${++made}`;

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { oncePer } from "../../domain/once-per";
 import { type Instant, MINUTE_MS } from "../../domain/time/dates";
 import type { Needs } from "../app-context";
 
@@ -80,13 +81,5 @@ function createLock({ device, clock, deviceLock }: LockNeeds) {
   };
 }
 
-export type Lock = ReturnType<typeof createLock>;
-
-const locks = new WeakMap<LockNeeds, Lock>();
-
 /** The running app's one lock. It starts locked, and locks again whenever the app is left. */
-export function lockOf(app: LockNeeds): Lock {
-  const lock = locks.get(app) ?? createLock(app);
-  locks.set(app, lock);
-  return lock;
-}
+export const lockOf = oncePer(createLock);

@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit/array/chunk";
 import type { Attachment } from "../../domain/records/attachment";
 import type { TripRecord } from "../../domain/records/library";
 import { distinctWords } from "../../domain/search/matching";
@@ -7,17 +8,6 @@ import type { Needs } from "../app-context";
 import { readPreparedText } from "../documents/read-prepared";
 
 const TRIPS_AT_A_TIME = 10;
-
-async function inBatches(
-  records: readonly TripRecord[],
-  task: Task,
-  work: (batch: TripRecord[], fraction: number) => unknown,
-) {
-  for (let done = 0; done < records.length; done += TRIPS_AT_A_TIME) {
-    await work(records.slice(done, done + TRIPS_AT_A_TIME), done / records.length);
-    await breathe(task);
-  }
-}
 
 /** Adds the words inside each of these files to `fileWords`. */
 export async function readFileWords(
@@ -40,14 +30,16 @@ export async function readySearch(
   fileWords: Map<string, string>,
   task: Task = {},
 ): Promise<void> {
-  await inBatches(records, task, (batch) => batch.map(candidatesIn));
-  await inBatches(records, task, (batch, fraction) => {
-    task.onProgress?.(fraction);
-    return readFileWords(
-      app,
-      batch.flatMap(({ attachments }) => attachments),
-      fileWords,
-    );
-  });
+  const batches = chunk(records, TRIPS_AT_A_TIME);
+  for (const batch of batches) {
+    batch.forEach(candidatesIn);
+    await breathe(task);
+  }
+  for (const [index, batch] of batches.entries()) {
+    task.onProgress?.(index / batches.length);
+    const attachments = batch.flatMap((record) => record.attachments);
+    await readFileWords(app, attachments, fileWords);
+    await breathe(task);
+  }
   task.onProgress?.(1);
 }

@@ -16,7 +16,7 @@ import {
   stageAttachment,
 } from "../documents/stage-attachment";
 
-export interface ScanChanges {
+interface ScanChanges {
   added: IncomingFile[];
   removedIds: string[];
 }

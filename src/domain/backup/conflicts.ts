@@ -1,3 +1,4 @@
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { Attachment } from "../records/attachment";
 import type { TripRecord, Vault } from "../records/library";
 import type { PersonalDocument } from "../records/personal-document";
@@ -86,7 +87,7 @@ function lossesOf(here: Item[], arriving: Item[]): Loss[] {
     if (!value || state === JSON.stringify([key, replacement], inKeyOrder)) return [];
     return {
       state,
-      label: replacement ? `Changes to ${name}` : name.charAt(0).toUpperCase() + name.slice(1),
+      label: replacement ? `Changes to ${name}` : upperFirst(name),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math/sumBy";
 import { plural } from "../plural";
 import type { Attachment } from "../records/attachment";
 import type { Library, Vault } from "../records/library";
@@ -43,7 +44,7 @@ export function tally({ trips }: Pick<Contents, "trips">): string {
   const nouns = { events: "event", attachments: "document", alerts: "alert", expenses: "expense" } as const;
   return (Object.keys(nouns) as (keyof typeof nouns)[])
     .flatMap((list) => {
-      const count = trips.reduce((sum, record) => sum + record[list].length, 0);
+      const count = sumBy(trips, (record) => record[list].length);
       return count > 0 ? plural(count, nouns[list]) : [];
     })
     .join(", ");

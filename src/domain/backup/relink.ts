@@ -4,7 +4,7 @@ import { type TripRecord, VAULT_ID, type Vault } from "../records/library";
 type Kind = "trip" | "event" | "attachment" | "alert" | "expense" | "document";
 
 /** Gives the id that a record is to have. */
-export type Claim = (kind: Kind, id: string) => string;
+type Claim = (kind: Kind, id: string) => string;
 
 export const claimFresh: Claim = () => newId();
 

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { Library } from "../records/library";
 import type { Trip } from "../records/trip";
 import { addDays, DAY_MS, type Instant, type IsoDate } from "../time/dates";
@@ -15,9 +16,9 @@ export function tripNeedingBackup(library: Library, today: IsoDate, now: Instant
   const isFresh = lastExportAt && Math.abs(now - Date.parse(lastExportAt)) < QUIET_AFTER_BACKUP_MS;
   if (isFresh || !hasChangesSinceBackup(library)) return undefined;
   const horizon = addDays(today, NEAR_DAYS);
-  return library.trips
+  const near = library.trips
     .filter(({ events, attachments }) => events.length + attachments.length > 0)
     .map(({ trip }) => trip)
-    .filter(({ startDate, endDate }) => startDate <= horizon && endDate >= today)
-    .sort((a, b) => (a.startDate < b.startDate ? -1 : 1))[0];
+    .filter(({ startDate, endDate }) => startDate <= horizon && endDate >= today);
+  return sortBy(near, ["startDate"])[0];
 }

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { fold } from "../fold";
 
 // Search scans for substrings instead of keeping an index of words: Japanese and Chinese have no spaces,
@@ -22,7 +23,7 @@ export const needlesOf = (query: string): string[] =>
     .map((word) => (SHORT_WORD.test(word) ? ` ${word}` : word));
 
 /** A ticket's words, each once, which keeps thousands of them small enough to scan on every keystroke. */
-export const distinctWords = (text: string): string => [...new Set(searchable(text).split(" "))].join(" ");
+export const distinctWords = (text: string): string => uniq(searchable(text).split(" ")).join(" ");
 
 /** The stretch of `text` around the first needle that it holds. */
 export function snippetOf(text: string, needles: string[]): string | undefined {

@@ -1,4 +1,5 @@
 import { CATEGORY_NAMES, categoryOf } from "../events/category";
+import { oncePer } from "../once-per";
 import type { Attachment } from "../records/attachment";
 import type { TripEvent } from "../records/event";
 import type { Expense } from "../records/expense";
@@ -37,36 +38,29 @@ const eventWords = (event: TripEvent) =>
 const documentWords = ({ fileName, url, tickets = [] }: Attachment) =>
   searchable(fileName, url, ...tickets.map(({ traveler }) => traveler));
 
-const candidatesByRecord = new WeakMap<TripRecord, Hit[]>();
-
 /** All in a trip that can be found. It is worked out once for each version of the trip. */
-export function candidatesIn(record: TripRecord): Hit[] {
-  const { trip, events, attachments, expenses } = record;
-  const candidates = candidatesByRecord.get(record) ?? [
-    { kind: "trip", trip, id: trip.id, words: searchable(trip.destination, trip.note) },
-    ...events.map((event): Hit => ({ kind: "event", trip, id: event.id, words: eventWords(event), event })),
-    ...attachments.map(
-      (attachment): Hit => ({
-        kind: "document",
-        trip,
-        id: attachment.id,
-        words: documentWords(attachment),
-        attachment,
-      }),
-    ),
-    ...expenses.map(
-      (expense): Hit => ({
-        kind: "expense",
-        trip,
-        id: expense.id,
-        words: searchable(expense.title),
-        expense,
-      }),
-    ),
-  ];
-  candidatesByRecord.set(record, candidates);
-  return candidates;
-}
+export const candidatesIn = oncePer(({ trip, events, attachments, expenses }: TripRecord): Hit[] => [
+  { kind: "trip", trip, id: trip.id, words: searchable(trip.destination, trip.note) },
+  ...events.map((event): Hit => ({ kind: "event", trip, id: event.id, words: eventWords(event), event })),
+  ...attachments.map(
+    (attachment): Hit => ({
+      kind: "document",
+      trip,
+      id: attachment.id,
+      words: documentWords(attachment),
+      attachment,
+    }),
+  ),
+  ...expenses.map(
+    (expense): Hit => ({
+      kind: "expense",
+      trip,
+      id: expense.id,
+      words: searchable(expense.title),
+      expense,
+    }),
+  ),
+]);
 
 /** The trips that a traveler is most likely looking for come first. */
 export const nearestFirst = (records: readonly TripRecord[], today: IsoDate): TripRecord[] =>

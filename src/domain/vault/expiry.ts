@@ -6,9 +6,9 @@ import { tripStatus } from "../trips/status";
 import { labelOf } from "./documents";
 import { currentDocuments, holderKey } from "./renewal";
 
-export type ExpiryStatus = "valid" | "soon" | "expired";
+type ExpiryStatus = "valid" | "soon" | "expired";
 
-export interface ExpiryWarning {
+interface ExpiryWarning {
   document: PersonalDocument;
   expiresOn: IsoDate;
   when: "already" | "before" | "during" | "soon-after";
