@@ -1,3 +1,4 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
@@ -43,9 +44,10 @@ export function Banner({ title, detail, tone = "neutral", icon = GLYPHS[tone], a
         {detail ? <Text variant="small">{detail}</Text> : null}
         {action && (
           <Tappable onPress={action.onPress} style={styles.action}>
-            <Text color={ink} strong style={styles.link}>
+            <Text variant="small" color={ink} strong>
               {action.label}
             </Text>
+            <Icon glyph={ChevronRight} color={ink} size={16} />
           </Tappable>
         )}
       </Column>
@@ -55,6 +57,11 @@ export function Banner({ title, detail, tone = "neutral", icon = GLYPHS[tone], a
 
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius.card },
-  action: { minHeight: TAP_SIZE, justifyContent: "center", marginBottom: -space.sm },
-  link: { textDecorationLine: "underline" },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TAP_SIZE,
+    marginTop: -space.xs,
+    marginBottom: -space.md,
+  },
 });

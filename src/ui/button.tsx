@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { type Glyph, Icon, type IconProps } from "./icon";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
+import { useIsCramped } from "./text-scale";
 import { type ColorName, radius, space, TAP_SIZE, useColors } from "./theme";
 
 const KINDS = {
@@ -31,6 +32,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const isCramped = useIsCramped();
   const { fill, ink } = KINDS[kind];
   return (
     <Tappable
@@ -48,7 +50,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon glyph={icon} color={ink} size={20} />
+        icon && !(grow && isCramped) && <Icon glyph={icon} color={ink} size={20} />
       )}
       <Text color={ink} strong align="center">
         {label}

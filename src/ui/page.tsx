@@ -6,7 +6,8 @@ import { IconButton } from "./button";
 import { SubmitOnEnter } from "./fields/text-field";
 import { Column, Inline } from "./layout";
 import { goBack, useScreenTitle } from "./navigation";
-import { Heading } from "./text";
+import { FittedText, Heading } from "./text";
+import { useIsCramped } from "./text-scale";
 import { column, makeStyles, space } from "./theme";
 
 interface PageProps {
@@ -24,19 +25,24 @@ interface PageProps {
   children: ReactNode;
 }
 
+const LONG_TITLE = 24;
+
 /** A screen with a title bar, clear of the notch, the home bar and the keyboard. */
 export function Page({ title, parent, actions, footer, onSubmit, scroll = true, children }: PageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTight = useIsCramped() || title.length > LONG_TITLE;
   useScreenTitle(title);
   const bottom = footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <Inline gap="xs" style={styles.header}>
         <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(parent)} />
-        <Heading level={1} variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
-          {title}
-        </Heading>
+        <FittedText>
+          <Heading level={1} variant={isTight ? "heading" : "title"} numberOfLines={2} style={styles.title}>
+            {title}
+          </Heading>
+        </FittedText>
         {actions}
       </Inline>
       {scroll ? (
@@ -62,7 +68,7 @@ export function ActionBar({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(useSafeAreaInsets().bottom, space.md) }]}>
       <Inline wrap gap="sm" style={styles.buttons}>
-        {children}
+        <FittedText>{children}</FittedText>
       </Inline>
     </View>
   );
@@ -71,7 +77,7 @@ export function ActionBar({ children }: { children: ReactNode }) {
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.ground },
   header: { ...column, minHeight: 56, paddingHorizontal: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.xs },
   content: { ...column, flexGrow: 1, gap: 20, paddingHorizontal: space.lg, paddingTop: space.sm },
   bar: {
     paddingTop: space.md,

@@ -7,6 +7,7 @@ import { type Glyph, Icon } from "./icon";
 import { Column, Inline } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
+import { useIsCramped } from "./text-scale";
 import { type ColorName, makeStyles, radius, space } from "./theme";
 
 export interface RowProps
@@ -19,7 +20,8 @@ export interface RowProps
   icon?: Glyph;
   /** In place of an icon, such as a thumbnail. */
   leading?: ReactNode;
-  value?: string;
+  /** At the end, or under the title in large text. */
+  value?: ReactNode;
   color?: ColorName;
   /** Shown at the end, in place of a pressable row's chevron. */
   mark?: ReactNode;
@@ -31,6 +33,15 @@ export function Row({ title, subtitle, icon, leading, value, color, mark, action
   const styles = useStyles();
   const Body = press.onPress ? Tappable : View;
   const chevron = press.onPress && !action && <Icon glyph={ChevronRight} color="muted" size={18} />;
+  const isCramped = useIsCramped();
+  const shownValue =
+    typeof value === "string" ? (
+      <Text color="muted" align={isCramped ? undefined : "right"} tabular>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   return (
     <Inline>
       <Body {...press} style={[styles.row, Boolean(action) && styles.beforeAction]}>
@@ -42,12 +53,9 @@ export function Row({ title, subtitle, icon, leading, value, color, mark, action
               {subtitle}
             </Text>
           ) : null}
+          {isCramped && shownValue}
         </Column>
-        {value ? (
-          <Text color="muted" align="right" tabular style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        {!isCramped && shownValue ? <View style={styles.value}>{shownValue}</View> : null}
         {mark === undefined ? chevron : mark}
       </Body>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -89,7 +97,7 @@ const useStyles = makeStyles((colors) => ({
   },
   beforeAction: { paddingRight: space.xs },
   action: { paddingRight: space.xs },
-  value: { maxWidth: "50%" },
+  value: { maxWidth: "50%", alignItems: "flex-end" },
   track: { width: 48, padding: 2, borderRadius: radius.round, backgroundColor: colors.edge },
   trackOn: { alignItems: "flex-end", backgroundColor: colors.accent },
   knob: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.surface },

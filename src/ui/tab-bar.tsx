@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Inline } from "./layout";
 import { Tappable } from "./tappable";
-import { Text } from "./text";
+import { FittedText, Text } from "./text";
 import { column, makeStyles } from "./theme";
 
 export interface Tab {
@@ -23,9 +23,11 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
             onPress={onPress}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text strong color={selected ? "accent" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {label}
-            </Text>
+            <FittedText>
+              <Text strong color={selected ? "accent" : "muted"} numberOfLines={1}>
+                {label}
+              </Text>
+            </FittedText>
           </Tappable>
         ))}
       </Inline>

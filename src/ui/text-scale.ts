@@ -16,3 +16,9 @@ export function useScaledSize(
   if (scale === 1 || allowFontScaling === false) return undefined;
   return { fontSize: size.fontSize * scale, lineHeight: size.lineHeight && size.lineHeight * scale };
 }
+
+const LEAST_WIDTH_FOR_COLUMNS = 280;
+
+/** True when the text is so large for the window that what stood side by side must stack. */
+export const useIsCramped = (): boolean =>
+  useWindowDimensions().width / useFontScale() < LEAST_WIDTH_FOR_COLUMNS;

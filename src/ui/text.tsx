@@ -1,3 +1,4 @@
+import { createContext, type ReactNode, use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { useScaledSize } from "./text-scale";
 import { type ColorName, typeScale, useColors } from "./theme";
@@ -11,6 +12,14 @@ export interface TextProps extends NativeTextProps {
   align?: "center" | "right";
 }
 
+const LargestScale = createContext<number | undefined>(undefined);
+const LARGEST_FITTED_SCALE = 1.3;
+
+/** Text inside grows only a little: it is large already, does not scroll, or would push a code off the screen. */
+export function FittedText({ children }: { children: ReactNode }) {
+  return <LargestScale value={LARGEST_FITTED_SCALE}>{children}</LargestScale>;
+}
+
 export function Text({
   variant = "body",
   color = "ink",
@@ -21,10 +30,11 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
-  const scaledSize = useScaledSize(typeScale[variant], props);
+  const scaling = { maxFontSizeMultiplier: use(LargestScale), ...props };
+  const scaledSize = useScaledSize(typeScale[variant], scaling);
   return (
     <NativeText
-      {...props}
+      {...scaling}
       style={[
         styles.base,
         styles[variant],

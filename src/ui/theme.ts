@@ -77,7 +77,8 @@ export const COLUMN_WIDTH = 680;
 export const WIDE_WINDOW = 900;
 export const LIST_PANE_WIDTH = 400;
 
-export const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
+/** Centred by its margins, since in a browser a list's header is not a flex box. */
+export const column = { width: "100%", maxWidth: COLUMN_WIDTH, marginHorizontal: "auto" } as const;
 
 export const typeScale = {
   /** Airport codes, and a screen's own name. */

@@ -7,7 +7,6 @@ import { formatMoney } from "../../domain/money/format-money";
 import { RowGroup } from "../../ui/card";
 import { CATEGORY_GLYPHS } from "../../ui/event-icon";
 import { Icon } from "../../ui/icon";
-import { Column } from "../../ui/layout";
 import { Row } from "../../ui/row";
 import { useFormat } from "../../ui/surroundings";
 import { Text } from "../../ui/text";
@@ -42,8 +41,9 @@ export function CostRow({ cost, pricing }: { cost: Cost; pricing: Pricing }) {
         subtitle={facts.filter(Boolean).join(" · ")}
         leading={<CostIcon cost={cost} />}
         onPress={() => showCostMenu(app, cost, pricing, format)}
-        mark={
-          <Column align="flex-end" style={styles.amounts}>
+        mark={null}
+        value={
+          <>
             <Text strong tabular color={isRefund(cost) ? "success" : "ink"}>
               {formatMoney(homeValue(cost, pricing), locale)}
             </Text>
@@ -52,7 +52,7 @@ export function CostRow({ cost, pricing }: { cost: Cost; pricing: Pricing }) {
                 {formatMoney(cost, locale)}
               </Text>
             )}
-          </Column>
+          </>
         }
       />
     </RowGroup>
@@ -61,5 +61,4 @@ export function CostRow({ cost, pricing }: { cost: Cost; pricing: Pricing }) {
 
 const styles = StyleSheet.create({
   disc: { padding: space.sm, borderRadius: radius.round },
-  amounts: { maxWidth: "50%" },
 });

@@ -7,11 +7,8 @@ import { showSameTime, zoneCity } from "../../domain/time/zones";
 import { Icon } from "../../ui/icon";
 import { Column, Inline } from "../../ui/layout";
 import { useSurroundings } from "../../ui/surroundings";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
-
-// Already large, and two must fit side by side.
-const LARGEST_TEXT_SCALE = 1.3;
 
 interface EndProps {
   place?: Place;
@@ -24,16 +21,15 @@ interface EndProps {
 function End({ place, time, showsZone, daysLater, align }: EndProps) {
   const { format } = useSurroundings();
   const clock = time && format.time(time.at);
-  const text = { align, maxFontSizeMultiplier: LARGEST_TEXT_SCALE };
   return (
-    <Column grow style={{ justifyContent: "space-between" }}>
+    <Column grow gap="xs" style={{ justifyContent: "space-between" }}>
       {place && (
         <Column>
-          <Text {...text} variant={place.code ? "display" : "heading"} numberOfLines={3}>
+          <Text align={align} variant={place.code ? "display" : "heading"} numberOfLines={3}>
             {place.code ?? place.name}
           </Text>
           {place.code && place.code !== place.name ? (
-            <Text {...text} variant="small" color="muted" numberOfLines={1}>
+            <Text align={align} variant="small" color="muted" numberOfLines={1}>
               {place.name}
             </Text>
           ) : null}
@@ -41,7 +37,7 @@ function End({ place, time, showsZone, daysLater, align }: EndProps) {
       )}
       {clock ? (
         <Column>
-          <Text {...text} variant="title" tabular>
+          <Text align={align} variant="title" tabular>
             {clock}
             {daysLater ? (
               <Text variant="small" color="accent" strong>
@@ -50,7 +46,7 @@ function End({ place, time, showsZone, daysLater, align }: EndProps) {
             ) : null}
           </Text>
           {showsZone && (
-            <Text {...text} variant="small" color="muted" numberOfLines={1}>
+            <Text align={align} variant="small" color="muted" numberOfLines={1}>
               {zoneCity(time.zone)} time
             </Text>
           )}
@@ -67,25 +63,27 @@ export function JourneyLine({ event }: { event: Timed & Pick<TripEvent, "origin"
   const duration = durationMs(event);
   const showsZone = [start, end].some((time) => time && !showSameTime(time, timeZone));
   return (
-    <Inline gap="sm" align="stretch">
-      <End place={event.origin} time={start} showsZone={showsZone} />
-      {(end || event.destination) && (
-        <Column align="center" style={{ paddingTop: event.origin?.code ? space.sm : 0 }}>
-          <Icon glyph={ArrowRight} color="muted" />
-          {duration ? (
-            <Text variant="small" color="muted" tabular maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
-              {formatDuration(duration)}
-            </Text>
-          ) : null}
-        </Column>
-      )}
-      <End
-        place={event.destination}
-        time={end}
-        showsZone={showsZone}
-        daysLater={end && daysBetween(start.at, end.at)}
-        align="right"
-      />
-    </Inline>
+    <FittedText>
+      <Inline gap="sm" align="stretch">
+        <End place={event.origin} time={start} showsZone={showsZone} />
+        {(end || event.destination) && (
+          <Column align="center" style={{ paddingTop: event.origin?.code ? space.sm : 0 }}>
+            <Icon glyph={ArrowRight} color="muted" />
+            {duration ? (
+              <Text variant="small" color="muted" tabular>
+                {formatDuration(duration)}
+              </Text>
+            ) : null}
+          </Column>
+        )}
+        <End
+          place={event.destination}
+          time={end}
+          showsZone={showsZone}
+          daysLater={end && daysBetween(start.at, end.at)}
+          align="right"
+        />
+      </Inline>
+    </FittedText>
   );
 }

@@ -9,7 +9,7 @@ import { EventIcon } from "../../ui/event-icon";
 import { Icon } from "../../ui/icon";
 import { Column, Inline, useIsWide } from "../../ui/layout";
 import { Tappable, type TappableProps } from "../../ui/tappable";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { COLUMN_WIDTH, LIST_PANE_WIDTH, makeStyles, radius, space } from "../../ui/theme";
 import { CodePicture } from "../tickets/code-picture";
 import { FactGrid } from "../tickets/fact-grid";
@@ -48,21 +48,19 @@ export function NextCardView({ card, drawing, now, format, ...press }: NextCardV
   return (
     <Tappable {...press} style={styles.card}>
       <Inline gap="md" style={styles.text}>
-        <Column grow>
-          <Text variant="label" color="accent">
-            {statusOf(card, now)}
-          </Text>
-          <Text
-            variant={origin?.code && destination?.code ? "display" : "title"}
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-          >
-            {journey ?? event.title}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {occasion.filter((part) => part && part !== event.title).join(" · ")}
-          </Text>
-        </Column>
+        <FittedText>
+          <Column grow>
+            <Text variant="label" color="accent">
+              {statusOf(card, now)}
+            </Text>
+            <Text variant={origin?.code && destination?.code ? "display" : "title"} numberOfLines={3}>
+              {journey ?? event.title}
+            </Text>
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {occasion.filter((part) => part && part !== event.title).join(" · ")}
+            </Text>
+          </Column>
+        </FittedText>
         <EventIcon category={categoryOf(event)} size={40} />
       </Inline>
       {drawing && (

@@ -6,7 +6,7 @@ import type { TripEvent } from "../../domain/records/event";
 import { ChoiceChips } from "../../ui/chips";
 import { Column } from "../../ui/layout";
 import { presentSheet } from "../../ui/sheets/present";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { useApp } from "../shell/app-context";
 import { RotateButton, turnedIf } from "../tickets/rotation";
@@ -23,34 +23,36 @@ function DriverSign({ event }: { event: TripEvent }) {
   const fontSize = signFontSize(sign.text, width);
   useEffect(() => keepScreenBright(app), [app]);
   return (
-    <Column grow gap="md" style={styles.sheet}>
-      {signs.length > 1 && (
-        <ChoiceChips
-          label="What to show"
-          options={signs.map((value) => ({ value, label: value.label }))}
-          value={sign}
-          onChange={setSign}
-        />
-      )}
-      <ScrollView tabIndex={0} style={turnedIf(isTurned)} contentContainerStyle={styles.sign}>
-        {sign.heading ? (
-          <Text variant="title" color="muted" align="center">
-            {sign.heading}
+    <FittedText>
+      <Column grow gap="md" style={styles.sheet}>
+        {signs.length > 1 && (
+          <ChoiceChips
+            label="What to show"
+            options={signs.map((value) => ({ value, label: value.label }))}
+            value={sign}
+            onChange={setSign}
+          />
+        )}
+        <ScrollView tabIndex={0} style={turnedIf(isTurned)} contentContainerStyle={styles.sign}>
+          {sign.heading ? (
+            <Text variant="title" color="muted" align="center" numberOfLines={3}>
+              {sign.heading}
+            </Text>
+          ) : null}
+          <Text
+            variant="display"
+            align="center"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * LINE_SPACING }}
+          >
+            {sign.text}
           </Text>
-        ) : null}
-        <Text
-          variant="display"
-          align="center"
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * LINE_SPACING }}
-        >
-          {sign.text}
-        </Text>
-      </ScrollView>
-      <Column>
-        <RotateButton onPress={() => setTurned(!isTurned)} />
+        </ScrollView>
+        <Column>
+          <RotateButton onPress={() => setTurned(!isTurned)} />
+        </Column>
       </Column>
-    </Column>
+    </FittedText>
   );
 }
 

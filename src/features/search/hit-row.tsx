@@ -69,7 +69,7 @@ export function HitRow({ hit, needles }: { hit: Hit | VaultHit; needles: string[
       const snippet = snippetOf(lines(bookingRef, locationText, address, notes), needles);
       return (
         <Row
-          leading={<EventIcon category={categoryOf(hit.event)} />}
+          leading={<EventIcon category={categoryOf(hit.event)} size={22} />}
           title={title}
           subtitle={lines(where(startAt), snippet)}
           onPress={opens(routes.event(trip.id, hit.id))}

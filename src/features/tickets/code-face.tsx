@@ -6,7 +6,7 @@ import type { Ticket } from "../../domain/tickets/ticket";
 import type { WalletPass } from "../../domain/tickets/wallet-pass";
 import { Column } from "../../ui/layout";
 import { useFormat } from "../../ui/surroundings";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { CodePicture } from "./code-picture";
 import { FactGrid } from "./fact-grid";
@@ -18,8 +18,6 @@ const WIDEST_CODE = 480;
 /** The title, the name or a pass's header, and the buttons. Measuring them instead would cost a frame. */
 const HEIGHT_AROUND_CODE = 256;
 const LEAST_CODE_HEIGHT = 120;
-/** Neither a long name nor large type may push the code off the screen. */
-const ABOVE_CODE = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 interface CodeFaceProps {
   ticket: Ticket;
@@ -34,18 +32,20 @@ function WhoAndWhen({ ticket: { event, label, traveler } }: { ticket: Ticket }) 
   const legs = label?.legs?.map(({ number = "", from = "", to = "" }) => `${number} ${from} → ${to}`.trim());
   const occasion = event ? format.longDate(event.startAt) : legs?.join(", ");
   return (
-    <Column style={styles.words}>
-      {traveler ? (
-        <Text variant="title" {...ABOVE_CODE}>
-          {traveler}
-        </Text>
-      ) : null}
-      {occasion ? (
-        <Text color="muted" {...ABOVE_CODE}>
-          {occasion}
-        </Text>
-      ) : null}
-    </Column>
+    <FittedText>
+      <Column style={styles.words}>
+        {traveler ? (
+          <Text variant="title" numberOfLines={2}>
+            {traveler}
+          </Text>
+        ) : null}
+        {occasion ? (
+          <Text color="muted" numberOfLines={2}>
+            {occasion}
+          </Text>
+        ) : null}
+      </Column>
+    </FittedText>
   );
 }
 

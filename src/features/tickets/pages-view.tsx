@@ -13,7 +13,7 @@ import type { Size } from "../../domain/documents/prepared";
 import type { PageSlot } from "../../domain/tickets/page-layout";
 import { IconButton } from "../../ui/button";
 import { Inline } from "../../ui/layout";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { PageList, type PagesProps } from "./page-list";
 import { useSwipePause } from "./swiper";
@@ -92,9 +92,11 @@ export function PagesView(props: PagesProps) {
               disabled={page === 0}
               onPress={() => turnTo(page - 1)}
             />
-            <Text variant="small" align="center" tabular>
-              Page {page + 1} of {pageCount}
-            </Text>
+            <FittedText>
+              <Text variant="small" align="center" tabular>
+                Page {page + 1} of {pageCount}
+              </Text>
+            </FittedText>
             <IconButton
               icon={ChevronDown}
               label="Next page"

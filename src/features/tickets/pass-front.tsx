@@ -9,7 +9,7 @@ import { Banner } from "../../ui/banner";
 import { CATEGORY_GLYPHS } from "../../ui/event-icon";
 import { Column, Inline } from "../../ui/layout";
 import { useFormat } from "../../ui/surroundings";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { FactGrid, FactText } from "./fact-grid";
 
@@ -59,13 +59,15 @@ export function PassFront({
   const variant = primary.every(({ value }) => value.length <= LONGEST_PLACE_CODE) ? "display" : "title";
   return (
     <View style={{ flexGrow: 1, backgroundColor: colours.background }}>
-      <Inline gap="md" style={styles.header}>
-        <PassImage pass={pass} name="logo" />
-        <Text variant="heading" numberOfLines={2} style={[styles.issuer, ink]}>
-          {pass.logoText ?? (pass.images.logo ? "" : pass.organization)}
-        </Text>
-        <FactGrid facts={factsOf(pass.fields.header)} colours={colours} variant="heading" align="right" />
-      </Inline>
+      <FittedText>
+        <Inline gap="md" style={styles.header}>
+          <PassImage pass={pass} name="logo" />
+          <Text variant="heading" numberOfLines={2} style={[styles.issuer, ink]}>
+            {pass.logoText ?? (pass.images.logo ? "" : pass.organization)}
+          </Text>
+          <FactGrid facts={factsOf(pass.fields.header)} colours={colours} variant="heading" align="right" />
+        </Inline>
+      </FittedText>
       {children}
       <Column gap="md" style={styles.body}>
         {children && pass.altText ? (

@@ -9,7 +9,7 @@ import { IconButton } from "../../ui/button";
 import { Column, Inline } from "../../ui/layout";
 import { goBack, useScreenTitle } from "../../ui/navigation";
 import { useFormat } from "../../ui/surroundings";
-import { Heading, Text } from "../../ui/text";
+import { FittedText, Heading, Text } from "../../ui/text";
 import { column, space } from "../../ui/theme";
 import { HeaderTotal } from "../costs/header-total";
 import { useApp } from "../shell/app-context";
@@ -17,8 +17,6 @@ import { FavoriteStar } from "./favorite-star";
 import { TripCover } from "./trip-cover";
 import { showTripMenu } from "./trip-menu";
 
-// The header does not scroll, so its text must leave room for the list.
-const LARGEST_TEXT_SCALE = 1.3;
 const LONG_NAME = 18;
 
 export function TripHeader({ record }: { record: TripRecord }) {
@@ -40,23 +38,22 @@ export function TripHeader({ record }: { record: TripRecord }) {
           onPress={() => showTripMenu(app, record)}
         />
       </Inline>
-      <Column gap="xs" style={styles.text}>
-        <Heading
-          level={1}
-          variant={trip.destination.length > LONG_NAME ? "title" : "display"}
-          color="onPicture"
-          numberOfLines={2}
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-        >
-          {trip.destination}
-        </Heading>
-        <Inline wrap spread gap="xs">
-          <Text color="onPicture" maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
-            {useFormat().dateRange(trip.startDate, trip.endDate)}
-          </Text>
-          <HeaderTotal record={record} maxFontSizeMultiplier={LARGEST_TEXT_SCALE} />
-        </Inline>
-      </Column>
+      <FittedText>
+        <Column gap="xs" style={styles.text}>
+          <Heading
+            level={1}
+            variant={trip.destination.length > LONG_NAME ? "title" : "display"}
+            color="onPicture"
+            numberOfLines={2}
+          >
+            {trip.destination}
+          </Heading>
+          <Inline wrap spread gap="xs">
+            <Text color="onPicture">{useFormat().dateRange(trip.startDate, trip.endDate)}</Text>
+            <HeaderTotal record={record} />
+          </Inline>
+        </Column>
+      </FittedText>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Luggage from "lucide-react-native/icons/luggage";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
@@ -9,6 +8,7 @@ import { Button } from "../../ui/button";
 import { ChoiceChips } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
 import { Column } from "../../ui/layout";
+import { openFromList } from "../../ui/navigation";
 import { ActionBar } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
 import { BackupReminder } from "../backup/backup-reminder";
@@ -58,7 +58,7 @@ export function TripsScreen() {
             <EmptyState
               icon={Luggage}
               title="No trips yet"
-              message="Add one, or import a ticket, a booking e-mail or a backup. It all stays on this device."
+              message="Add one, or import a ticket, a booking or a backup. It all stays on this device."
             >
               <ItineraryButton />
             </EmptyState>
@@ -67,7 +67,7 @@ export function TripsScreen() {
       />
       <ActionBar>
         <ImportButton />
-        <Button grow icon={Plus} label="Add trip" onPress={() => router.navigate(routes.newTrip)} />
+        <Button grow icon={Plus} label="Add trip" onPress={() => openFromList(routes.newTrip)} />
       </ActionBar>
     </Column>
   );

@@ -10,7 +10,7 @@ import { Icon } from "../../ui/icon";
 import { Column, Inline } from "../../ui/layout";
 import { useSurroundings } from "../../ui/surroundings";
 import { Tappable } from "../../ui/tappable";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { makeStyles, radius, space, useColors } from "../../ui/theme";
 import { KIND_LOOKS } from "./kind-look";
 import { MaskedNumber } from "./masked-number";
@@ -57,9 +57,11 @@ export function DocumentCard({ document, isRenewed, onPress }: DocumentCardProps
               {caption}
             </Text>
           ) : null}
-          <Text variant="title" color="surface">
-            {title}
-          </Text>
+          <FittedText>
+            <Text variant="title" color="surface">
+              {title}
+            </Text>
+          </FittedText>
           {holder ? <Text color="surface">{holder}</Text> : null}
         </Column>
         {onPress && <Icon glyph={ChevronRight} color="surface" size={20} />}

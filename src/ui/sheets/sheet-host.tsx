@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../button";
 import { Column, Inline, useIsWide } from "../layout";
-import { Heading } from "../text";
+import { FittedText, Heading } from "../text";
 import { makeStyles, radius, space } from "../theme";
 import { Overlay } from "./overlay";
 import { type OpenSheet, useOpenSheets } from "./present";
@@ -41,9 +41,11 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
           ]}
         >
           <Inline spread style={styles.header}>
-            <Heading variant="title" numberOfLines={4} maxFontSizeMultiplier={1.5}>
-              {sheet.title}
-            </Heading>
+            <FittedText>
+              <Heading variant="title" numberOfLines={4}>
+                {sheet.title}
+              </Heading>
+            </FittedText>
             <IconButton icon={X} label="Close" color="muted" onPress={sheet.dismiss} />
           </Inline>
           {sheet.tall ? (
