@@ -1,7 +1,7 @@
 import { aFlight, aTrip } from "../support/records";
 import { testApp } from "../support/test-app";
 import { expect, test } from "./harness";
-import { button, heading, openTab, press } from "./steps";
+import { button, fill, heading, openTab, press, text } from "./steps";
 
 const titled = (page, title) => expect(page).toHaveTitle(`${title} · Travel Document Organizer`);
 
@@ -69,4 +69,14 @@ test("a wide window marks the open trip, and switches trips without piling up hi
   await page.goBack();
   await expect(heading(page, "Where to next?")).toBeVisible();
   await expect(page.locator("[aria-current]")).toHaveCount(0);
+});
+
+test("a repeated trip opens under its own header", async ({ page }) => {
+  await page.goto("/trips/lisbon");
+  await press(page, "Trip actions");
+  await press(page, "Repeat on new dates");
+  await fill(page, { "New start date": "7 June 2027" });
+  await page.keyboard.press("Enter");
+  await expect(text(page, /^7 June? – 11 June? 2027$/)).toBeVisible();
+  await expect(heading(page, /7 Jun/)).toBeVisible();
 });

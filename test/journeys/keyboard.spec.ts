@@ -43,6 +43,10 @@ test("a trip and its flight are entered, starred and deleted by keyboard alone",
 
   await activate(page.getByRole("tab", { name: "Costs" }));
   await expect(button(page, "Add expense")).toBeVisible();
+  await keyboard.press("Tab");
+  await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+  await activate(page.getByRole("tab", { name: "Events" }));
+  await expect(button(page, /BER.*12:45.*LIS/)).toBeInViewport();
   const star = page.getByRole("checkbox", { name: "Favorite Lisbon" });
   await activate(star, "Space");
   await expect(star).toBeChecked();

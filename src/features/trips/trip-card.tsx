@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -54,7 +53,7 @@ export const TripCard = memo(function TripCard({ record, aboveId, belowId }: Omi
       {isOpen && <View style={styles.openMark} />}
       <Tappable
         aria-current={isOpen ? "page" : undefined}
-        onPress={() => (isOpen ? router.dismissTo : openFromList)(routes.trip(trip.id))}
+        onPress={() => openFromList(routes.trip(trip.id))}
         onLongPress={openMenu}
         style={styles.face}
       >
