@@ -29,3 +29,18 @@ test("a file that cannot be shown is no ticket to travel with", () => {
   const events = [aFlight({ ticketIds: ["broken"] }), aFlight({ ticketIds: ["broken", "pdf"] })];
   expect(gaps({ attachments: withBroken, events })).toEqual(["1 ticket cannot be shown"]);
 });
+
+test("a confirmation serves a flight until check-in opens, and a calendar entry is no ticket", () => {
+  const trip = {
+    attachments: ["email", "calendar"].map((kind) => anAttachment({ id: kind, kind })),
+    events: [
+      aFlight({ ticketIds: ["email"] }),
+      ...["train", "event"].map((type) => anEvent({ type, ticketIds: ["calendar"] })),
+    ],
+  };
+  expect(gaps(trip)).toEqual(["1 journey with no ticket"]);
+  expect(gaps(trip, "2027-05-09T18:00Z")).toEqual([
+    "1 journey with no ticket",
+    "1 flight with no boarding pass",
+  ]);
+});

@@ -4,13 +4,11 @@ import { createExpense, type ReceiptChange, updateExpense } from "../../actions/
 import { changedFields } from "../../domain/changes";
 import { COST_CATEGORY_NAMES } from "../../domain/costs/cost";
 import { blankExpense, ExpenseForm, expenseDetails, expenseForm } from "../../domain/costs/expense-form";
-import { formatMoney } from "../../domain/money/format-money";
 import { hasMinus, withOtherSign } from "../../domain/money/money-input";
 import { EXPENSE_CATEGORIES, type Expense } from "../../domain/records/expense";
 import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
 import type { Task } from "../../domain/task";
-import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
 import { RowGroup } from "../../ui/card";
 import { ChoiceChips } from "../../ui/chips";
@@ -30,6 +28,7 @@ import { useApp } from "../shell/app-context";
 import { Missing } from "../shell/missing";
 import { CATEGORY_LOOKS } from "./category-look";
 import { ReceiptField } from "./receipt-field";
+import { UnsettledWarning } from "./unsettled-warning";
 import { usePricing } from "./use-costs";
 
 const CATEGORY_CHOICES = EXPENSE_CATEGORIES.map((value) => ({
@@ -75,11 +74,7 @@ export function ExpenseEditor({ record, expense }: { record: TripRecord; expense
     >
       <MoneyField label="Amount" autoFocus={!expense} {...field("money")} />
       {expense?.settled && (changes.amount || changes.currency) ? (
-        <Banner
-          tone="warning"
-          title={`It was settled at ${formatMoney(expense.settled, format.locale)}`}
-          detail="With a new amount, it follows the daily rate until you settle it again."
-        />
+        <UnsettledWarning settled={expense.settled} />
       ) : null}
       <FieldFrame label="Category">
         <ChoiceChips label="Category" options={CATEGORY_CHOICES} {...field("category")} />

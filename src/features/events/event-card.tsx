@@ -5,7 +5,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { CATEGORY_NAMES, categoryOf, defaultTitle, isJourney } from "../../domain/events/category";
 import type { EventDetails } from "../../domain/events/event-form";
-import { boardingFacts } from "../../domain/events/facts";
+import { boardingFacts, factInWords } from "../../domain/events/facts";
 import { endOf } from "../../domain/events/span";
 import { END_NAMES } from "../../domain/events/wording";
 import type { TripEvent } from "../../domain/records/event";
@@ -48,9 +48,7 @@ export const EventCard = memo(function EventCard({
   const words = useTimeWords();
 
   const place = event.locationText === event.title ? event.address : (event.locationText ?? event.address);
-  const details = [place, ...boardingFacts(event).map(({ label, value }) => `${label} ${value}`)]
-    .filter(Boolean)
-    .join(" · ");
+  const details = [place, ...boardingFacts(event).map(factInWords)].filter(Boolean).join(" · ");
   return (
     <RowGroup>
       <Tappable
@@ -109,7 +107,7 @@ export function StayEndCard({ event }: { event: TripEvent }) {
       <RowGroup>
         <Row
           leading={<EventIcon category={category} />}
-          title={words.clock(END_NAMES[category].end, end)}
+          title={words.clock(END_NAMES[category].end, end, event)}
           subtitle={event.title}
           mark={null}
           onPress={() => open(event)}

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import Bell from "lucide-react-native/icons/bell";
 import { useState } from "react";
 import { createEvent, updateEvent } from "../../actions/events/save-event";
@@ -6,6 +7,7 @@ import { changedFields } from "../../domain/changes";
 import { EventForm, eventDetails, eventForm, formTimes } from "../../domain/events/event-form";
 import { startInstant } from "../../domain/events/span";
 import { isOutsideTrip, zoneOnTrip } from "../../domain/events/whereabouts";
+import { moneyOf } from "../../domain/money/money-input";
 import type { TripEvent } from "../../domain/records/event";
 import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
@@ -20,10 +22,12 @@ import { Page } from "../../ui/page";
 import { SwitchRow } from "../../ui/row";
 import { showMessage } from "../../ui/sheets/dialogs";
 import { useSurroundings } from "../../ui/surroundings";
+import { UnsettledWarning } from "../costs/unsettled-warning";
 import { TicketsField } from "../documents/tickets-field";
 import { useApp, useLibrary, useNow } from "../shell/app-context";
 import { MainEventFields, MoreEventFields } from "./event-fields";
 import { OutsideTripWarning } from "./outside-trip-warning";
+import { useTicketFill } from "./use-ticket-fill";
 
 function useInitialForm(record: TripRecord, event?: TripEvent): EventForm {
   const { format, today } = useSurroundings();
@@ -45,9 +49,11 @@ export function EventEditor({ record, event }: { record: TripRecord; event?: Tri
   const { trip } = record;
   const initial = useInitialForm(record, event);
   const editor = useEditor(EventForm, () => initial);
+  useTicketFill(editor, { record, event, initial });
   const markSaved = useLeaveGuard(editor.hasEdits);
   const parent = event ? routes.event(trip.id, event.id) : routes.trip(trip.id);
   const times = formTimes(editor.values);
+  const costChanges = !dequal(moneyOf(initial.cost), moneyOf(editor.values.cost));
   const now = useNow();
   const alertOffset = useLibrary(({ settings }) => settings.defaultOffsetMinutes);
   const [withAlert, setWithAlert] = useState(true);
@@ -85,7 +91,10 @@ export function EventEditor({ record, event }: { record: TripRecord; event?: Tri
         </RowGroup>
       )}
       <TicketsField record={record} {...editor.field("ticketIds")} />
-      <MoreEventFields editor={editor} />
+      <MoreEventFields
+        editor={editor}
+        costNote={event?.settled && costChanges && <UnsettledWarning settled={event.settled} />}
+      />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { CATEGORY_NAMES, categoryOf, type EventCategory, isJourney } from "../../domain/events/category";
 import { type EventForm, formType } from "../../domain/events/event-form";
 import { withAirport, withStart } from "../../domain/events/form-edits";
@@ -97,7 +98,10 @@ export function MainEventFields({ editor, near, zoneAt }: MainFieldsProps) {
   );
 }
 
-export function MoreEventFields({ editor: { field, values, errors } }: EditorProps) {
+export function MoreEventFields({
+  editor: { field, values, errors },
+  costNote,
+}: EditorProps & { costNote?: ReactNode }) {
   const travels = isJourney(formType(values));
   const isSeated =
     travels || values.type === "event" || Boolean(values.terminal || values.gate || values.seat);
@@ -108,6 +112,7 @@ export function MoreEventFields({ editor: { field, values, errors } }: EditorPro
       reveal={[terminal, gate, seat, locationText, address, cost, notes, travels && title].some(Boolean)}
     >
       <MoneyField label="Cost" {...field("cost")} />
+      {costNote}
       {isSeated && (
         <FieldRow>
           {(travels || values.terminal !== "") && (

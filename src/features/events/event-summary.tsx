@@ -39,7 +39,7 @@ function StartAndEnd({ event }: { event: TripEvent }) {
   const names = END_NAMES[categoryOf(event)];
   const end = endOf(event);
   const whenAndWhere = (time: ZonedTime, place?: Place) =>
-    [words.inFull(time), place?.name].filter(Boolean).join("\n");
+    [words.inFull(time, event), place?.name].filter(Boolean).join("\n");
   return (
     <>
       <Labelled label={names.start} value={whenAndWhere(startOf(event), event.origin)} />

@@ -1,9 +1,10 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { durationMs, endOf, startOf, type Timed } from "../../domain/events/span";
+import { zoneLabel } from "../../domain/events/zone-label";
 import { formatDuration } from "../../domain/format";
 import type { Place, TripEvent } from "../../domain/records/event";
 import { daysBetween, type ZonedTime } from "../../domain/time/dates";
-import { showSameTime, zoneCity } from "../../domain/time/zones";
+import { showSameTime } from "../../domain/time/zones";
 import { Icon } from "../../ui/icon";
 import { Column, Inline } from "../../ui/layout";
 import { useSurroundings } from "../../ui/surroundings";
@@ -47,7 +48,7 @@ function End({ place, time, showsZone, daysLater, align }: EndProps) {
           </Text>
           {showsZone && (
             <Text align={align} variant="small" color="muted" numberOfLines={1}>
-              {zoneCity(time.zone)} time
+              {zoneLabel(time.zone, { origin: place })}
             </Text>
           )}
         </Column>

@@ -16,6 +16,7 @@ import { useApp, useNow, useTrip } from "../shell/app-context";
 const STATE_NAMES: Record<TicketState, string> = {
   missing: "No ticket",
   unreadable: "Its file cannot be shown",
+  unissued: "No boarding pass",
   link: "Only a link",
   elsewhere: "In another app",
   stored: "On this device",

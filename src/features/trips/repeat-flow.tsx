@@ -6,6 +6,7 @@ import { NOT_A_DATE } from "../../domain/form-rules";
 import type { Trip } from "../../domain/records/trip";
 import { routes } from "../../domain/routes";
 import { addDays, daysBetween, type IsoDate, isIsoDate } from "../../domain/time/dates";
+import { parseComingDate } from "../../domain/time/typed";
 import { Button } from "../../ui/button";
 import { DateField } from "../../ui/fields/date-time-fields";
 import { SubmitOnEnter } from "../../ui/fields/text-field";
@@ -26,6 +27,7 @@ function NewStart({ trip, onChoose }: { trip: Trip; onChoose(date: IsoDate): voi
       <Text>The same plan on new dates, without the old tickets, references and costs.</Text>
       <DateField
         label="New start date"
+        read={parseComingDate}
         value={date}
         onChange={setDate}
         hint={range}
