@@ -1,7 +1,5 @@
 import { sumBy } from "es-toolkit/math/sumBy";
-import { formatSize } from "../domain/documents/limits";
-
-const MEGABYTE = 1024 * 1024;
+import { formatSize, MEGABYTE } from "../domain/documents/limits";
 
 /** The same for writing and reading, so that every backup can be restored. */
 const LIMITS = {

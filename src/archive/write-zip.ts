@@ -1,3 +1,4 @@
+import { MEGABYTE } from "../domain/documents/limits";
 import type { Pace } from "../domain/pace";
 import { JSZip } from "../domain/zip/jszip";
 import type { ByteSource } from "../ports/file-store";
@@ -9,7 +10,7 @@ export interface NamedSource extends ByteSource {
 }
 
 // JSZip holds a file back to put its checksum before it, which is the form that every unzipper reads.
-const MAX_HELD_BYTES = 8 * 1024 * 1024;
+const MAX_HELD_BYTES = 8 * MEGABYTE;
 
 /** As much of a Node stream as JSZip asks for. It gives only what it is fed, so there is nothing to pause. */
 class Feed {

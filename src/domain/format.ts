@@ -2,7 +2,7 @@ import { lazy } from "./lazy";
 import { dateOf, type IsoDate, MINUTE_MS, timeOf, twoDigits, wallMs } from "./time/dates";
 import type { DateHabits } from "./time/typed";
 
-export interface Conventions {
+interface Conventions {
   locale: string;
   uses24HourClock: boolean;
 }

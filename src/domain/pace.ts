@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math/clamp";
 import { formatSize } from "./documents/limits";
 import { breathe, stopIfCancelled, type Task } from "./task";
 import type { Instant } from "./time/dates";
@@ -22,6 +23,6 @@ export function pacer(clock: { now(): Instant }, task: Task, totalBytes = 0): Pa
     await breathe(task);
     // A hidden tab's timers fire once a second, so a slow pause earns a longer stretch of work.
     const earnedMs = (clock.now() - pausedAt) * WORK_PER_PAUSE;
-    pauseAt = clock.now() + Math.min(Math.max(earnedMs, WORK_MS.least), WORK_MS.most);
+    pauseAt = clock.now() + clamp(earnedMs, WORK_MS.least, WORK_MS.most);
   };
 }

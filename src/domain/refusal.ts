@@ -13,8 +13,8 @@ export class Refusal extends Error {
 export const reasonOf = (error: unknown): string =>
   error instanceof Error ? error.message || error.name : String(error);
 
-/** For a write that the device's storage turned down. */
-export const unsaved = (what: string, cause: unknown): Refusal =>
-  new Refusal(`Could not save ${what}`, `Check that the device has free space. (${reasonOf(cause)})`, {
-    cause,
-  });
+/** The reason and any detail as one run of sentences. */
+export function explanationOf(error: unknown): string {
+  const reason = reasonOf(error).replace(/\.?$/, ".");
+  return error instanceof Refusal && error.detail ? `${reason} ${error.detail}` : reason;
+}

@@ -3,11 +3,11 @@ import { DERIVED_FOLDER } from "../domain/documents/paths";
 import { GLANCE_KEY } from "../domain/gate/glance-key";
 import { pacer } from "../domain/pace";
 import type { Library } from "../domain/records/library";
-import { unsaved } from "../domain/refusal";
 import { isoInstant } from "../domain/time/dates";
 import type { Ledger } from "./ledger";
 import { isPartKey, nameOfKey, revisionOfKey } from "./parts";
 import { planCommit } from "./plan-commit";
+import { unsaved } from "./unsaved";
 
 /** Changes the library in place. It sees the latest records, and throwing from it saves nothing. */
 export type Recipe = (library: Library) => void;

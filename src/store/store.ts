@@ -6,6 +6,7 @@ import { Ledger, type StoreOptions } from "./ledger";
 import { discardLeftovers, findUnknownFiles, type Leftovers } from "./leftovers";
 import type { DamagedRecord } from "./load";
 import { abandonDeadStagings, runStaging, type Staging } from "./staging";
+import { refuseUnsaved } from "./unsaved";
 
 export type { Staging };
 
@@ -49,9 +50,9 @@ export class Store {
     return this.exclusive(() => applyRecipe(this.ledger, recipe, { isUpkeep: true }));
   }
 
-  /** Lets `work` bring files in without holding up other edits. */
+  /** Lets `work` bring files in without holding up other edits. Rejects with a Refusal or Cancelled. */
   stage<T>(work: (staging: Staging) => Promise<T>): Promise<T> {
-    return runStaging(this.ledger, work);
+    return runStaging(this.ledger, work).catch(refuseUnsaved);
   }
 
   /** Finishes what a stopped app left half done. */

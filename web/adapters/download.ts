@@ -1,10 +1,11 @@
+import { MEGABYTE } from "../../src/domain/documents/limits";
 import { newId } from "../../src/domain/ids";
 import { MINUTE_MS } from "../../src/domain/time/dates";
 import type { OutgoingFile } from "../../src/ports/sharing";
 import { database } from "./database";
 import { below, indexedDbFiles, OUTGOING_FOLDER } from "./files";
 
-const PIECE_BYTES = 4 * 1024 * 1024;
+const PIECE_BYTES = 4 * MEGABYTE;
 // No browser tells a page that its download has ended. This leaves time for a "Save as" dialog and the copying.
 const KEPT_MS = 10 * MINUTE_MS;
 const EXPIRY_MARK = "/kept-until-";

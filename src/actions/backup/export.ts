@@ -4,10 +4,10 @@ import { withoutCosts } from "../../domain/backup/without-costs";
 import { requireTrip } from "../../domain/records/library";
 import type { Task } from "../../domain/task";
 import { isoInstant } from "../../domain/time/dates";
+import { refuseUnsaved } from "../../store/unsaved";
 import type { Needs } from "../app-context";
 import { changeSettings } from "../change-settings";
 import { deviceToday } from "../device-time";
-import { refuseUnsaved } from "../documents/stage-attachment";
 
 type Exporter = Needs<"store" | "files" | "sharing" | "clock" | "device">;
 

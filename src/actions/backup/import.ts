@@ -8,7 +8,6 @@ import { stopIfCancelled, type Task } from "../../domain/task";
 import type { ByteSource } from "../../ports/file-store";
 import type { Staging } from "../../store/store";
 import type { Needs } from "../app-context";
-import { refuseUnsaved } from "../documents/stage-attachment";
 
 export { isArchive as isExport } from "../../archive/is-archive";
 
@@ -48,31 +47,29 @@ export function importArchive(
   choice: Choice,
   task: Task = {},
 ): Promise<Contents> {
-  return store
-    .stage(async (staging) => {
-      const contents = await stageFiles(
-        staging,
-        pending,
-        admitted(store.library(), pending.contents, choice),
-        task,
-      );
-      let cameIn: Contents = { trips: [], vault: NO_VAULT };
-      await staging.commit((draft) => {
-        stopIfCancelled(task);
-        const library = store.library();
-        const edited =
-          choice === "replace" && beyondConsent(findConflicts(library, contents), pending.conflicts);
-        if (edited) {
-          throw new Refusal(
-            `“${edited.title}” was changed during the import`,
-            "Nothing was replaced. Import the file again to see what replacing it would lose.",
-          );
-        }
-        const { merged, arrived } = mergeArchive(library, contents, choice, clock.now());
-        Object.assign(draft, merged);
-        cameIn = arrived;
-      });
-      return cameIn;
-    })
-    .catch(refuseUnsaved);
+  return store.stage(async (staging) => {
+    const contents = await stageFiles(
+      staging,
+      pending,
+      admitted(store.library(), pending.contents, choice),
+      task,
+    );
+    let cameIn: Contents = { trips: [], vault: NO_VAULT };
+    await staging.commit((draft) => {
+      stopIfCancelled(task);
+      const library = store.library();
+      const edited =
+        choice === "replace" && beyondConsent(findConflicts(library, contents), pending.conflicts);
+      if (edited) {
+        throw new Refusal(
+          `“${edited.title}” was changed during the import`,
+          "Nothing was replaced. Import the file again to see what replacing it would lose.",
+        );
+      }
+      const { merged, arrived } = mergeArchive(library, contents, choice, clock.now());
+      Object.assign(draft, merged);
+      cameIn = arrived;
+    });
+    return cameIn;
+  });
 }

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { Enclosure } from "../../domain/costs/report";
 import type { PrintedReceipt, ReceiptContent, ReceiptPicture } from "../../domain/costs/report-receipts";
 import type { Prepared } from "../../domain/documents/prepared";
@@ -66,7 +67,7 @@ export async function printReceipts(
       ...(await loadPrepared(app, enclosure.attachment).catch(asProblem)),
     });
   }
-  const pictureCount = opened.reduce((count, { pages }) => count + pages.length, 0);
+  const pictureCount = sumBy(opened, ({ pages }) => pages.length);
   if (pictureCount > MAX_PICTURES) {
     throw new Refusal(
       `A report can hold ${MAX_PICTURES} pages of receipts`,

@@ -1,5 +1,5 @@
 import type { ExpenseDetails } from "../../domain/costs/expense-form";
-import { removeAttachment } from "../../domain/documents/attachments";
+import { isInUse, removeAttachment } from "../../domain/documents/attachments";
 import type { Attachment } from "../../domain/records/attachment";
 import type { Expense } from "../../domain/records/expense";
 import { freshRecord } from "../../domain/records/fresh-record";
@@ -22,11 +22,6 @@ function requireExpense({ expenses }: TripRecord, expenseId: string): Expense {
   if (!expense) throw new Refusal("This expense no longer exists");
   return expense;
 }
-
-const isInUse = ({ trip, events, expenses }: TripRecord, attachmentId: string) =>
-  trip.coverAttachmentId === attachmentId ||
-  events.some(({ ticketIds }) => ticketIds.includes(attachmentId)) ||
-  expenses.some(({ receiptId }) => receiptId === attachmentId);
 
 function replaceReceipt(record: TripRecord, expense: Expense, receipt?: Attachment): void {
   const oldId = expense.receiptId;

@@ -1,13 +1,7 @@
 import type { Attachment } from "../../domain/records/attachment";
 import { requireEvent, requireHolder, requireTrip } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
-import {
-  type Attacher,
-  type AttachOptions,
-  type NewDocument,
-  refuseUnsaved,
-  stageAttachment,
-} from "./stage-attachment";
+import { type Attacher, type AttachOptions, type NewDocument, stageAttachment } from "./stage-attachment";
 
 export interface AttachTarget {
   /** A trip's id, or VAULT_ID. */
@@ -27,16 +21,14 @@ const attachOne = (
   document: NewDocument,
   options: AttachOptions,
 ) =>
-  app.store
-    .stage(async (staging) => {
-      const attachment = await stageAttachment(app, staging, holderId, document, options);
-      await staging.commit((library) => {
-        requireHolder(library, holderId).attachments.push(attachment);
-        if (eventId) requireEvent(requireTrip(library, holderId), eventId).ticketIds.push(attachment.id);
-      });
-      return attachment;
-    })
-    .catch(refuseUnsaved);
+  app.store.stage(async (staging) => {
+    const attachment = await stageAttachment(app, staging, holderId, document, options);
+    await staging.commit((library) => {
+      requireHolder(library, holderId).attachments.push(attachment);
+      if (eventId) requireEvent(requireTrip(library, holderId), eventId).ticketIds.push(attachment.id);
+    });
+    return attachment;
+  });
 
 /** Each is saved on its own, so a refusal or a cancellation leaves those before it attached. */
 export async function attachDocuments(

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { pagePath, preparedPath, textPath, thumbnailPath } from "../../domain/documents/paths";
 import type { Prepared } from "../../domain/documents/prepared";
 import type { AttachmentKind } from "../../domain/records/attachment";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { explanationOf } from "../../domain/refusal";
 import { Cancelled } from "../../domain/task";
 import type { IsoDate } from "../../domain/time/dates";
 import { EngineUnavailable } from "../../ports/document-engine";
@@ -73,18 +73,13 @@ async function examineKind(
   }
 }
 
-export interface Examined {
+interface Examined {
   prepared: Prepared;
   password?: string;
   /** Why `prepared` has a problem. */
   failure?: unknown;
   /** Writes all that was derived for the original at this path. */
   save(localPath: string): Promise<void>;
-}
-
-function problemOf(failure: unknown): string {
-  const reason = reasonOf(failure).replace(/\.?$/, ".");
-  return failure instanceof Refusal && failure.detail ? `${reason} ${failure.detail}` : reason;
 }
 
 /** Does the heavy work on a file. One that cannot be read gives a `problem`, since it is kept all the same. */
@@ -98,7 +93,7 @@ export async function examine(
   const found = await examineKind(app, kind, bytes, options).catch((error: unknown): Examination => {
     if (error instanceof EngineUnavailable || error instanceof Cancelled) throw error;
     failure = error;
-    return { problem: problemOf(error) };
+    return { problem: explanationOf(error) };
   });
   const { pages = [], passes = [], problem, text, thumbnail, pageImages = [], password } = found;
   const prepared = { pages, codes: await orderCodes(found.codes ?? [], deviceToday(app)), passes, problem };

@@ -1,4 +1,5 @@
 import type { Prepared } from "../../domain/documents/prepared";
+import { oncePer } from "../../domain/once-per";
 import type { Attachment } from "../../domain/records/attachment";
 import type { Store } from "../../store/store";
 import { type Preparer, prepare } from "./prepare";
@@ -7,14 +8,13 @@ import { readPrepared, readPreparedText } from "./read-prepared";
 const NOTHING: Prepared = { pages: [], codes: [], passes: [] };
 const REMEMBERED = 24;
 
-const recentByStore = new WeakMap<Store, Map<string, Prepared>>();
+const recentIn = oncePer<Store, Map<string, Prepared>>(() => new Map());
 
 /** Quick, unless the file has yet to be prepared, as after an import. It may commit: keep it out of the store's lock. */
 export async function loadPrepared(app: Preparer, attachment: Attachment): Promise<Prepared> {
   const { localPath } = attachment;
   if (!localPath) return NOTHING;
-  const recent = recentByStore.get(app.store) ?? new Map<string, Prepared>();
-  recentByStore.set(app.store, recent);
+  const recent = recentIn(app.store);
   const known = recent.get(localPath);
   if (attachment.prepared && known && !known.problem) return known;
   const ready = attachment.prepared ? await readPrepared(app, attachment) : undefined;

@@ -4,13 +4,14 @@ import { hostOf, type NewLink, parseLink } from "../../domain/documents/link";
 import { newId } from "../../domain/ids";
 import type { Attachment } from "../../domain/records/attachment";
 import { MAX_LINE_LENGTH } from "../../domain/records/fields";
-import { Refusal, reasonOf, unsaved } from "../../domain/refusal";
-import { Cancelled, stopIfCancelled } from "../../domain/task";
+import { Refusal, reasonOf } from "../../domain/refusal";
+import { stopIfCancelled } from "../../domain/task";
 import { isoInstant } from "../../domain/time/dates";
 import { EngineUnavailable } from "../../ports/document-engine";
 import { readAll } from "../../ports/file-store";
 import type { IncomingFile } from "../../ports/pickers";
 import type { Staging } from "../../store/store";
+import { refuseUnsaved } from "../../store/unsaved";
 import type { Needs } from "../app-context";
 import { type ExamineOptions, LockedPdf } from "./examination";
 import { examine } from "./examine";
@@ -26,12 +27,6 @@ export interface AttachOptions extends Omit<ExamineOptions, "askPassword"> {
 
 // A 12-megapixel photo keeps every pixel, and the canvas stays within Safari's limit.
 const CONVERTED_PHOTO_SIDE = 4096;
-
-/** Gives any failure of storage its message for the traveler. */
-export function refuseUnsaved(error: unknown): never {
-  if (error instanceof Refusal || error instanceof Cancelled) throw error;
-  throw unsaved("file", error);
-}
 
 async function accept({ engine }: Attacher, file: IncomingFile) {
   checkFileSize(file.size);

@@ -1,10 +1,11 @@
 import { dequal } from "dequal";
+import { union } from "es-toolkit/array/union";
 import { sniffFile } from "../../domain/documents/file-type";
 import { checkFileSize } from "../../domain/documents/limits";
 import { newId } from "../../domain/ids";
 import type { ReviewFile, Source } from "../../domain/intake/review";
 import type { Attachment } from "../../domain/records/attachment";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { explanationOf, Refusal } from "../../domain/refusal";
 import { Cancelled, stopIfCancelled } from "../../domain/task";
 import { bytesSource, readAll, readFile } from "../../ports/file-store";
 import type { IncomingFile } from "../../ports/pickers";
@@ -93,15 +94,14 @@ async function readSource(app: Attacher, file: IncomingFile, batch: Batch): Prom
   }
   const bookings = findings.map((finding, index) => {
     const tickets = innerFiles.flatMap((part, at) => (isTicketFor(index, part) && inner[at]) || []);
-    return { finding, tickets: [...new Set([...tickets, ...own])] };
+    return { finding, tickets: union(tickets, own) };
   });
-  return { id: newId(), name, text, problems, files: [...new Set([...own, ...inner])], bookings };
+  return { id: newId(), name, text, problems, files: union(own, inner), bookings };
 }
 
 function refusedSource({ name }: IncomingFile, error: unknown): Source {
   if (error instanceof Cancelled) throw error;
-  const problem = `${reasonOf(error).replace(/\.$/, "")}. ${(error instanceof Refusal && error.detail) || ""}`;
-  return { id: newId(), name, text: "", problems: [problem.trim()], files: [], bookings: [] };
+  return { id: newId(), name, text: "", problems: [explanationOf(error)], files: [], bookings: [] };
 }
 
 /**

@@ -8,7 +8,7 @@ import { Refusal } from "../../domain/refusal";
 import { stopIfCancelled, type Task } from "../../domain/task";
 import type { Staging } from "../../store/store";
 import { LockedPdf } from "../documents/examination";
-import { type Attacher, refuseUnsaved, stageAttachment } from "../documents/stage-attachment";
+import { type Attacher, stageAttachment } from "../documents/stage-attachment";
 import { planContext } from "./plan-context";
 
 interface SavedReview {
@@ -48,23 +48,19 @@ export function saveReview(app: Attacher, review: Review, task: Task = {}): Prom
   const plansFor = ({ trips }: Library) =>
     planReview(review, planContext(app, trips)).filter(changesAnything);
   const shown = plansFor(app.store.library());
-  return app.store
-    .stage(async (staging) => {
-      if (shown.some(({ details }) => !details.destination)) throw new Refusal("Enter a destination");
-      const staged = await stageFiles(app, staging, shown, task);
-      stopIfCancelled(task);
-      let notices: string[] = [];
-      await staging.commit((library) => {
-        // Planned afresh, so that an edit made in another tab while the files were prepared still wins.
-        const plans = plansFor(original(library) ?? library);
-        if (outline(plans) !== outline(shown))
-          throw new Refusal("Your trips changed meanwhile", "Nothing was saved. Look over the review again.");
-        const now = app.clock.now();
-        notices = plans.flatMap((plan) =>
-          applyPlan(library, plan, staged.get(plan.tripId) ?? new Map(), now),
-        );
-      });
-      return { plans: shown, notices };
-    })
-    .catch(refuseUnsaved);
+  return app.store.stage(async (staging) => {
+    if (shown.some(({ details }) => !details.destination)) throw new Refusal("Enter a destination");
+    const staged = await stageFiles(app, staging, shown, task);
+    stopIfCancelled(task);
+    let notices: string[] = [];
+    await staging.commit((library) => {
+      // Planned afresh, so that an edit made in another tab while the files were prepared still wins.
+      const plans = plansFor(original(library) ?? library);
+      if (outline(plans) !== outline(shown))
+        throw new Refusal("Your trips changed meanwhile", "Nothing was saved. Look over the review again.");
+      const now = app.clock.now();
+      notices = plans.flatMap((plan) => applyPlan(library, plan, staged.get(plan.tripId) ?? new Map(), now));
+    });
+    return { plans: shown, notices };
+  });
 }

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array/minBy";
 import { fold } from "../../domain/fold";
 import type { Doubt } from "../../domain/intake/finding";
 import type { Place } from "../../domain/records/event";
@@ -46,7 +47,7 @@ export function sourceFacts(text: string, today: IsoDate) {
           : [date];
         return spellings.some((spelling) => spelling.slice(from) === dateOf(wall).slice(from));
       });
-      return readings.sort((a, b) => a.doubts.length - b.doubts.length)[0]?.doubts;
+      return minBy(readings, ({ doubts }) => doubts.length)?.doubts;
     },
     hasTime: (wall: string) => times.has(timeOf(wall) ?? ""),
     hasNumber: (number: string) => numbers.has(squeezed(number)) || hasCode(number),

@@ -1,6 +1,8 @@
+import { isInUse } from "../../domain/documents/attachments";
 import { createFormat } from "../../domain/format";
 import { itineraryPage, type PrintedCode } from "../../domain/itinerary/itinerary-page";
 import { itineraryText } from "../../domain/itinerary/itinerary-text";
+import { joinFacts } from "../../domain/join-facts";
 import { requireTrip, type TripRecord } from "../../domain/records/library";
 import { stopIfCancelled, type Task } from "../../domain/task";
 import { isScannable, type Ticket, ticketsFor, ticketsIn } from "../../domain/tickets/ticket";
@@ -9,13 +11,8 @@ import { loadPrepared } from "../documents/load-prepared";
 import type { Preparer } from "../documents/prepare";
 
 function ticketsToPrint(record: TripRecord): Ticket[] {
-  const { trip, events, attachments, expenses } = record;
-  const placed = new Set([
-    trip.coverAttachmentId,
-    ...expenses.map(({ receiptId }) => receiptId),
-    ...events.flatMap(({ ticketIds }) => ticketIds),
-  ]);
-  const unlinked = attachments.filter(({ id }) => !placed.has(id));
+  const { events, attachments } = record;
+  const unlinked = attachments.filter(({ id }) => !isInUse(record, id));
   return [...events.flatMap((event) => ticketsFor(record, event)), ...unlinked.flatMap(ticketsIn)].filter(
     isScannable,
   );
@@ -38,7 +35,7 @@ export async function printItinerary(
   for (const [index, { attachment, label, event, traveler, seat }] of tickets.entries()) {
     task.onProgress?.(index / tickets.length, attachment.fileName);
     const code = (await loadPrepared(app, attachment)).codes.find(({ key }) => key === label?.codeKey);
-    const caption = [traveler, seat].filter(Boolean).join(" · ") || attachment.fileName;
+    const caption = joinFacts(traveler, seat) || attachment.fileName;
     if (code) codes.push({ eventId: event?.id, drawing: code.drawing, caption });
     stopIfCancelled(task);
   }

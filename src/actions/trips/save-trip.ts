@@ -1,4 +1,4 @@
-import { removeAttachment } from "../../domain/documents/attachments";
+import { isInUse, removeAttachment } from "../../domain/documents/attachments";
 import type { Attachment } from "../../domain/records/attachment";
 import { freshRecord } from "../../domain/records/fresh-record";
 import { emptyTripRecord, type Library, requireTrip, type TripRecord } from "../../domain/records/library";
@@ -13,10 +13,9 @@ export type CoverChange = Uint8Array | "none";
 
 function replaceCover(record: TripRecord, cover?: Attachment): void {
   const oldId = record.trip.coverAttachmentId;
-  const isAlsoTicket = record.events.some(({ ticketIds }) => oldId && ticketIds.includes(oldId));
-  if (oldId && !isAlsoTicket) removeAttachment(record, oldId);
-  if (cover) record.attachments.push(cover);
   record.trip.coverAttachmentId = cover?.id;
+  if (cover) record.attachments.push(cover);
+  if (oldId && !isInUse(record, oldId)) removeAttachment(record, oldId);
 }
 
 function commitWithCover(

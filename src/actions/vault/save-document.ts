@@ -9,12 +9,7 @@ import type { DocumentDetails } from "../../domain/vault/document-form";
 import { findDocument } from "../../domain/vault/documents";
 import type { IncomingFile } from "../../ports/pickers";
 import type { Needs } from "../app-context";
-import {
-  type Attacher,
-  type AttachOptions,
-  refuseUnsaved,
-  stageAttachment,
-} from "../documents/stage-attachment";
+import { type Attacher, type AttachOptions, stageAttachment } from "../documents/stage-attachment";
 
 interface ScanChanges {
   added: IncomingFile[];
@@ -48,23 +43,20 @@ function commitWithScans(
   { added = [], removedIds = [], ...options }: SaveOptions,
   edit: (vault: Vault) => PersonalDocument,
 ): Promise<void> {
-  return app.store
-    .stage(async (staging) => {
-      const scans: Attachment[] = [];
-      for (const file of added) {
-        const onProgress = (fraction: number) =>
-          options.onProgress?.((scans.length + fraction) / added.length);
-        const scan = stageAttachment(app, staging, VAULT_ID, file, { ...options, onProgress });
-        scans.push(await scan.catch((error) => refuseScan(file, error)));
-      }
-      await staging.commit(({ vault }) => {
-        const document = edit(vault);
-        dropScans(vault, document, removedIds);
-        vault.attachments.push(...scans);
-        document.scanIds.push(...scans.map(({ id }) => id));
-      });
-    })
-    .catch(refuseUnsaved);
+  return app.store.stage(async (staging) => {
+    const scans: Attachment[] = [];
+    for (const file of added) {
+      const onProgress = (fraction: number) => options.onProgress?.((scans.length + fraction) / added.length);
+      const scan = stageAttachment(app, staging, VAULT_ID, file, { ...options, onProgress });
+      scans.push(await scan.catch((error) => refuseScan(file, error)));
+    }
+    await staging.commit(({ vault }) => {
+      const document = edit(vault);
+      dropScans(vault, document, removedIds);
+      vault.attachments.push(...scans);
+      document.scanIds.push(...scans.map(({ id }) => id));
+    });
+  });
 }
 
 /** Resolves to the new document's id. */

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import { categoryOf, type EventCategory } from "../events/category";
 import type { TripEvent } from "../records/event";
 import type { Expense, ExpenseCategory } from "../records/expense";
@@ -49,8 +50,6 @@ function eventCost(event: TripEvent, homeCurrency: string): Cost[] {
 
 /** Oldest first. */
 export const costsOf = ({ events, expenses }: TripRecord, homeCurrency: string): Cost[] =>
-  [...events.flatMap((event) => eventCost(event, homeCurrency)), ...expenses].sort(
-    (a, b) => Number(a.date > b.date) - Number(a.date < b.date),
-  );
+  sortBy([...events.flatMap((event) => eventCost(event, homeCurrency)), ...expenses], ["date"]);
 
 export const isRefund = ({ amount }: Money): boolean => Number(amount) < 0;

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import type { Money } from "../records/fields";
 import type { Library, TripRecord } from "../records/library";
 import type { IsoDate } from "../time/dates";
@@ -17,9 +18,7 @@ function foreignAmounts(record: TripRecord, homeCurrency: string): { key: string
   ];
 }
 
-const currenciesOf = (amounts: { currency: string }[]) => [
-  ...new Set(amounts.map(({ currency }) => currency)),
-];
+const currenciesOf = (amounts: { currency: string }[]) => uniq(amounts.map(({ currency }) => currency));
 
 export const foreignCurrencies = (trips: TripRecord[], homeCurrency: string): string[] =>
   currenciesOf(trips.flatMap((record) => foreignAmounts(record, homeCurrency)));

@@ -1,3 +1,4 @@
+import { joinFacts } from "../join-facts";
 import { formatMoney } from "../money/format-money";
 import { describeRate } from "../money/rates";
 import { type Content, html } from "../print/html";
@@ -21,8 +22,6 @@ const STYLES = html`
   ${RECEIPT_STYLES}
 `;
 
-const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(" · ");
-
 const labelOf = (name: string, { missingRates }: Total) =>
   missingRates.length > 0 ? `${name} (incomplete)` : name;
 
@@ -38,8 +37,8 @@ function costRows({ costs, pricing, format }: Report, receipts: PrintedReceipt[]
     const receipt = marks.has(cost) && `Receipt ${marks.get(cost)?.join(", ")}`;
     return html`<tr>
       <td class="short">${format.date(cost.date)}</td>
-      <td>${cost.title}<p class="note">${joined(COST_CATEGORY_NAMES[cost.category], isRefund(cost) && "Refund", cost.event?.bookingRef, receipt)}</p></td>
-      <td class="note short"><p>${value && describeRate(cost, value, decimalMark)}</p>${joined(basis, rateDate && format.date(rateDate))}</td>
+      <td>${cost.title}<p class="note">${joinFacts(COST_CATEGORY_NAMES[cost.category], isRefund(cost) && "Refund", cost.event?.bookingRef, receipt)}</p></td>
+      <td class="note short"><p>${value && describeRate(cost, value, decimalMark)}</p>${joinFacts(basis, rateDate && format.date(rateDate))}</td>
       <td class="figure">${formatMoney(cost, format.locale)}</td>
       <td class="figure">${formatMoney(value, format.locale)}</td>
     </tr>`;

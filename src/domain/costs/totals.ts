@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { roundedAmount } from "../money/format-money";
 import { convert, withoutRate } from "../money/rates";
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from "../records/expense";
@@ -33,7 +34,7 @@ export function totalOf(costs: Cost[], { homeCurrency, rates }: Pricing): Total 
   };
 }
 
-export interface CategoryShare {
+interface CategoryShare {
   category: ExpenseCategory;
   total: Total;
   /** Of all spending, from 0 to 1. A category whose refunds outweigh its costs has none. */
@@ -47,13 +48,13 @@ export function breakdownOf(costs: Cost[], pricing: Pricing): CategoryShare[] {
     return own.length > 0 ? [{ category, total: totalOf(own, pricing) }] : [];
   });
   const spent = (total: Total) => Math.max(Number(total.amount), 0);
-  const allSpent = parts.reduce((sum, { total }) => sum + spent(total), 0);
+  const allSpent = sumBy(parts, ({ total }) => spent(total));
   return parts
     .map((part) => ({ ...part, share: allSpent && spent(part.total) / allSpent }))
     .sort((a, b) => new Big(b.total.amount).cmp(a.total.amount));
 }
 
-export interface BudgetUse {
+interface BudgetUse {
   isOver: boolean;
   /** What is left, or by how much it is overspent. */
   gap: Money;

@@ -1,4 +1,5 @@
 import type { Format } from "../format";
+import { joinFacts } from "../join-facts";
 import { formatMoney } from "../money/format-money";
 import { ratesDate } from "../money/rates";
 import { type Cost, isRefund } from "./cost";
@@ -33,7 +34,7 @@ export function basisOf(
   const settlement = describeSettlement(cost, homeCurrency, locale);
   if (!floats(cost, homeCurrency))
     return { basis: settlement ?? "", rateDate: settlement && cost.settled?.rateDate };
-  const after = (rate: string) => [settlement, rate].filter(Boolean).join(" · ");
+  const after = (rate: string) => joinFacts(settlement, rate);
   if (!rates || !homeValue(cost, pricing)) return { basis: after("No rate") };
   return rates.sample
     ? { basis: after("Sample rate") }

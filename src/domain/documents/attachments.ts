@@ -23,6 +23,12 @@ export function nameProblem(typed: string): string | undefined {
   return length > MAX_LINE_LENGTH ? `A name can have at most ${MAX_LINE_LENGTH} characters` : undefined;
 }
 
+/** Whether a document is the trip's cover, an event's ticket or an expense's receipt. */
+export const isInUse = ({ trip, events, expenses }: TripRecord, attachmentId: string): boolean =>
+  trip.coverAttachmentId === attachmentId ||
+  events.some(({ ticketIds }) => ticketIds.includes(attachmentId)) ||
+  expenses.some(({ receiptId }) => receiptId === attachmentId);
+
 /** Takes an attachment, and every mention of it, out of a draft. The commit then deletes its files. */
 export function removeAttachment(holder: TripRecord | Vault, attachmentId: string): void {
   const drop = (ids: string[]) => {

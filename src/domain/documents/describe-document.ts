@@ -1,3 +1,4 @@
+import { joinFacts } from "../join-facts";
 import { plural } from "../plural";
 import type { Attachment, AttachmentKind } from "../records/attachment";
 import type { TripRecord } from "../records/library";
@@ -18,9 +19,11 @@ const KIND_NAMES: Record<AttachmentKind, string> = {
 
 /** "PDF · 120 KB · 4 codes". */
 export const describeDocument = ({ kind, sizeBytes, tickets = [] }: Attachment): string =>
-  [KIND_NAMES[kind], sizeBytes && formatSize(sizeBytes), tickets.length > 0 && plural(tickets.length, "code")]
-    .filter(Boolean)
-    .join(" · ");
+  joinFacts(
+    KIND_NAMES[kind],
+    sizeBytes && formatSize(sizeBytes),
+    tickets.length > 0 && plural(tickets.length, "code"),
+  );
 
 /** What a document is for in its trip, such as "Ticket for TP533 BER → LIS". */
 export function describeUse({ trip, events, expenses }: TripRecord, { id }: Attachment): string | undefined {

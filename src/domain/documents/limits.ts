@@ -1,7 +1,7 @@
 import { Refusal } from "../refusal";
 
 const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
+export const MEGABYTE = 1024 * KILOBYTE;
 
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
 

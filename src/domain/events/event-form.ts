@@ -4,10 +4,9 @@ import { MoneyInput, moneyInput, moneyOf, moneyProblem } from "../money/money-in
 import { airportByCode } from "../places/airports";
 import { EVENT_TYPES, OTHER_KINDS, type Place, type TripEvent } from "../records/event";
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from "../records/fields";
-import { hasTime } from "../time/dates";
 import { MomentInput, momentInput, momentOf, momentProblem } from "../time/moment-input";
 import { defaultTitle, isJourney } from "./category";
-import { endInstant, startInstant, startOf, type Timed } from "./span";
+import { endsInOrder, startOf, type Timed } from "./span";
 
 const LINES = [
   "title",
@@ -72,10 +71,7 @@ function endProblem(form: EventForm): string | false | undefined {
   const end = endInput(form);
   const times = formTimes(form);
   if (!times?.endAt) return end && (times || form.end.date) ? momentProblem(end) : undefined;
-  const length = endInstant(times) - startInstant(times);
-  // A bare date ends as the next day begins, which is not part of it.
-  const endsBefore = hasTime(times.endAt) ? length < 0 : length <= 0;
-  return endsBefore && "The end must be on or after the start. Check its date and time zone";
+  return !endsInOrder(times) && "The end must be on or after the start. Check its date and time zone";
 }
 
 export const EventForm = Fields.narrow(

@@ -17,6 +17,10 @@ export function endInstant(event: Timed): Instant {
   return hasTime(last.at) ? instantOf(last) : endOfDay(last.at, last.zone);
 }
 
+/** A bare date ends as the next day begins, which is not part of it. */
+export const endsInOrder = (times: Timed): boolean =>
+  endInstant(times) - startInstant(times) >= (times.endAt && !hasTime(times.endAt) ? 1 : 0);
+
 /** Known only when both ends have a time. */
 export const durationMs = (event: Timed): number | undefined =>
   hasTime(event.startAt) && event.endAt && hasTime(event.endAt)

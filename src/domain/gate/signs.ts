@@ -1,7 +1,9 @@
+import { clamp } from "es-toolkit/math/clamp";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { TripEvent } from "../records/event";
 
 /** Something to hold up to a driver or a receptionist. */
-export interface Sign {
+interface Sign {
   label: string;
   heading?: string;
   text: string;
@@ -42,10 +44,10 @@ function letterWidth(letter: string): number {
   return letter === letter.toUpperCase() ? LETTER_WIDTH.capital : LETTER_WIDTH.small;
 }
 
-const emsOf = (text: string): number => [...text].reduce((sum, letter) => sum + letterWidth(letter), 0);
+const emsOf = (text: string): number => sumBy([...text], letterWidth);
 
 /** As large as lets the longest word fit a line, and the whole text about fill a square. */
 export function signFontSize(text: string, width: number): number {
   const lineEms = Math.max(...text.split(LINE_BREAKS).map(emsOf), Math.sqrt(emsOf(text)));
-  return Math.min(Math.max(Math.floor(width / lineEms), FONT_SIZE.least), FONT_SIZE.most);
+  return clamp(Math.floor(width / lineEms), FONT_SIZE.least, FONT_SIZE.most);
 }

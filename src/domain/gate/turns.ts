@@ -4,7 +4,7 @@ import { type Claim, claimOf } from "./claim";
 import { handover } from "./handover";
 
 /** A stretch of time in which the Next card shows one event. */
-export interface Turn {
+interface Turn {
   claim: Claim;
   from: Instant;
   until: Instant;

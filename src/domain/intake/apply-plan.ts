@@ -1,3 +1,4 @@
+import { union } from "es-toolkit/array/union";
 import { addDefaultAlert } from "../alerts/event-alerts";
 import { changedFields } from "../changes";
 import { editEvent, removeEvent } from "../events/edit-event";
@@ -27,8 +28,8 @@ function recordFor(library: Library, { tripId, stored, details }: TripPlan, now:
 }
 
 function editedFieldsOf({ before, item }: Step): string[] | undefined {
-  const fields = new Set([...(before?.editedFields ?? []), ...Object.keys(item.edits ?? {})]);
-  return fields.size > 0 ? [...fields] : undefined;
+  const fields = union(before?.editedFields ?? [], Object.keys(item.edits ?? {}));
+  return fields.length > 0 ? fields : undefined;
 }
 
 /** Carries a plan out in a draft library. `staged` holds its new files. Gives what to tell of moved alerts. */

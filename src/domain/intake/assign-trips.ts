@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import { isJourney } from "../events/category";
 import type { TripRecord } from "../records/library";
 import { addDays, dateOf, daysBetween, type IsoDate } from "../time/dates";
@@ -37,7 +38,7 @@ function continues(run: Dated[], next: Dated): boolean {
 function runsOf(items: ReviewItem[]): Dated[][] {
   const runs: Dated[][] = [];
   const dated = items.map((item) => ({ ...bookingWith(item.finding, item.edits), item }));
-  for (const next of dated.sort((a, b) => Number(a.start > b.start) - Number(a.start < b.start))) {
+  for (const next of sortBy(dated, ["start"])) {
     const run = runs.at(-1);
     if (run && continues(run, next)) run.push(next);
     else runs.push([next]);
@@ -73,7 +74,7 @@ function tripAround(run: Dated[], trips: TripRecord[], geography: Geography): st
 
 function nextTrip(trips: TripRecord[], today: IsoDate): string | undefined {
   const ahead = trips.map(({ trip }) => trip).filter(({ endDate }) => endDate >= today);
-  return ahead.sort((a, b) => daysBetween(b.startDate, a.startDate))[0]?.id;
+  return sortBy(ahead, ["startDate"])[0]?.id;
 }
 
 /** The trip that each entry goes to: the traveler's choice, or else the likeliest. A new trip takes an entry's id. */

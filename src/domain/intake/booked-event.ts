@@ -1,6 +1,6 @@
 import { defaultTitle, isJourney } from "../events/category";
 import type { EventDetails } from "../events/event-form";
-import { endInstant, startInstant, type Timed } from "../events/span";
+import { endsInOrder } from "../events/span";
 import { airportByCode } from "../places/airports";
 import type { TripEvent } from "../records/event";
 import { MAX_LINE_LENGTH } from "../records/fields";
@@ -18,9 +18,6 @@ export function stampsFor(wall: string, zone: string): string[] {
   const passes = stampsOf(wall, zone);
   return passes.length > 0 ? passes : [stampAt(instantOf({ at: wall, zone }), zone)];
 }
-
-export const endsInOrder = (times: Timed): boolean =>
-  endInstant(times) - startInstant(times) >= (times.endAt && !hasTime(times.endAt) ? 1 : 0);
 
 export const titleFor = (event: Parameters<typeof defaultTitle>[0]): string =>
   defaultTitle(event).slice(0, MAX_LINE_LENGTH);

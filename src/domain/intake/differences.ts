@@ -1,12 +1,12 @@
-import Big from "big.js";
+import { union } from "es-toolkit/array/union";
 import { isJourney, isStay } from "../events/category";
-import { endOf, startOf } from "../events/span";
-import { currencyDigits } from "../money/currencies";
+import { endOf, endsInOrder, startOf } from "../events/span";
+import { plus } from "../money/plus";
 import type { TripEvent } from "../records/event";
 import type { Bearer } from "../tickets/ticket";
 import { dateOf, hasTime, type ZonedTime } from "../time/dates";
 import { instantOf } from "../time/zones";
-import { type BookedEvent, bookingOf, endsInOrder, titleFor } from "./booked-event";
+import { type BookedEvent, bookingOf, titleFor } from "./booked-event";
 import { type Finding, hasDoubt } from "./finding";
 import { isSameEvent, referencesDiffer } from "./match-events";
 import { isSameName } from "./same-name";
@@ -81,9 +81,9 @@ function withParty({ event, bearers, finding, booked, isOldNews }: Comparison) {
     referencesDiffer(booked, event) &&
     costAmount &&
     costCurrency === event.costCurrency
-      ? new Big(costAmount).plus(event.costAmount ?? 0).toFixed(currencyDigits(costCurrency))
+      ? plus({ amount: costAmount, currency: costCurrency }, event.costAmount).amount
       : undefined;
-  return { seat: isPartOfParty ? [...new Set([...staying, ...brought])].join(", ") : booked.seat, total };
+  return { seat: isPartOfParty ? union(staying, brought).join(", ") : booked.seat, total };
 }
 
 function agrees(topic: Topic, booked: BookedEvent, event: TripEvent): boolean {

@@ -1,5 +1,6 @@
 import type { EventType, OtherKind, Place } from "../records/event";
 import type { Money } from "../records/fields";
+import { addDays, dateOf } from "../time/dates";
 
 export const FLAGGED_BELOW = 0.5;
 
@@ -59,3 +60,10 @@ export const withDoubt = (finding: Finding, doubt: Doubt): Finding => ({
 
 export const hasDoubt = ({ doubts }: Pick<Finding, "doubts">, about: Doubt["about"]): boolean =>
   doubts?.some((doubt) => doubt.about === about) ?? false;
+
+/** The same times of day, so many days later. */
+export function movedBy(days: number, finding: Finding): Finding {
+  const move = (wall: string) => addDays(dateOf(wall), days) + wall.slice(10);
+  const { start, end, boarding } = finding;
+  return { ...finding, start: move(start), end: end && move(end), boarding: boarding && move(boarding) };
+}

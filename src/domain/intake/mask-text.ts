@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit/math/sumBy";
+
 const NAME_LETTERS = "\\w\\u00c0-\\u024f";
 const EMAIL = new RegExp(
   `(?<![${NAME_LETTERS}])[${NAME_LETTERS}.+'-]{1,64}(?:@|%40)[${NAME_LETTERS}-]{1,63}(?:\\.[${NAME_LETTERS}-]{1,63}){1,8}`,
@@ -42,7 +44,7 @@ const digitsOf = (written: string) => written.replace(/\D/g, "");
 
 function isCard(written: string, label?: Label): boolean {
   const doubled = [...digitsOf(written)].reverse().map((digit, at) => Number(digit) * (1 + (at % 2)));
-  const passesLuhn = doubled.reduce((sum, value) => sum + (value > 9 ? value - 9 : value), 0) % 10 === 0;
+  const passesLuhn = sumBy(doubled, (value) => (value > 9 ? value - 9 : value)) % 10 === 0;
   return label === "card" || (passesLuhn && (label !== "booking" || /\D/.test(written)));
 }
 

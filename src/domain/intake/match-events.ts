@@ -1,11 +1,12 @@
 import { dequal } from "dequal";
+import { uniq } from "es-toolkit/array/uniq";
 import { categoryOf, defaultTitle } from "../events/category";
 import type { TripEvent } from "../records/event";
 import { dateOf, daysBetween } from "../time/dates";
 import { type BookedEvent, bookingOf, bookingWith, stampsFor } from "./booked-event";
 import type { Finding } from "./finding";
 import { pairUp } from "./pair-up";
-import { type Booking, isRebookingOf, isSameBooking } from "./same-booking";
+import { type Booking, isRebookingOf, isSameBooking, plainCode } from "./same-booking";
 
 interface Arrival {
   finding: Finding;
@@ -28,7 +29,7 @@ const isAlike = (a: Booking, b: Booking) => a.start === b.start && dequal(marksO
 export const isSameEvent = (a: Booking, b: Booking): boolean => isSameBooking(a, b) || isAlike(a, b);
 
 export const referenceKey = ({ bookingRef }: Pick<Booking, "bookingRef">): string | undefined =>
-  bookingRef?.toUpperCase().replace(/[\s.-]/g, "");
+  bookingRef && plainCode(bookingRef);
 
 export const referencesDiffer = (a: Pick<Booking, "bookingRef">, b: Pick<Booking, "bookingRef">): boolean =>
   Boolean(a.bookingRef && b.bookingRef) && referenceKey(a) !== referenceKey(b);
@@ -67,9 +68,7 @@ function dayKey(at: string): string {
 
 /** The few events that are worth comparing with each arrival, of a library that can hold ten thousand. */
 function shortlists(arrivals: readonly Arrival[], events: readonly TripEvent[]): Map<Arrival, TripEvent[]> {
-  const startsOf = ({ finding, edits }: Arrival) => [
-    ...new Set([finding.start, edits?.startAt ?? finding.start]),
-  ];
+  const startsOf = ({ finding, edits }: Arrival) => uniq([finding.start, edits?.startAt ?? finding.start]);
   const keys = arrivals.flatMap((arrival) => [
     referenceKey(arrival.finding),
     ...startsOf(arrival).map(dayKey),

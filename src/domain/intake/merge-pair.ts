@@ -1,8 +1,7 @@
-import Big from "big.js";
-import { currencyDigits } from "../money/currencies";
+import { plus } from "../money/plus";
 import type { Place } from "../records/event";
-import { addDays, dateOf, daysBetween, hasTime, timeOf } from "../time/dates";
-import { type Doubt, type Finding, FLAGGED_BELOW, hasDoubt, withDoubt } from "./finding";
+import { daysBetween, hasTime, timeOf } from "../time/dates";
+import { type Doubt, type Finding, FLAGGED_BELOW, hasDoubt, movedBy, withDoubt } from "./finding";
 import { isOnlyCode } from "./same-booking";
 import { isSameName } from "./same-name";
 
@@ -29,12 +28,7 @@ export const withoutBlanks = (finding: Finding): Finding =>
     ),
   ) as Finding;
 
-function movedTo(date: string, finding: Finding): Finding {
-  const days = daysBetween(finding.start, date);
-  const move = (at: string) => addDays(dateOf(at), days) + at.slice(10);
-  const { start, end, boarding } = finding;
-  return { ...finding, start: move(start), end: end && move(end), boarding: boarding && move(boarding) };
-}
+const movedTo = (date: string, finding: Finding) => movedBy(daysBetween(finding.start, date), finding);
 
 const fullerTime = (a?: string, b?: string) => (a && !b?.startsWith(a) ? a : b);
 
@@ -54,10 +48,7 @@ function party(a: Finding, b: Finding): Pick<Finding, "travelers" | "seat" | "co
         : (a.seat ?? b.seat),
     cost:
       paidApart && a.cost && a.cost.currency === b.cost?.currency
-        ? {
-            ...a.cost,
-            amount: new Big(a.cost.amount).plus(b.cost.amount).toFixed(currencyDigits(a.cost.currency)),
-          }
+        ? plus(a.cost, b.cost.amount)
         : (a.cost ?? b.cost),
   };
 }

@@ -1,10 +1,12 @@
+import { union } from "es-toolkit/array/union";
 import { changedFields } from "../changes";
+import { endsInOrder } from "../events/span";
 import { zoneOnTrip } from "../events/whereabouts";
 import type { TripEvent } from "../records/event";
 import type { TripRecord } from "../records/library";
 import { type Ticket, ticketsFor } from "../tickets/ticket";
-import { addDays, dateOf, daysBetween } from "../time/dates";
-import { assumptionsOf, type BookedEvent, bookedEvent, bookingOf, endsInOrder } from "./booked-event";
+import { daysBetween } from "../time/dates";
+import { assumptionsOf, type BookedEvent, bookedEvent, bookingOf } from "./booked-event";
 import {
   type Difference,
   differencesOf,
@@ -12,7 +14,7 @@ import {
   isTravelerOf,
   withDifferences,
 } from "./differences";
-import { type Doubt, type Finding, hasDoubt, isFlagged } from "./finding";
+import { type Doubt, type Finding, hasDoubt, isFlagged, movedBy } from "./finding";
 import { isSameEvent, matchEvents, referenceKey } from "./match-events";
 import type { ReviewFile, ReviewItem } from "./review";
 
@@ -41,22 +43,18 @@ function reasonsOf({ edits }: ReviewItem, finding: Finding, booked: BookedEvent)
   if (edits) return [];
   const doubts = finding.doubts?.map(({ reason }) => reason);
   const unexplained = isFlagged(finding) ? ["This could not be read with confidence."] : [];
-  return [...new Set([...(doubts ?? unexplained), ...assumptionsOf(finding, booked)])];
+  return union(doubts ?? unexplained, assumptionsOf(finding, booked));
 }
 
 /** A stored event settles the year, the order of day and month, and the zone that a finding of it had to guess. */
 function settledBy(event: TripEvent, finding: Finding): Finding {
   const isSame = isSameEvent(finding, bookingOf(event));
   const days = isSame ? daysBetween(finding.start, event.startAt) : 0;
-  const moved = (wall: string) => addDays(dateOf(wall), days) + wall.slice(10);
   const settled: Doubt["about"][] = isSame ? ["year", "day-month-order", "zone"] : ["zone"];
   const knowsZone = finding.startZone && !hasDoubt(finding, "zone");
   return {
-    ...finding,
+    ...movedBy(days, finding),
     ...(!knowsZone && { startZone: event.startTimeZone, endZone: event.endTimeZone }),
-    start: moved(finding.start),
-    end: finding.end && moved(finding.end),
-    boarding: finding.boarding && moved(finding.boarding),
     doubts: finding.doubts?.filter(({ about }) => !settled.includes(about)),
   };
 }

@@ -2,9 +2,9 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { aFlight, aTrip } from "../../../test/support/records";
 import { confirmed, flight, plansOf, reviewing } from "../../../test/support/reviews";
+import { endsInOrder } from "../events/span";
 import { isOutsideTrip } from "../events/whereabouts";
 import { TripRecord } from "../records/library";
-import { endsInOrder } from "./booked-event";
 import { changesAnything } from "./plan";
 import { withTripEdits } from "./review";
 

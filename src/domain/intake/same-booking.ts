@@ -29,7 +29,8 @@ const agree = <T>(
   same = (x: T, y: T): Agreement => x === y,
 ): Agreement => (a && b ? same(a, b) : undefined);
 
-const compact = (text: string) => text.toUpperCase().replace(/[\s.-]/g, "");
+/** A reference or a number as it is compared. */
+export const plainCode = (text: string): string => text.toUpperCase().replace(/[\s.-]/g, "");
 
 export const isOnlyCode = (place: Place): boolean => place.name === place.code;
 
@@ -40,7 +41,7 @@ export const placesAgree = (first: Place | undefined, second: Place | undefined)
   });
 
 function isSameFlightNumber(a: string, b: string): boolean {
-  const [first, second] = [a, b].map((number) => /^([A-Z]{3}|..)0*(.*)$/.exec(compact(number)) ?? []);
+  const [first, second] = [a, b].map((number) => /^([A-Z]{3}|..)0*(.*)$/.exec(plainCode(number)) ?? []);
   // An airline has a code of two letters and one of three: U2 and EZY.
   return (
     first?.[2] === second?.[2] && (first?.[1] === second?.[1] || first?.[1]?.length !== second?.[1]?.length)
@@ -82,7 +83,7 @@ function compare(a: Booking, b: Booking) {
       a.type === "flight" || b.type === "flight" ? isSameFlightNumber : isSameTrainNumber,
     ),
     name: names.length > 0 ? names.includes(true) : undefined,
-    reference: agree(a.bookingRef, b.bookingRef, (x, y) => compact(x) === compact(y)),
+    reference: agree(a.bookingRef, b.bookingRef, (x, y) => plainCode(x) === plainCode(y)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math/clamp";
 import { boardingFacts } from "../events/facts";
 import type { Format } from "../format";
 import { html } from "../print/html";
@@ -40,7 +41,7 @@ function codeFigure({ drawing, caption }: PrintedCode) {
     drawing.kind === "vector"
       ? html`<svg viewBox="0 0 ${width} ${height}" shape-rendering="crispEdges"><path d="${pathOf(drawing)}"/></svg>`
       : html`<img alt="" src="data:image/png;base64,${drawing.pngBase64}">`;
-  return html`<figure style="width: ${Math.min(Math.max(wanted, least), MILLIMETRES.widest)}mm">${picture}<figcaption>${caption}</figcaption></figure>`;
+  return html`<figure style="width: ${clamp(wanted, least, MILLIMETRES.widest)}mm">${picture}<figcaption>${caption}</figcaption></figure>`;
 }
 
 /** A trip on paper, with all that is needed at a gate when the phone is dead. */

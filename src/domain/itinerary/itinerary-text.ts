@@ -1,4 +1,4 @@
-import escapeRegExp from "escape-string-regexp";
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp";
 import type { Format } from "../format";
 import type { TripRecord } from "../records/library";
 import { type ItineraryEntry, itineraryOf } from "./itinerary";

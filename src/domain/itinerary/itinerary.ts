@@ -18,7 +18,7 @@ export interface ItineraryEntry {
   lines: string[];
 }
 
-export interface ItineraryDay {
+interface ItineraryDay {
   heading: string;
   entries: ItineraryEntry[];
 }

@@ -1,6 +1,6 @@
 import { data } from "currency-codes";
 
-export interface CurrencyInfo {
+interface CurrencyInfo {
   code: string;
   name: string;
   digits: number;

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { uniq } from "es-toolkit/array/uniq";
 import type { Money } from "../records/fields";
 import type { RateTable } from "../records/rate-table";
 import { dateOf, HOUR_MS, type Instant, type IsoDate, isoInstant } from "../time/dates";
@@ -19,7 +20,7 @@ export function convert({ amount, currency }: Money, target: string, table?: Rat
 }
 
 export const withoutRate = (currencies: string[], table?: RateTable): string[] =>
-  [...new Set(currencies)].filter((currency) => !rateOf(currency, table));
+  uniq(currencies).filter((currency) => !rateOf(currency, table));
 
 /** The day that the rates were published for. */
 export const ratesDate = (table: RateTable): IsoDate =>

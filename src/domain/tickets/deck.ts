@@ -1,4 +1,6 @@
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { inTimeOrder } from "../events/span";
+import { joinFacts } from "../join-facts";
 import type { TripRecord } from "../records/library";
 import { isScannable, type Ticket, ticketsFor, ticketsIn } from "./ticket";
 
@@ -22,11 +24,7 @@ export function tripDeck(record: TripRecord, { attachmentId, eventId }: Opening)
     ...record.expenses.map(({ receiptId }) => receiptId),
   ]);
   const documents = record.attachments.filter(({ id }) => id === attachmentId || !keptOut.has(id));
-  const deck = new Map<string, Ticket>();
-  for (const ticket of [...linked, ...documents.flatMap(ticketsIn)]) {
-    if (!deck.has(ticket.key)) deck.set(ticket.key, ticket);
-  }
-  return [...deck.values()];
+  return uniqBy([...linked, ...documents.flatMap(ticketsIn)], ({ key }) => key);
 }
 
 /** "2 of 4 · Ana Silva · 14C". An event's codes are counted by themselves, so that four passes read as four. */
@@ -35,5 +33,5 @@ export function captionOf(deck: readonly Ticket[], ticket: Ticket): string {
     (other) => other.event === ticket.event && isScannable(other) === isScannable(ticket),
   );
   const position = group.length > 1 && `${group.indexOf(ticket) + 1} of ${group.length}`;
-  return [position, ticket.traveler ?? ticket.attachment.fileName, ticket.seat].filter(Boolean).join(" · ");
+  return joinFacts(position, ticket.traveler ?? ticket.attachment.fileName, ticket.seat);
 }

@@ -1,4 +1,6 @@
+import { maxBy } from "es-toolkit/array/maxBy";
 import { fold } from "../fold";
+import { oncePer } from "../once-per";
 import type { TicketLabel } from "../records/attachment";
 import type { Place, TripEvent } from "../records/event";
 
@@ -11,17 +13,11 @@ const plainNumber = (number?: string) => plain(number).replace(/(^|\D)0+/g, "$1"
 const spellings = (place?: Place) => [plain(place?.code), plain(place?.name)];
 
 // Every leg is held against every event of its trip, and folding text is the slow part of that.
-const marksByEvent = new WeakMap<TripEvent, string[][]>();
-
-function marksOf(event: TripEvent): string[][] {
-  const marks = marksByEvent.get(event) ?? [
-    spellings(event.origin),
-    spellings(event.destination),
-    [plainNumber(event.number)],
-  ];
-  marksByEvent.set(event, marks);
-  return marks;
-}
+const marksOf = oncePer((event: TripEvent) => [
+  spellings(event.origin),
+  spellings(event.destination),
+  [plainNumber(event.number)],
+]);
 
 /** Counts how many of the leg's origin, destination and number an event shares. A codeshare has another number. */
 export function agreementWith({ from, to, number }: Leg): (event: TripEvent) => number {
@@ -44,7 +40,7 @@ export function legFor(
     const isTaken = agreement < FULL_AGREEMENT && tripEvents.some((other) => agreementOf(other) > agreement);
     return isTaken ? [] : [{ leg, agreement }];
   });
-  const [best] = open.sort((a, b) => b.agreement - a.agreement);
+  const best = maxBy(open, ({ agreement }) => agreement);
   if (!best) return legs.length > 0 ? "elsewhere" : undefined;
   return best.agreement > 0 ? best.leg : undefined;
 }

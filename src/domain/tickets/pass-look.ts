@@ -6,7 +6,7 @@ import { wallMs } from "../time/dates";
 import { stampAt } from "../time/zones";
 import type { PassField, WalletPass } from "./wallet-pass";
 
-export type PassColours = Required<WalletPass["colours"]>;
+type PassColours = Required<WalletPass["colours"]>;
 
 const [BLACK, WHITE] = ["#000000", "#ffffff"] as const;
 const LEAST_CONTRAST = 4.5;
