@@ -1,6 +1,7 @@
 import type { AttachmentRef } from "../documents/attachments";
 import type { EventDetails } from "../events/event-form";
 import { newId } from "../ids";
+import { wallOf } from "../time/dates";
 import type { TripDetails } from "../trips/trip-form";
 import { type Finding, isFlagged } from "./finding";
 import { isSameEvent } from "./match-events";
@@ -128,6 +129,21 @@ export function withDraft(review: Review, findings: Finding[], draftedBy: Review
     ...review,
     items: [...improved, ...added],
     looseFiles: review.looseFiles.filter((entry) => !isNowRead(entry)),
+  };
+}
+
+/** Makes a file in which no booking was found the ticket of an event that the traveler has entered. */
+export function withEventFor(review: Review, entry: Entry, edits: EventDetails): Review {
+  const finding = {
+    type: edits.type,
+    start: wallOf(edits.startAt),
+    startZone: edits.startTimeZone,
+    confidence: 1,
+  };
+  return {
+    ...review,
+    items: [...review.items, { ...entry, isRemoved: false, finding, tickets: entry.files, edits }],
+    looseFiles: review.looseFiles.filter(({ id }) => id !== entry.id),
   };
 }
 

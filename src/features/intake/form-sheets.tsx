@@ -4,6 +4,7 @@ import { EventForm } from "../../domain/events/event-form";
 import { TripForm } from "../../domain/trips/trip-form";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
+import { SubmitOnEnter } from "../../ui/fields/text-field";
 import { type Editor, useEditor } from "../../ui/fields/use-editor";
 import { confirmDiscard } from "../../ui/fields/use-leave-guard";
 import { presentSheet } from "../../ui/sheets/present";
@@ -13,7 +14,7 @@ import { MainTripFields } from "../trips/trip-fields";
 interface SheetForm<Form extends object> {
   title: string;
   schema: Parameters<typeof useEditor<Form>>[0];
-  fields(editor: Editor<Form>): ReactNode;
+  fields(editor: Editor<Form>, submit: () => unknown): ReactNode;
 }
 
 interface BodyProps<Form extends object> extends SheetForm<Form> {
@@ -25,10 +26,11 @@ interface BodyProps<Form extends object> extends SheetForm<Form> {
 function FormBody<Form extends object>({ schema, fields, initial, onChange, onDone }: BodyProps<Form>) {
   const editor = useEditor(schema, () => initial);
   useEffect(() => onChange(editor.values), [onChange, editor.values]);
+  const submit = () => editor.submit(onDone);
   return (
     <>
-      {fields(editor)}
-      <Button label="Done" onPress={() => editor.submit(onDone)} />
+      {fields(editor, submit)}
+      <Button label="Done" onPress={submit} />
     </>
   );
 }
@@ -49,7 +51,7 @@ async function fillIn<Form extends object>(
   return done || dequal(typed, initial) || (await confirmDiscard()) ? done : fillIn(form, initial, typed);
 }
 
-export const editEventForm = (initial: EventForm, reasons: string[]) =>
+export const editEventForm = (initial: EventForm, reasons: string[], zoneAt?: (wall: string) => string) =>
   fillIn<EventForm>(
     {
       title: "Edit item",
@@ -57,7 +59,7 @@ export const editEventForm = (initial: EventForm, reasons: string[]) =>
       fields: (editor) => (
         <>
           {reasons.length > 0 && <Banner tone="warning" title="Check this" detail={reasons.join(" ")} />}
-          <MainEventFields editor={editor} near={initial.start.date} />
+          <MainEventFields editor={editor} near={initial.start.date} zoneAt={zoneAt} />
           <MoreEventFields editor={editor} />
         </>
       ),
@@ -67,6 +69,14 @@ export const editEventForm = (initial: EventForm, reasons: string[]) =>
 
 export const editTripForm = (initial: TripForm) =>
   fillIn<TripForm>(
-    { title: "New trip", schema: TripForm, fields: (editor) => <MainTripFields editor={editor} /> },
+    {
+      title: "New trip",
+      schema: TripForm,
+      fields: (editor, submit) => (
+        <SubmitOnEnter value={submit}>
+          <MainTripFields editor={editor} />
+        </SubmitOnEnter>
+      ),
+    },
     initial,
   );

@@ -24,6 +24,9 @@ import { editEventForm } from "./form-sheets";
 import { ItemSummary } from "./item-summary";
 import type { ChangeReview } from "./open-reviews";
 
+/** With less room than this, as in large text, the badge moves below the title. */
+const NARROWEST_TITLE = 140;
+
 function statusOf({ action, item, differences }: Step): { label: string; tone: Tone } {
   if (item.finding.cancelled) return { label: "Cancelled", tone: "danger" };
   if (action === "add") return { label: "New", tone: "success" };
@@ -79,9 +82,9 @@ export function ItemCard({ step, change }: { step: Step; change: ChangeReview })
     <View role="group" aria-label={after.title}>
       <RowGroup>
         <Card>
-          <Inline gap="md">
+          <Inline wrap gap="md">
             {icon}
-            <Column grow>
+            <Column style={{ flexGrow: 1, flexBasis: NARROWEST_TITLE }}>
               <Heading level={3} numberOfLines={3}>
                 {shortTitle(after)}
               </Heading>
