@@ -1,6 +1,6 @@
 import { dequal } from "dequal";
+import { pick } from "es-toolkit/object/pick";
 import { isSameName } from "../intake/same-name";
-import { pick } from "../pick";
 import type { EventForm, PlaceInput } from "./event-form";
 
 const isEmpty = (value: EventForm[keyof EventForm]): boolean => {

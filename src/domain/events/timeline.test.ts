@@ -26,7 +26,8 @@ it("checks in after the day's flight, and out before the next", () => {
 
 it("marks now only while the trip runs, before what is not yet over", () => {
   expect(outline("2027-05-10T12:00Z")).toContain("now out");
-  expect(outline("2027-05-12T12:00Z")).toContain("now stay-end");
+  expect(outline("2027-05-12T12:00Z")).toContain("now 2027-05-14 stay-end");
+  expect(outline("2027-05-14T03:00Z")).toContain("2027-05-14 now stay-end");
   expect(outline("2027-05-01T12:00Z") + outline("2027-06-01T12:00Z")).not.toContain("now");
 });
 

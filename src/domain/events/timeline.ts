@@ -51,12 +51,16 @@ export function timeline(events: readonly TripEvent[], now?: Instant): TimelineI
   const stops = events.flatMap(stopsOf).sort((a, b) => a.from - b.from);
   const hasBegun = now !== undefined && stops.some(({ from }) => from <= now);
   const current = hasBegun ? stops.find(({ until }) => until > now) : undefined;
+  const isOnLaterDay =
+    hasBegun && current && now < instantOf({ at: current.date, zone: current.event.startTimeZone });
   return stops.flatMap((stop, index) => {
     const key = `${stop.kind}:${stop.event.id}`;
+    const day =
+      stop.date !== stops[index - 1]?.date && ({ key: `day:${key}`, kind: "day", date: stop.date } as const);
+    const marker = stop === current && ({ key: "now", kind: "now" } as const);
     const items: (TimelineItem | false | undefined)[] = [
       layoverBetween(stops[index - 1], stop),
-      stop.date !== stops[index - 1]?.date && { key: `day:${key}`, kind: "day", date: stop.date },
-      stop === current && { key: "now", kind: "now" },
+      ...(isOnLaterDay ? [marker, day] : [day, marker]),
       { key, kind: stop.kind, event: stop.event },
     ];
     return items.flatMap((item) => item || []);

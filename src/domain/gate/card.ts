@@ -1,4 +1,4 @@
-import { pick } from "../pick";
+import { pick } from "es-toolkit/object/pick";
 import type { TripRecord } from "../records/library";
 import { routes } from "../routes";
 import { isScannable, type Ticket, ticketsFor } from "../tickets/ticket";

@@ -23,7 +23,7 @@ const TEXT_KINDS: AttachmentKind[] = ["email", "html", "txt"];
 
 function ticketState(record: TripRecord, event: TripEvent, now: Instant): TicketState {
   const documents = ticketsFor(record, event)
-    .filter((ticket) => !ticket.label || isScannable(ticket) || ticket.attachment.tickets?.[0]?.mayBeAdvert)
+    .filter((ticket) => !ticket.label || isScannable(ticket))
     .map(({ attachment }) => attachment)
     .filter(({ kind }) => kind !== "calendar");
   const stored = documents.filter(({ kind, unreadable }) => kind !== "url" && !unreadable);

@@ -20,7 +20,10 @@ function goesOn(earlier: Placed[], later: Placed[], { homeZone, townIn }: Geogra
   const isSameTown = (a?: Place, b?: Place) => Boolean(a && b && isSameName(townOf(a), townOf(b)));
   const journeys = earlier.filter(isJourney);
   const [first, last, next, onward] = [journeys[0], journeys.at(-1), later[0], later.filter(isJourney)];
-  if (!first || !last || !next) return false;
+  if (!next) return false;
+  const endsAsNextBegins = ({ type, end }: Placed) =>
+    type === "hotel" && end && dateOf(end) === dateOf(next.start);
+  if (!first || !last) return earlier.some(endsAsNextBegins);
   const isWayBack = isSameTown(first.origin, onward.at(-1)?.destination);
   const pause = daysBetween(last.start, next.start);
   if (pause < 0 || pause > (isWayBack ? PAUSE_DAYS.beforeTheWayBack : PAUSE_DAYS.away)) return false;

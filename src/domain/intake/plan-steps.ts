@@ -46,11 +46,11 @@ function reasonsOf({ edits }: ReviewItem, finding: Finding, booked: BookedEvent)
   return union(doubts ?? unexplained, assumptionsOf(finding, booked));
 }
 
-/** A stored event settles the year, the order of day and month, and the zone that a finding of it had to guess. */
+/** A stored event settles the year, the order of day and month, the place and the zone that its finding had to guess. */
 function settledBy(event: TripEvent, finding: Finding): Finding {
   const isSame = isSameEvent(finding, bookingOf(event));
   const days = isSame ? daysBetween(finding.start, event.startAt) : 0;
-  const settled: Doubt["about"][] = isSame ? ["year", "day-month-order", "zone"] : ["zone"];
+  const settled: Doubt["about"][] = isSame ? ["year", "day-month-order", "place", "zone"] : ["zone"];
   const knowsZone = finding.startZone && !hasDoubt(finding, "zone");
   return {
     ...movedBy(days, finding),

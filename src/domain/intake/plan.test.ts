@@ -102,6 +102,12 @@ describe("a stored trip", () => {
       [hotel("Faro", "2027-05-10", "2027-05-12")],
       1,
     ],
+    [
+      "one hotel after another",
+      [hotel("Faro", "2027-05-10", "2027-05-14")],
+      [hotel("Porto", "2027-05-14", "2027-05-20")],
+      1,
+    ],
     ["the way out and the way back", [OUT], [flight("LIS-BER", "06-20T07:25")], 1],
     [
       "trains from two stations of a town",

@@ -36,12 +36,16 @@ export function ticketsIn(attachment: Attachment): Ticket[] {
 /** A label's own seat is that of its first leg. */
 export const isLaterLeg = ({ label, leg }: Ticket): boolean => leg !== undefined && leg !== label?.legs?.[0];
 
-/** An advert's code, or one that names no journey beside codes that do. A show's only code may be a short link. */
-function isSideCode({ attachment, label, event }: Ticket): boolean {
+/** An advert's code beside another, or one that names no journey beside codes that do. */
+function isSideCode({ attachment, label }: Ticket): boolean {
   const [main] = attachment.tickets ?? [];
-  if (label?.mayBeAdvert)
-    return !main?.mayBeAdvert || Boolean(event && (event.type === "flight" || isStay(event)));
-  return !label?.legs?.length && Boolean(main?.legs?.length);
+  return label?.mayBeAdvert ? !main?.mayBeAdvert : !label?.legs?.length && Boolean(main?.legs?.length);
+}
+
+/** A show's only code may be a short link. That of a flight or a stay is an advert, so its pages are shown. */
+function withoutLoneAdvert(attachment: Attachment, event: TripEvent): Ticket[] {
+  const isAdvert = attachment.tickets?.[0]?.mayBeAdvert && (event.type === "flight" || isStay(event));
+  return isAdvert ? [{ key: attachment.id, attachment }] : ticketsIn(attachment);
 }
 
 /** Its code is what a gate would scan. */
@@ -60,7 +64,7 @@ function rankOf(ticket: Ticket): number {
 export function ticketsFor({ events, attachments }: TripContents, event: TripEvent): Ticket[] {
   const matches = event.ticketIds
     .flatMap((ticketId) => attachments.find(({ id }) => id === ticketId) ?? [])
-    .flatMap((attachment) => coveringFirst(ticketsIn(attachment), event, events))
+    .flatMap((attachment) => coveringFirst(withoutLoneAdvert(attachment, event), event, events))
     .map((ticket) => ({ ticket, leg: legFor(ticket.label?.legs ?? [], event, events) }));
   // A boarding pass is for its own flights alone. A rail ticket may cover legs that it does not name.
   const isExact = event.type === "flight" || matches.some(({ leg }) => typeof leg === "object");

@@ -1,7 +1,7 @@
+import { pick } from "es-toolkit/object/pick";
 import { restoreAlerts } from "../alerts/recompute";
 import { durationMs, endOf, startInstant, startOf } from "../events/span";
 import { newId } from "../ids";
-import { pick } from "../pick";
 import type { TripEvent } from "../records/event";
 import { freshRecord } from "../records/fresh-record";
 import { emptyTripRecord, type TripRecord } from "../records/library";
