@@ -68,7 +68,7 @@ export const CODES = {
   toNewark: passCode({ from: "HND", to: "EWR", carrier: "UA", flight: "0130", day: "135", seat: "007A" }),
 };
 
-const walletPass = (code, [from, to], gate, boarding) =>
+const walletPass = (code, [from, to], { gate, boarding, departs, seat }) =>
   boardingPkpass(code, {
     serialNumber: from,
     organizationName: "Meridian",
@@ -82,13 +82,28 @@ const walletPass = (code, [from, to], gate, boarding) =>
         { key: "origin", label: "From", value: from },
         { key: "destination", label: "To", value: to },
       ],
-      auxiliaryFields: [{ key: "boarding", label: "Boarding", value: boarding }],
+      auxiliaryFields: [
+        { key: "boarding", label: "Boarding", value: boarding },
+        { key: "departs", label: "Departs", value: departs },
+        { key: "seat", label: "Seat", value: seat },
+        { key: "class", label: "Class", value: "Business" },
+      ],
     },
   });
 
 export const outboundPasses = () => ({
-  "LH179.pkpass": walletPass(CODES.toFrankfurt, ["BER", "FRA"], "B14", "09:15"),
-  "LH716.pkpass": walletPass(CODES.toTokyo, ["FRA", "HND"], "Z52", "13:25"),
+  "LH179.pkpass": walletPass(CODES.toFrankfurt, ["BER", "FRA"], {
+    gate: "B14",
+    boarding: "09:15",
+    departs: "09:45",
+    seat: "4C",
+  }),
+  "LH716.pkpass": walletPass(CODES.toTokyo, ["FRA", "HND"], {
+    gate: "Z52",
+    boarding: "13:25",
+    departs: "14:05",
+    seat: "11K",
+  }),
 });
 
 export const newarkScreenshot = () => screenshotPng(CODES.toNewark);
