@@ -8,7 +8,7 @@ import { redraw } from "./redraw";
 import { printCrop, straighten } from "./straighten";
 
 /** Paints a page or a picture in its own units, on a surface that is already scaled and clipped. */
-export type Painter = (surface: Surface, scale: number) => Promise<void> | void;
+type Painter = (surface: Surface, scale: number) => Promise<void> | void;
 
 /** The size in pixels at which even the densest symbol has several for each module. */
 export const CLOSE_UP_SIDE = 1200;

@@ -21,3 +21,9 @@ export async function breathe(task: Task = {}): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
   stopIfCancelled(task);
 }
+
+/** Reports the progress of one of `count` equal parts as that of the whole task. */
+export const progressOfPart =
+  ({ onProgress }: Task, index: number, count: number, step?: string) =>
+  (fraction: number) =>
+    onProgress?.((index + fraction) / count, step);

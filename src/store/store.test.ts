@@ -1,20 +1,13 @@
 import { describe, expect, it, vi } from "vitest";
 import { tabCoordinators } from "../../test/support/memory-storage";
-import { anAttachment, aTrip } from "../../test/support/records";
+import { aTrip } from "../../test/support/records";
+import { attach, destinations } from "../../test/support/stored";
 import { restart, testApp } from "../../test/support/test-app";
 import { openApp } from "../actions/open-app";
 
-const destinations = (app) => app.store.library().trips.map(({ trip }) => trip.destination);
 const threeTrips = () =>
   ["Lisbon", "Oslo", "Kyoto"].map((destination) => aTrip({ id: destination, destination }));
 const keyOf = (app, name) => [...app.keyValues.entries.keys()].find((key) => key.startsWith(`${name}@`));
-
-const attach = (app) =>
-  app.store.stage(async (staging) => {
-    const localPath = await staging.add("pdf", Uint8Array.of(1, 2, 3));
-    await staging.commit(({ trips }) => trips[0].attachments.push(anAttachment({ localPath })));
-    return localPath;
-  });
 
 describe("committing", () => {
   it("keeps trips and their order over a restart", async () => {

@@ -1,19 +1,10 @@
 import { expect, it, vi } from "vitest";
 import { memoryFiles, memoryKeyValues } from "../../test/support/memory-storage";
-import { anAttachment, aTrip } from "../../test/support/records";
+import { aTrip } from "../../test/support/records";
+import { attach, destinations } from "../../test/support/stored";
 import { restart, testServices } from "../../test/support/test-app";
 import { RECOVERY_KEY } from "./root";
 import { withSnapshots } from "./with-snapshots";
-
-const destinations = (app) => app.store.library().trips.map(({ trip }) => trip.destination);
-
-const attach = (app, beforeCommit = () => {}) =>
-  app.store.stage(async (staging) => {
-    const localPath = await staging.add("pdf", Uint8Array.of(1, 2, 3));
-    beforeCommit();
-    await staging.commit(({ trips }) => trips[0].attachments.push(anAttachment({ localPath })));
-    return localPath;
-  });
 
 async function aPhone() {
   const primary = memoryKeyValues();

@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { promisify } from "node:util";
 import { describe, expect, it } from "vitest";
 import { DOCUMENT_TYPES } from "../../phone/config/document-types";
-import { ALLOWED_TYPES } from "../../src/domain/documents/file-type";
+import { ALLOWED_TYPES } from "../../src/domain/documents/allowed-types";
 
 async function askExpo(tool, ...args) {
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };

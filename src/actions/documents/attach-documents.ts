@@ -1,6 +1,7 @@
 import type { Attachment } from "../../domain/records/attachment";
 import { requireEvent, requireHolder, requireTrip } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
+import { progressOfPart } from "../../domain/task";
 import { type Attacher, type AttachOptions, type NewDocument, stageAttachment } from "./stage-attachment";
 
 export interface AttachTarget {
@@ -41,8 +42,7 @@ export async function attachDocuments(
   for (const [index, document] of documents.entries()) {
     if (options.signal?.aborted) break;
     const name = "url" in document ? document.url : document.name;
-    const onProgress = (fraction: number) =>
-      options.onProgress?.((index + fraction) / documents.length, name);
+    const onProgress = progressOfPart(options, index, documents.length, name);
     onProgress(0);
     try {
       outcome.attached.push(await attachOne(app, target, document, { ...options, onProgress }));

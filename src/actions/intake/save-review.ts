@@ -5,7 +5,7 @@ import type { Review, ReviewFile } from "../../domain/intake/review";
 import type { Attachment } from "../../domain/records/attachment";
 import type { Library } from "../../domain/records/library";
 import { Refusal } from "../../domain/refusal";
-import { stopIfCancelled, type Task } from "../../domain/task";
+import { progressOfPart, stopIfCancelled, type Task } from "../../domain/task";
 import type { Staging } from "../../store/store";
 import { LockedPdf } from "../documents/examination";
 import { type Attacher, stageAttachment } from "../documents/stage-attachment";
@@ -21,7 +21,7 @@ async function stageFiles(app: Attacher, staging: Staging, plans: TripPlan[], ta
   const wanted = plans.flatMap(({ tripId, newFiles }) => newFiles.map((file) => ({ tripId, file })));
   const staged = new Map(plans.map(({ tripId }) => [tripId, new Map<ReviewFile, Attachment>()]));
   for (const [index, { tripId, file }] of wanted.entries()) {
-    const onProgress = (fraction: number) => task.onProgress?.((index + fraction) / wanted.length, file.name);
+    const onProgress = progressOfPart(task, index, wanted.length, file.name);
     onProgress(0);
     try {
       const options = { ...task, onProgress, password: file.password };

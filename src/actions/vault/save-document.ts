@@ -4,6 +4,7 @@ import { freshRecord } from "../../domain/records/fresh-record";
 import { VAULT_ID, type Vault } from "../../domain/records/library";
 import type { PersonalDocument } from "../../domain/records/personal-document";
 import { Refusal } from "../../domain/refusal";
+import { progressOfPart } from "../../domain/task";
 import { isoInstant } from "../../domain/time/dates";
 import type { DocumentDetails } from "../../domain/vault/document-form";
 import { findDocument } from "../../domain/vault/documents";
@@ -46,7 +47,7 @@ function commitWithScans(
   return app.store.stage(async (staging) => {
     const scans: Attachment[] = [];
     for (const file of added) {
-      const onProgress = (fraction: number) => options.onProgress?.((scans.length + fraction) / added.length);
+      const onProgress = progressOfPart(options, scans.length, added.length);
       const scan = stageAttachment(app, staging, VAULT_ID, file, { ...options, onProgress });
       scans.push(await scan.catch((error) => refuseScan(file, error)));
     }

@@ -6,7 +6,7 @@ import { instantOf, stampAt } from "../time/zones";
 import { anchorOf, atTime, fireInstant, isUpcoming, storedInstant } from "./alert-time";
 import { describeOffset } from "./offset";
 
-export interface Recomputed {
+interface Recomputed {
   /** Alerts that were still to come, and that the edit moved into the past. */
   passed: Alert[];
   /** What the traveler must be told, if anything. */

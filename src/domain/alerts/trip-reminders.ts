@@ -2,6 +2,7 @@ import { categoryOf } from "../events/category";
 import { endOf, startInstant, startOf } from "../events/span";
 import { gateName } from "../events/wording";
 import type { Format } from "../format";
+import { joinFacts } from "../join-facts";
 import type { Alert } from "../records/alert";
 import type { TripEvent } from "../records/event";
 import type { TripRecord } from "../records/library";
@@ -15,7 +16,7 @@ import { describeTime, momentName, withoutSecret } from "./wording";
 // Further back than any zone's offset and any late delivery reach together.
 const LONG_PAST_MS = 2 * DAY_MS;
 
-export interface AlertReminder extends Reminder {
+interface AlertReminder extends Reminder {
   alert: Alert;
   event: TripEvent;
   /** Its stored time no longer follows from the event, as when a country changes its clocks' rules. */
@@ -28,13 +29,11 @@ function bodyAt(fireAt: Instant, event: TripEvent, format: Format): string {
     ? startInstant(event)
     : endOfDay(event.startAt, event.startTimeZone);
   if (end && fireAt > startedAt) return `${momentName(event, true)} ${describeTime(end, format)}`;
-  return [
+  return joinFacts(
     `${momentName(event)} ${describeTime(startOf(event), format)}`,
     event.terminal && `Terminal ${event.terminal}`,
     event.gate && `${gateName(categoryOf(event))} ${event.gate}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 function reminderOf(alert: Alert, event: TripEvent): AlertReminder {

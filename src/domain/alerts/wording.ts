@@ -1,3 +1,4 @@
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp";
 import { categoryOf } from "../events/category";
 import { END_NAMES } from "../events/wording";
 import type { Format } from "../format";
@@ -32,6 +33,6 @@ export const describeTime = ({ at, zone }: ZonedTime, format: Format): string =>
 export function withoutSecret(text: string, secret = ""): string {
   const characters = [...secret.replace(SEPARATORS, "")];
   if (characters.length < SHORTEST_SECRET) return text;
-  const pattern = characters.map((character) => character.replace(/[\\^$*+?()[\]{}|]/, "\\$&"));
+  const pattern = characters.map(escapeRegExp);
   return text.replace(new RegExp(pattern.join(`${SEPARATORS.source}*`), "gi"), "••••");
 }

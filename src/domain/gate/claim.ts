@@ -6,7 +6,7 @@ import { dateOf, HOUR_MS, hasTime, type Instant } from "../time/dates";
 import { endOfDay } from "../time/zones";
 
 /** How long after its start a departure may still be waiting, and an event with no end may still admit. */
-export const DELAY_ALLOWANCE_MS = 3 * HOUR_MS;
+const DELAY_ALLOWANCE_MS = 3 * HOUR_MS;
 
 /** A ride's ticket is still asked for after its scheduled arrival: on a late train, and at the exit barrier. */
 const ALIGHTING_MS = HOUR_MS / 2;
