@@ -11,6 +11,12 @@ export const endOf = (event: Timed): ZonedTime | undefined =>
 
 export const startInstant = (event: Timed): Instant => instantOf(startOf(event));
 
+/** Many passes tell a boarding time and no departure. That is enough to place the flight within its day. */
+export const placedStart = (event: Timed & Pick<TripEvent, "boardingAt">): ZonedTime => ({
+  at: hasTime(event.startAt) ? event.startAt : (event.boardingAt ?? event.startAt),
+  zone: event.startTimeZone,
+});
+
 /** A bare date lasts its local day. A timed event with no end ends as it starts. */
 export function endInstant(event: Timed): Instant {
   const last = endOf(event) ?? startOf(event);

@@ -2,7 +2,7 @@ import type { TripEvent } from "../records/event";
 import { dateOf, HOUR_MS, hasTime, type Instant, type IsoDate } from "../time/dates";
 import { endOfDay, instantOf } from "../time/zones";
 import { isJourney, isStay } from "./category";
-import { durationMs, endInstant, endOf, startInstant } from "./span";
+import { durationMs, endInstant, endOf, placedStart, startInstant } from "./span";
 
 export type TimelineItem = { key: string } & (
   | { kind: "day"; date: IsoDate }
@@ -26,7 +26,7 @@ const LONGEST_LAYOVER_MS = 12 * HOUR_MS;
 function stopsOf(event: TripEvent): Stop[] {
   const date = dateOf(event.startAt);
   if (!isStay(event))
-    return [{ kind: "event", event, date, from: startInstant(event), until: endInstant(event) }];
+    return [{ kind: "event", event, date, from: instantOf(placedStart(event)), until: endInstant(event) }];
   // With no times given, one checks in after the day's travel and out before it.
   const checkIn = hasTime(event.startAt) ? startInstant(event) : endOfDay(date, event.startTimeZone) - 1;
   const start: Stop = { kind: "event", event, date, from: checkIn, until: checkIn };

@@ -1,9 +1,9 @@
 import { isJourney, isStay, placeLabel } from "../events/category";
-import { endInstant, startInstant } from "../events/span";
+import { endInstant, placedStart } from "../events/span";
 import type { TripEvent } from "../records/event";
 import type { TripRecord } from "../records/library";
 import { dateOf, HOUR_MS, hasTime, type Instant } from "../time/dates";
-import { endOfDay } from "../time/zones";
+import { endOfDay, instantOf } from "../time/zones";
 
 /** How long after its start a departure may still be waiting, and an event with no end may still admit. */
 const DELAY_ALLOWANCE_MS = 3 * HOUR_MS;
@@ -46,20 +46,21 @@ function feedersOf(event: TripEvent, tripEvents: readonly TripEvent[]): TripEven
 /** A boarding pass tells no time, so a connection is placed just after the legs that lead to it. */
 function untimedDeparture(event: TripEvent, tripEvents: readonly TripEvent[]): Instant {
   const feeders = feedersOf(event, tripEvents);
-  return Math.max(...[event, ...feeders].map(startInstant)) + feeders.length;
+  return Math.max(...[event, ...feeders].map(placedStart).map(instantOf)) + feeders.length;
 }
 
 export function claimOf(record: TripRecord, event: TripEvent): Claim {
-  const isTimed = hasTime(event.startAt);
+  const isTimed = hasTime(placedStart(event).at);
   const isDeparture = isJourney(event);
-  const start = isDeparture && !isTimed ? untimedDeparture(event, record.events) : startInstant(event);
+  const start =
+    isDeparture && !isTimed ? untimedDeparture(event, record.events) : instantOf(placedStart(event));
   const end = endInstant(event);
   const claim = { record, event, isTimed, start, hasTicket: event.ticketIds.length > 0 };
   if (isStay(event)) {
     const done = endOfDay(dateOf(event.startAt), event.startTimeZone) + DELAY_ALLOWANCE_MS;
     return { ...claim, role: "stay", done, until: Math.max(end, start + DELAY_ALLOWANCE_MS) };
   }
-  const done = end > start ? end : undefined;
+  const done = end > start && (event.endAt || !isTimed) ? end : undefined;
   const until = done && !isDeparture ? done : Math.max(end + alightingMs(claim), start + DELAY_ALLOWANCE_MS);
   return { ...claim, role: isDeparture ? "departure" : "appointment", done, until };
 }

@@ -150,6 +150,15 @@ describe("the Next card", () => {
       { "09 20:00": "First", "10 06:00": "First" },
     ));
 
+  test("goes by boarding times where passes tell no departure", () => {
+    const boarding = (title, time) => flight(title, "10", undefined, { boardingAt: stamp(`10 ${time}`) });
+    expectCards([boarding("Second", "11:30"), boarding("First", "07:30")], {
+      "10 09:29": "First",
+      "10 09:30": "Second",
+      "10 23:59": "Second",
+    });
+  });
+
   test("starts a day trip that tells no times with the leg entered first", () =>
     expectCards(
       [
