@@ -9,7 +9,7 @@ import {
 } from "expo-sharing";
 import pLimit from "p-limit";
 import { AppState, Linking, Platform } from "react-native";
-import { isOpenedFile } from "../../src/domain/hand-over";
+import { isOpenedFile } from "../../src/domain/launch-url";
 import { Refusal } from "../../src/domain/refusal";
 import { bytesSource } from "../../src/ports/file-store";
 import type { Inbox } from "../../src/ports/inbox";

@@ -13,8 +13,11 @@ export class Refusal extends Error {
 export const reasonOf = (error: unknown): string =>
   error instanceof Error ? error.message || error.name : String(error);
 
+export const detailOf = (error: unknown): string | undefined =>
+  error instanceof Refusal ? error.detail : undefined;
+
 /** The reason and any detail as one run of sentences. */
 export function explanationOf(error: unknown): string {
   const reason = reasonOf(error).replace(/\.?$/, ".");
-  return error instanceof Refusal && error.detail ? `${reason} ${error.detail}` : reason;
+  return `${reason} ${detailOf(error) ?? ""}`.trim();
 }

@@ -59,7 +59,7 @@ export function Button({
   );
 }
 
-export interface IconButtonProps extends TappableProps, Pick<IconProps, "color" | "filled"> {
+interface IconButtonProps extends TappableProps, Pick<IconProps, "color" | "filled"> {
   icon: Glyph;
   label: string;
 }

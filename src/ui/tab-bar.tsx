@@ -4,7 +4,7 @@ import { Tappable } from "./tappable";
 import { FittedText, Text } from "./text";
 import { column, makeStyles } from "./theme";
 
-export interface Tab {
+interface Tab {
   label: string;
   selected: boolean;
   onPress(): void;

@@ -91,7 +91,7 @@ export const typeScale = {
   label: { fontSize: 12, lineHeight: 16, fontWeight: "600", letterSpacing: 0.6, textTransform: "uppercase" },
 } satisfies Record<string, TextStyle>;
 
-export const useIsDark = (): boolean => useColorScheme() === "dark";
+const useIsDark = (): boolean => useColorScheme() === "dark";
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 

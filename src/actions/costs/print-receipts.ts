@@ -1,8 +1,8 @@
 import { sumBy } from "es-toolkit/math/sumBy";
 import type { Enclosure } from "../../domain/costs/report";
 import type { PrintedReceipt, ReceiptContent, ReceiptPicture } from "../../domain/costs/report-receipts";
+import { dataUri } from "../../domain/data-uri";
 import type { Prepared } from "../../domain/documents/prepared";
-import { dataUri } from "../../domain/print/printable-page";
 import type { Attachment } from "../../domain/records/attachment";
 import { Refusal, reasonOf } from "../../domain/refusal";
 import { Cancelled, stopIfCancelled, type Task } from "../../domain/task";

@@ -3,6 +3,7 @@ import { type Content, html } from "../print/html";
 import type { Enclosure, Report } from "./report";
 
 export interface ReceiptPicture {
+  /** A data URI, since iOS prints no picture from a file's address. */
   uri: string;
   /** An upright photo, of which two fit side by side. */
   isSlip: boolean;

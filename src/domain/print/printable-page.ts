@@ -1,4 +1,3 @@
-import { toBase64 } from "@exodus/bytes/base64.js";
 import { type Content, type Html, html } from "./html";
 
 // No page size is named, so the layout follows the paper, A4 or Letter. `.sheet` fits the shorter of the two.
@@ -45,7 +44,3 @@ export const printablePage = ({ title, styles, body }: PageParts): string =>
 </head>
 <body>${body}</body>
 </html>`);
-
-/** A picture's `src`. iOS prints no picture from a file's address. */
-export const dataUri = (bytes: Uint8Array, mimeType: string): string =>
-  `data:${mimeType};base64,${toBase64(bytes as Uint8Array<ArrayBuffer>)}`;

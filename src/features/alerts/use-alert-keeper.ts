@@ -5,7 +5,7 @@ import { type AlertKeeper, type AlertStatus, keepAlertsArmed } from "../../actio
 import { Refusal } from "../../domain/refusal";
 import { routes } from "../../domain/routes";
 import { showError } from "../../ui/sheets/dialogs";
-import { useOpenSheets } from "../../ui/sheets/present";
+import { dismissLooseSheets } from "../../ui/sheets/present";
 import { useApp } from "../shell/app-context";
 
 export const useAlertStatus = create<AlertStatus & { keeper?: AlertKeeper }>(() => ({}));
@@ -15,7 +15,7 @@ export function followTap(path: string): void {
   // That one only asked for the app to be opened.
   if (path === routes.home) return;
   // A menu left open would cover the ticket.
-  for (const sheet of useOpenSheets.getState()) if (!sheet.sticky) sheet.dismiss();
+  dismissLooseSheets();
   router.push(path);
 }
 

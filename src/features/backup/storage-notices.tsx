@@ -15,7 +15,7 @@ import { mayTouchVault } from "../../actions/lock/guarded";
 import { plural } from "../../domain/plural";
 import { routes } from "../../domain/routes";
 import { Banner } from "../../ui/banner";
-import { attempt, confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
+import { attempt, confirmDelete, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
 import { withProgress } from "../../ui/sheets/progress";
 import { useApp } from "../shell/app-context";
 
@@ -31,9 +31,7 @@ const deleting = (app: AppContext, what: string, discard: () => Promise<void>): 
   icon: Trash,
   destructive: true,
   async run() {
-    const question = { title: `Delete ${what}?`, message: "This cannot be undone." };
-    const agreed = await confirm({ ...question, confirmLabel: "Delete", destructive: true });
-    if (agreed && (await mayTouchVault(app, `Delete ${what}`))) await discard();
+    if ((await confirmDelete(what)) && (await mayTouchVault(app, `Delete ${what}`))) await discard();
   },
 });
 

@@ -16,7 +16,7 @@ import type { Format } from "../../domain/format";
 import { formatMoney } from "../../domain/money/format-money";
 import { describeRate } from "../../domain/money/rates";
 import { routes } from "../../domain/routes";
-import { confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
+import { confirmDelete, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
 import { askMoney } from "./ask-money";
 
 function askCharge(app: AppContext, cost: Cost, homeCurrency: string, { locale }: Format) {
@@ -58,15 +58,8 @@ function settlingItems(
 }
 
 async function deleteAfterAsking(app: AppContext, cost: Cost) {
-  const agreed = await confirm({
-    title: `Delete ${cost.title}?`,
-    message: cost.receiptId
-      ? "This also deletes its receipt. It cannot be undone."
-      : "This cannot be undone.",
-    confirmLabel: "Delete",
-    destructive: true,
-  });
-  if (agreed) await deleteExpense(app, cost);
+  const message = cost.receiptId && "This also deletes its receipt. It cannot be undone.";
+  if (await confirmDelete(cost.title, message)) await deleteExpense(app, cost);
 }
 
 export function showCostMenu(app: AppContext, cost: Cost, pricing: Pricing, format: Format): Promise<void> {

@@ -3,6 +3,7 @@ import { type Cost, isRefund } from "../../domain/costs/cost";
 import { homeValue, type Pricing } from "../../domain/costs/pricing";
 import { describeSettlement } from "../../domain/costs/wording";
 import { categoryOf } from "../../domain/events/category";
+import { joinFacts } from "../../domain/join-facts";
 import { formatMoney } from "../../domain/money/format-money";
 import { RowGroup } from "../../ui/card";
 import { CATEGORY_GLYPHS } from "../../ui/event-icon";
@@ -38,7 +39,7 @@ export function CostRow({ cost, pricing }: { cost: Cost; pricing: Pricing }) {
     <RowGroup>
       <Row
         title={cost.title}
-        subtitle={facts.filter(Boolean).join(" · ")}
+        subtitle={joinFacts(...facts)}
         leading={<CostIcon cost={cost} />}
         onPress={() => showCostMenu(app, cost, pricing, format)}
         mark={null}

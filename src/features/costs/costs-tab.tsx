@@ -1,9 +1,8 @@
-import { LegendList } from "@legendapp/list/react-native";
 import { router, useIsFocused } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { costRoutes } from "../../domain/costs/cost-routes";
 import { hasUseForRates } from "../../domain/costs/rate-needs";
 import type { TripRecord } from "../../domain/records/library";
@@ -12,7 +11,7 @@ import { EmptyState } from "../../ui/empty-state";
 import { Column } from "../../ui/layout";
 import { ActionBar } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
-import { column, space } from "../../ui/theme";
+import { TabList, tabItem } from "../../ui/tab-list";
 import { CostRow } from "./cost-row";
 import { CostSummary } from "./cost-summary";
 import { CostTools } from "./cost-tools";
@@ -29,7 +28,7 @@ function Overview(tripCosts: TripCosts) {
   const usesRates = useMemo(() => hasUseForRates(record, homeCurrency, today), [record, homeCurrency, today]);
   const refresh = useRateRefresh(useIsFocused() && (usesRates || rates !== undefined));
   return (
-    <Column gap="sm" style={styles.item}>
+    <Column gap="sm" style={tabItem}>
       {(costs.length > 0 || record.trip.budget) && (
         <CostSummary {...tripCosts} ratesNote={usesRates && <RatesNote refresh={refresh} />} />
       )}
@@ -44,16 +43,13 @@ export function CostsTab({ record }: { record: TripRecord }) {
   const newestFirst = useMemo(() => [...costs].reverse(), [costs]);
   return (
     <>
-      <LegendList
-        style={styles.list}
-        contentContainerStyle={styles.content}
+      <TabList
         data={newestFirst}
         extraData={pricing}
         keyExtractor={({ id }) => id}
         estimatedItemSize={USUAL_ROW_HEIGHT}
-        recycleItems
         renderItem={({ item }) => (
-          <View style={styles.item}>
+          <View style={tabItem}>
             <CostRow cost={item} pricing={pricing} />
           </View>
         )}
@@ -77,9 +73,3 @@ export function CostsTab({ record }: { record: TripRecord }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingTop: space.sm, paddingBottom: space.xl },
-  item: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
-});

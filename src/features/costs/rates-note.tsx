@@ -1,7 +1,7 @@
 import type { Format } from "../../domain/format";
 import { ratesDate } from "../../domain/money/rates";
 import type { RateTable } from "../../domain/records/rate-table";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { detailOf, reasonOf } from "../../domain/refusal";
 import { stampAt } from "../../domain/time/zones";
 import { Banner } from "../../ui/banner";
 import { useSurroundings } from "../../ui/surroundings";
@@ -41,7 +41,7 @@ export function RatesNote({ refresh }: { refresh: RateRefresh }) {
         <Banner
           tone="warning"
           title={reasonOf(failure)}
-          detail={failure instanceof Refusal ? failure.detail : undefined}
+          detail={detailOf(failure)}
           action={{ label: "Retry", onPress: retry }}
         />
       ) : null}

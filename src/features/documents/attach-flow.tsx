@@ -71,7 +71,7 @@ async function report(app: AppContext, outcome: AttachOutcome): Promise<void> {
 }
 
 /** Attaches behind a progress sheet, asks for passwords, and says how each fared. Resolves to those attached. */
-export async function attachWithProgress(
+async function attachWithProgress(
   app: AppContext,
   target: AttachTarget,
   documents: NewDocument[],

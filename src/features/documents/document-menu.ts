@@ -4,13 +4,12 @@ import Ticket from "lucide-react-native/icons/ticket";
 import Trash from "lucide-react-native/icons/trash";
 import type { AppContext } from "../../actions/app-context";
 import { deleteDocument, linkDocument, renameDocument } from "../../actions/documents/edit-documents";
-import { shareDocument } from "../../actions/documents/share-document";
 import { nameProblem } from "../../domain/documents/attachments";
 import type { Attachment } from "../../domain/records/attachment";
 import type { TripRecord } from "../../domain/records/library";
-import { askText, confirm, showMenu } from "../../ui/sheets/dialogs";
-import { toast } from "../../ui/toast";
+import { askText, confirmDelete, showMenu } from "../../ui/sheets/dialogs";
 import { chooseEvents } from "./choose-events";
+import { shareFlow } from "./share-flow";
 
 export function showDocumentMenu(
   app: AppContext,
@@ -33,24 +32,15 @@ export function showDocumentMenu(
     if (name) await renameDocument(app, attachment, name);
   }
 
-  async function share() {
-    if ((await shareDocument(app, attachment)) === "copied") toast("Link copied");
-  }
-
   async function remove() {
-    const isSure = await confirm({
-      title: `Delete ${attachment.fileName}?`,
-      message: "It is removed from this trip and its events. This cannot be undone.",
-      confirmLabel: "Delete",
-      destructive: true,
-    });
-    if (isSure) await deleteDocument(app, attachment);
+    const message = "It is removed from this trip and its events. This cannot be undone.";
+    if (await confirmDelete(attachment.fileName, message)) await deleteDocument(app, attachment);
   }
 
   return showMenu(attachment.fileName, [
     events.length > 0 && { label: "Link to events", icon: Ticket, run: link },
     { label: "Rename", icon: Pencil, run: rename },
-    { label: "Share", icon: Share, run: share },
+    { label: "Share", icon: Share, run: () => shareFlow(app, attachment) },
     { label: "Delete", icon: Trash, destructive: true, run: remove },
   ]);
 }

@@ -1,9 +1,8 @@
-import { LegendList } from "@legendapp/list/react-native";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Files from "lucide-react-native/icons/files";
 import Paperclip from "lucide-react-native/icons/paperclip";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { describeDocument, describeUse } from "../../domain/documents/describe-document";
 import type { Attachment } from "../../domain/records/attachment";
 import type { TripRecord } from "../../domain/records/library";
@@ -13,7 +12,7 @@ import { RowGroup } from "../../ui/card";
 import { EmptyState } from "../../ui/empty-state";
 import { ActionBar } from "../../ui/page";
 import { Row } from "../../ui/row";
-import { column, space } from "../../ui/theme";
+import { TabList, tabItem } from "../../ui/tab-list";
 import { useBookingOffer } from "../intake/use-booking-offer";
 import { useApp } from "../shell/app-context";
 import { attachFlow } from "./attach-flow";
@@ -26,7 +25,7 @@ function DocumentRow({ record, attachment }: { record: TripRecord; attachment: A
   const app = useApp();
   const openMenu = () => void showDocumentMenu(app, record, attachment);
   return (
-    <View style={styles.item}>
+    <View style={tabItem}>
       <RowGroup>
         <Row
           title={attachment.fileName}
@@ -55,15 +54,12 @@ export function DocumentsTab({ record }: { record: TripRecord }) {
   const { lookInto, offer } = useBookingOffer(record);
   return (
     <>
-      {offer && <View style={styles.item}>{offer}</View>}
-      <LegendList
-        style={styles.list}
-        contentContainerStyle={styles.content}
+      {offer && <View style={tabItem}>{offer}</View>}
+      <TabList
         data={record.attachments}
         extraData={record}
         keyExtractor={({ id }) => id}
         estimatedItemSize={USUAL_ROW_HEIGHT}
-        recycleItems
         renderItem={({ item }) => <DocumentRow record={record} attachment={item} />}
         ListEmptyComponent={
           <EmptyState
@@ -84,9 +80,3 @@ export function DocumentsTab({ record }: { record: TripRecord }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingTop: space.sm, paddingBottom: space.xl },
-  item: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
-});

@@ -5,7 +5,7 @@ import { SelectField } from "../../ui/fields/select-field";
 import { pickBySearch } from "../../ui/sheets/search-sheet";
 import { Text } from "../../ui/text";
 
-export interface AirportChoice {
+interface AirportChoice {
   place: PlaceInput;
   /** Absent for an airfield that is not in the list. */
   airport?: Airport;

@@ -8,6 +8,7 @@ import type { EventDetails } from "../../domain/events/event-form";
 import { boardingFacts, factInWords } from "../../domain/events/facts";
 import { endOf } from "../../domain/events/span";
 import { END_NAMES } from "../../domain/events/wording";
+import { joinFacts } from "../../domain/join-facts";
 import type { TripEvent } from "../../domain/records/event";
 import { routes } from "../../domain/routes";
 import { Button } from "../../ui/button";
@@ -48,7 +49,7 @@ export const EventCard = memo(function EventCard({
   const words = useTimeWords();
 
   const place = event.locationText === event.title ? event.address : (event.locationText ?? event.address);
-  const details = [place, ...boardingFacts(event).map(factInWords)].filter(Boolean).join(" · ");
+  const details = joinFacts(place, ...boardingFacts(event).map(factInWords));
   return (
     <RowGroup>
       <Tappable

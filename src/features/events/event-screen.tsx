@@ -14,7 +14,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Card, Section } from "../../ui/card";
 import { goBack } from "../../ui/navigation";
 import { Page } from "../../ui/page";
-import { confirm, showMenu } from "../../ui/sheets/dialogs";
+import { confirmDelete, showMenu } from "../../ui/sheets/dialogs";
 import { Text } from "../../ui/text";
 import { EventAlerts } from "../alerts/event-alerts";
 import { showToDriver } from "../gate/show-to-driver";
@@ -32,15 +32,7 @@ export function EventScreen({ record, event }: EventProps) {
 
   async function deleteAfterAsking() {
     const message = "Its alerts are cancelled. Its tickets stay among the trip's documents.";
-    if (
-      !(await confirm({
-        title: `Delete ${event.title}?`,
-        message,
-        confirmLabel: "Delete",
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(event.title, message))) return;
     goBack(parent);
     await deleteEvent(app, event);
   }

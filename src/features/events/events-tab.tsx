@@ -1,9 +1,8 @@
-import { LegendList } from "@legendapp/list/react-native";
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { hasUpcomingAlert } from "../../domain/alerts/event-alerts";
 import { type TimelineItem, timeline } from "../../domain/events/timeline";
 import { isOutsideTrip } from "../../domain/events/whereabouts";
@@ -13,7 +12,8 @@ import { mainTicketId } from "../../domain/tickets/ticket";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { ActionBar } from "../../ui/page";
-import { column, space } from "../../ui/theme";
+import { TabList, tabItem } from "../../ui/tab-list";
+import { space } from "../../ui/theme";
 import { ItineraryButton } from "../intake/import-button";
 import { useNow } from "../shell/app-context";
 import { TripNotices } from "../trips/trip-notices";
@@ -59,24 +59,22 @@ export function EventsTab({ record }: { record: TripRecord }) {
   const [initialIndex] = useState(() => openingIndex(items));
   return (
     <>
-      <LegendList
-        style={styles.list}
-        contentContainerStyle={styles.content}
+      <TabList
+        contentContainerStyle={{ paddingTop: space.xs }}
         data={items}
         extraData={record}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         estimatedItemSize={USUAL_ITEM_HEIGHT}
         initialScrollIndex={initialIndex}
-        recycleItems
         renderItem={({ item }) => (
-          <View style={styles.item}>
+          <View style={tabItem}>
             <Item item={item} record={record} />
           </View>
         )}
-        ListHeaderComponent={<TripNotices record={record} style={styles.item} />}
+        ListHeaderComponent={<TripNotices record={record} style={tabItem} />}
         ListFooterComponent={
-          <View style={styles.item}>
+          <View style={tabItem}>
             <ItineraryButton tripId={record.trip.id} />
           </View>
         }
@@ -99,9 +97,3 @@ export function EventsTab({ record }: { record: TripRecord }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { paddingTop: space.xs, paddingBottom: space.xl },
-  item: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
-});

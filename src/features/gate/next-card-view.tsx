@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { categoryOf, placeLabel } from "../../domain/events/category";
 import { type Format, formatDuration } from "../../domain/format";
 import type { GateCard, ShownCard } from "../../domain/gate/glance";
+import { joinFacts } from "../../domain/join-facts";
 import { gateFacts } from "../../domain/tickets/facts";
 import { DAY_MS, hasTime, type Instant, MINUTE_MS } from "../../domain/time/dates";
 import { EventIcon } from "../../ui/event-icon";
@@ -57,7 +58,7 @@ export function NextCardView({ card, drawing, now, format, ...press }: NextCardV
               {journey ?? event.title}
             </Text>
             <Text variant="small" color="muted" numberOfLines={2}>
-              {occasion.filter((part) => part && part !== event.title).join(" · ")}
+              {joinFacts(...occasion.filter((part) => part !== event.title))}
             </Text>
           </Column>
         </FittedText>
@@ -75,7 +76,7 @@ export function NextCardView({ card, drawing, now, format, ...press }: NextCardV
         {card.hasTicket && (
           <Inline gap="xs">
             <Text variant="small" color="muted" numberOfLines={2} style={styles.bearer}>
-              {bearer.filter(Boolean).join(" · ")}
+              {joinFacts(...bearer)}
             </Text>
             <Text variant="small" color="accent" strong>
               {codeCount > 1 ? "Open tickets" : "Open ticket"}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { aiStatus, type CheckedDraft, draftWithAi } from "../../actions/intake/draft-with-ai";
 import { tooLong } from "../../domain/form-rules";
 import { MAX_ITINERARY_LENGTH } from "../../domain/intake/ai-draft";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { detailOf, reasonOf } from "../../domain/refusal";
 import type { ExtractorStatus } from "../../ports/itinerary-extractor";
 import { Banner } from "../../ui/banner";
 import { Button } from "../../ui/button";
@@ -18,13 +18,7 @@ import { ENTER_BY_HAND, NeedsConnection } from "./manual-entry";
 type Outcome = CheckedDraft | "by-hand";
 
 function Failure({ error }: { error: unknown }) {
-  return (
-    <Banner
-      tone="danger"
-      title={reasonOf(error)}
-      detail={error instanceof Refusal ? error.detail : undefined}
-    />
-  );
+  return <Banner tone="danger" title={reasonOf(error)} detail={detailOf(error)} />;
 }
 
 function AiStep({ offered, close }: { offered: string; close(outcome?: Outcome): void }) {

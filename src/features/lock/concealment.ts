@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 import { lockOf } from "../../actions/lock/lock";
 import { scopeOf } from "../../domain/lock/scope";
 import { showError } from "../../ui/sheets/dialogs";
-import { useOpenSheets } from "../../ui/sheets/present";
+import { dismissLooseSheets, useOpenSheets } from "../../ui/sheets/present";
 import { useApp } from "../shell/app-context";
 import { useIsGuarded, useIsLocked, useLockState } from "./use-lock";
 
@@ -28,7 +28,7 @@ function useSheetsBehindLock(screen: string): void {
     () =>
       lockOf(app).state.subscribe((now, before) => {
         if (now.isUnlocked || !before.isUnlocked) return;
-        for (const sheet of useOpenSheets.getState()) if (!sheet.sticky) sheet.dismiss();
+        dismissLooseSheets();
       }),
     [app],
   );

@@ -1,18 +1,16 @@
 import { useEffect, useMemo, useState } from "react";
 import { readFileWords } from "../../actions/search/ready-search";
-import type { Vault } from "../../domain/records/library";
+import { NO_VAULT } from "../../domain/backup/contents";
 import { searchVault, type VaultHit, vaultCandidates } from "../../domain/vault/search-vault";
 import { showError } from "../../ui/sheets/dialogs";
 import { useIsLocked } from "../lock/use-lock";
 import { useApp, useLibrary } from "../shell/app-context";
 
-const NOTHING: Vault = { documents: [], attachments: [] };
-
 /** While it is locked, My documents is not looked at, so not even a count of hits can leak. */
 export function useVaultSearch(needles: string[]): VaultHit[] {
   const app = useApp();
   const isLocked = useIsLocked("documents");
-  const vault = useLibrary((library) => (isLocked ? NOTHING : library.vault));
+  const vault = useLibrary((library) => (isLocked ? NO_VAULT : library.vault));
   const [scanWords, setScanWords] = useState(() => new Map<string, string>());
   useEffect(() => {
     const words = new Map<string, string>();

@@ -1,4 +1,4 @@
-import { isHandOver } from "../../domain/hand-over";
+import { isHandOver } from "../../domain/launch-url";
 import { routes } from "../../domain/routes";
 
 /** The address of a shared or opened file is the inbox's business. Null leaves the open screen as it is. */

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math/clamp";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
@@ -40,7 +41,7 @@ export function PagesView(props: PagesProps) {
   useSwipePause(isZoomed);
 
   function zoomTo(wanted: number) {
-    const next = Math.min(Math.max(wanted, 1), MOST_ZOOM);
+    const next = clamp(wanted, 1, MOST_ZOOM);
     zoom.current?.zoom(next);
     setScale(next);
   }

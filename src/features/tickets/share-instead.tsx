@@ -2,7 +2,7 @@ import FileX from "lucide-react-native/icons/file-x";
 import Share from "lucide-react-native/icons/share";
 import { shareDocument } from "../../actions/documents/share-document";
 import type { Attachment } from "../../domain/records/attachment";
-import { Refusal, reasonOf } from "../../domain/refusal";
+import { explanationOf } from "../../domain/refusal";
 import { Button } from "../../ui/button";
 
 import type { Glyph } from "../../ui/icon";
@@ -32,7 +32,7 @@ export function ShareInstead({ attachment, ...notice }: ShareInsteadProps) {
 }
 
 export function CannotShow({ attachment, cause }: { attachment: Attachment; cause: unknown }) {
-  const message = [reasonOf(cause), cause instanceof Refusal && cause.detail].filter(Boolean).join(". ");
+  const message = explanationOf(cause);
   return (
     <ShareInstead attachment={attachment} icon={FileX} title="This file cannot be shown" message={message} />
   );

@@ -7,7 +7,6 @@ import Share from "lucide-react-native/icons/share";
 import UserPen from "lucide-react-native/icons/user-pen";
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
-import { shareDocument } from "../../actions/documents/share-document";
 import { keepScreenBright } from "../../actions/gate/bright-screen";
 import { captionOf } from "../../domain/tickets/deck";
 import type { Ticket } from "../../domain/tickets/ticket";
@@ -17,7 +16,7 @@ import { Page } from "../../ui/page";
 import { attempt } from "../../ui/sheets/dialogs";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
-import { toast } from "../../ui/toast";
+import { shareFlow } from "../documents/share-flow";
 import { useApp } from "../shell/app-context";
 import { Missing } from "../shell/missing";
 import { ArrowKeys } from "./arrow-keys";
@@ -63,10 +62,6 @@ export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) 
     if (next) setPlace(openingOn(next.attachment.id, next.key));
   }
 
-  async function share() {
-    if ((await shareDocument(app, attachment)) === "copied") toast("Link copied");
-  }
-
   return (
     <ArrowKeys onStep={step} refocusOn={ticket.key}>
       <Stack.Screen options={EDGE_SWIPE_ONLY} />
@@ -79,7 +74,11 @@ export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) 
             {label && (
               <IconButton icon={UserPen} label="Edit name and seat" onPress={() => editBearer(ticket)} />
             )}
-            <IconButton icon={Share} label="Share" onPress={() => attempt(share)} />
+            <IconButton
+              icon={Share}
+              label="Share"
+              onPress={() => attempt(() => shareFlow(app, attachment))}
+            />
           </>
         }
         footer={

@@ -1,9 +1,9 @@
-import { toBase64 } from "@exodus/bytes/base64.js";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useMemo, useTransition } from "react";
 import { StyleSheet } from "react-native";
 import { pickCover } from "../../actions/trips/pick-cover";
 import type { CoverChange } from "../../actions/trips/save-trip";
+import { dataUri } from "../../domain/data-uri";
 import type { TripRecord } from "../../domain/records/library";
 import { Button } from "../../ui/button";
 import { Inline } from "../../ui/layout";
@@ -24,10 +24,7 @@ export function CoverField({ record, destination, change, onChange }: CoverField
   const [isPicking, startPicking] = useTransition();
   const storedUri = useCoverUri(change ? undefined : record);
   const pickedUri = useMemo(
-    () =>
-      change instanceof Uint8Array
-        ? `data:image/jpeg;base64,${toBase64(change as Uint8Array<ArrayBuffer>)}`
-        : undefined,
+    () => (change instanceof Uint8Array ? dataUri(change, "image/jpeg") : undefined),
     [change],
   );
   const uri = pickedUri ?? storedUri;

@@ -13,7 +13,7 @@ import { deleteTrip } from "../../actions/trips/arrange-trips";
 import { plural } from "../../domain/plural";
 import type { TripRecord } from "../../domain/records/library";
 import { routes } from "../../domain/routes";
-import { confirm, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
+import { confirmDelete, type MenuItem, showMenu } from "../../ui/sheets/dialogs";
 import { withProgress } from "../../ui/sheets/progress";
 import { toast } from "../../ui/toast";
 import { exportTrip } from "../backup/export-flow";
@@ -21,13 +21,8 @@ import { repeatFlow } from "./repeat-flow";
 
 async function deleteAfterAsking(app: AppContext, { trip, events, attachments, alerts }: TripRecord) {
   const contents = `${plural(events.length, "event")}, ${plural(attachments.length, "document")} and ${plural(alerts.length, "alert")}`;
-  const agreed = await confirm({
-    title: `Delete ${trip.destination}?`,
-    message: `This also deletes its ${contents}. It cannot be undone.`,
-    confirmLabel: "Delete",
-    destructive: true,
-  });
-  if (!agreed) return;
+  const message = `This also deletes its ${contents}. It cannot be undone.`;
+  if (!(await confirmDelete(trip.destination, message))) return;
   router.dismissTo(routes.home);
   await deleteTrip(app, trip.id);
 }

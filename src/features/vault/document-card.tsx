@@ -1,5 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
+import { joinFacts } from "../../domain/join-facts";
 import { plural } from "../../domain/plural";
 import type { PersonalDocument } from "../../domain/records/personal-document";
 import { daysBetween } from "../../domain/time/dates";
@@ -39,12 +40,10 @@ export function DocumentCard({ document, isRenewed, onPress }: DocumentCardProps
   const { glyph, color } = KIND_LOOKS[kind];
   const backgroundColor = useColors()[isRenewed ? "muted" : color];
   const Cover = onPress ? Tappable : View;
-  const caption = [
+  const caption = joinFacts(
     title !== KIND_NAMES[kind] && KIND_NAMES[kind],
     scanIds.length > 0 && plural(scanIds.length, "scan"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   return (
     <View style={styles.card}>
       <Cover {...(onPress && { onPress })} style={[styles.cover, { backgroundColor }]}>

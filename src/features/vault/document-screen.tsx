@@ -11,7 +11,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Card, RowGroup, Section } from "../../ui/card";
 import { goBack } from "../../ui/navigation";
 import { Page } from "../../ui/page";
-import { attempt, confirm } from "../../ui/sheets/dialogs";
+import { attempt, confirmDelete } from "../../ui/sheets/dialogs";
 import { Text } from "../../ui/text";
 import { AlertTrouble } from "../alerts/alert-notices";
 import { useApp, useLibrary } from "../shell/app-context";
@@ -25,13 +25,8 @@ export function DocumentScreen({ document, scans }: StoredDocument) {
 
   async function askToDelete() {
     const what = scans.length > 0 ? `It and its ${plural(scans.length, "scan")} are` : "It is";
-    const isSure = await confirm({
-      title: `Delete ${labelOf(document)}?`,
-      message: `${what} removed from this device. This cannot be undone.`,
-      confirmLabel: "Delete",
-      destructive: true,
-    });
-    if (!isSure) return;
+    const message = `${what} removed from this device. This cannot be undone.`;
+    if (!(await confirmDelete(labelOf(document), message))) return;
     await deletePersonalDocument(app, document.id);
     goBack(routes.myDocuments);
   }

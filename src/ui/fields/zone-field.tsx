@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { searchZones } from "../../domain/places/zone-search";
 import { type IsoDate, isIsoDate, wallMs } from "../../domain/time/dates";
 import { isKnownZone, offsetAt, offsetText, zoneCity } from "../../domain/time/zones";
@@ -11,7 +12,7 @@ export function ZoneField({ on, value, ...field }: FieldProps<string> & { on?: I
   const { today, timeZone } = useSurroundings();
   const noon = wallMs(`${on && isIsoDate(on) ? on : today}T12:00`);
   const offsetOf = (zone: string) => `UTC${offsetText(offsetAt(noon, zone))}`;
-  const suggested = [...new Set([value, timeZone])]
+  const suggested = uniq([value, timeZone])
     .filter(isKnownZone)
     .map((zone) => ({ zone, city: zoneCity(zone) }));
   const pick = () =>

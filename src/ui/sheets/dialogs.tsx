@@ -41,6 +41,9 @@ export async function confirm({
   return answer === true;
 }
 
+export const confirmDelete = (name: string, message = "This cannot be undone."): Promise<boolean> =>
+  confirm({ title: `Delete ${name}?`, message, confirmLabel: "Delete", destructive: true });
+
 export async function showMessage(title: string, detail?: string): Promise<void> {
   await presentSheet({ title }, (close) => (
     <>
