@@ -9,6 +9,16 @@ test("a page gives what is seen, with a row's cells side by side", async () => {
   expect(await visibleText("html", bytesOf(page))).toBe("Hello Ngozi\nLisbon\tOslo\n08:00\t13:05");
 });
 
+test.each([
+  ["AC404<sup>1</sup>", "AC404 1"],
+  ["10<sup>th</sup> May", "10th May"],
+  ["<span>Calgary</span><span>YYC</span>", "Calgary YYC"],
+  ["<span>Cal</span><span>gary</span> <b>1</b><b>8:40</b>", "Calgary 18:40"],
+  ['<span style="display:block">Mar 10</span><span style="display:block">6:40</span>', "Mar 10\n6:40"],
+])("%s is seen as %j", async (markup, text) => {
+  expect(await visibleText("html", bytesOf(`<p>${markup}</p>`))).toBe(text);
+});
+
 test("a page is read in the charset that it declares", async () => {
   const page = Buffer.from('<meta charset="iso-8859-1"><p>Zürich', "latin1");
   expect(await visibleText("html", page)).toBe("Zürich");

@@ -1,7 +1,7 @@
 import { breathe } from "../task";
 
 /** How many of each are worked on before the screen draws. Most bookings have fewer, and never wait. */
-const TURN = { lines: 400, legs: 150, findings: 16 };
+const TURN = { lines: 400, legs: 150, candidates: 3000, findings: 16 };
 
 /** Maps a list, and lets the screen draw along the way if it is long. */
 export async function mapInTurns<T, R>(

@@ -11,17 +11,20 @@ import { type Subject, statedFinding } from "../stated-finding";
 import { zoneOfPlace } from "../text/places/zone-of-place";
 import { readText } from "../text/read-text";
 import { timesIn } from "../text/short-text";
+import { meaningsIn } from "../text/vocabulary/meanings-in";
 import type { WrittenTime } from "../written-time";
 import { type CalendarEntry, openingLines } from "./calendar-entries";
 import { entrySubject } from "./entry-subject";
 
 /** What the text reader finds in an entry, whose own date settles any doubt about the year or the month. */
 async function describedIn(
-  { summary, description, start, end = start }: CalendarEntry,
+  { summary, location, description, start, end = start }: CalendarEntry,
   today: IsoDate,
 ): Promise<Finding[]> {
   const date = dateOf(start.wall);
-  const findings = await readText(`${summary}\n${date}\n${description.slice(0, LIMITS.fieldLength)}`, {
+  // Some airlines put the flight where the place belongs.
+  const headline = meaningsIn(location).includes("flight") ? `${summary}\n${location}` : summary;
+  const findings = await readText(`${headline}\n${date}\n${description.slice(0, LIMITS.fieldLength)}`, {
     today,
     sentOn: addDays(date, -1),
   });

@@ -41,13 +41,19 @@ function vehicleOf(entry: CalendarEntry): EventCategory | undefined {
   if (named && (isRoute || flight || train)) return named;
   if (flight && airportsIn(summary).length >= 2) return "flight";
   if (!isRoute) return undefined;
-  if (train) return "train";
+  const [firstNote = ""] = openingLines(description);
+  if (train || trainNumberIn(firstNote) === firstNote) return "train";
   if (flightNumberIn(summary)) return "flight";
   // Between two places, a vehicle in the notes is the way to go. At a football match it is only advice.
   if (!labelledIn(description, "to") && !ends.every(zoneOfPlace)) return undefined;
   const notes = openingLines(description).join("\n");
   const noted = meaningsIn(notes);
-  if (trainNumberIn(notes) || noted.includes("railway") || labelledIn(description, "platform"))
+  if (
+    trainNumberIn(notes) ||
+    noted.includes("railway") ||
+    (noted.includes("coach") && noted.includes("seat")) ||
+    labelledIn(description, "platform")
+  )
     return "train";
   return (
     VEHICLES.find((vehicle) => noted.includes(vehicle)) ??

@@ -25,6 +25,7 @@ export type Calendar = (token: DateToken) => DateReading;
 /** A receipt or a change may be sent when part of the trip is over. */
 const RECEIPT_DELAY_DAYS = 21;
 const YEAR_DAYS = 366;
+const OLD_DATE_YEARS = 5;
 
 /** The day that dates without a year are taken to be near. Nothing is sold more than a year ahead. */
 interface Anchor {
@@ -60,6 +61,15 @@ function dayOf(token: DateToken, order: Order, anchor: Anchor): IsoDate {
     (date) => daysBetween(anchor.date, date) >= earliest && daysBetween(anchor.date, date) < YEAR_DAYS,
   );
   return possible.find((date) => fitsWeekday(token, date)) ?? possible[0] ?? all[0] ?? anchor.date;
+}
+
+/** Beside dates of about now, one from many years ago is a birthday or the small print's, even with no label. */
+export function setOldDatesAside({ dates }: Page, { today, sentOn = today }: ReadingContext): void {
+  const ageOf = ({ year, isYearLoose }: DateToken) =>
+    year && !isYearLoose ? yearOf(sentOn) - year : undefined;
+  if (!dates.some((date) => ageOf(date) === 0 || ageOf(date) === -1)) return;
+  for (const date of dates)
+    if ((ageOf(date) ?? 0) > OLD_DATE_YEARS && date.role !== "departure") date.role = "aside";
 }
 
 export function calendarOf(page: Page, context: ReadingContext): Calendar {

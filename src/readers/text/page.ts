@@ -9,6 +9,7 @@ import type { Span } from "./words";
 
 export const MODES = ["flight", "train", "bus", "ferry"] as const;
 export type Mode = (typeof MODES)[number];
+export const GROUND_MODES = MODES.filter((mode) => mode !== "flight");
 
 /** Something recognised, and where it stands. */
 export interface Token extends Span {

@@ -2,9 +2,10 @@
 // that are printed around each, and settle what is cancelled or told twice. docs/text-reader.md says more.
 
 import { isStay } from "../../domain/events/category";
-import { type Doubt, type Finding, hasDoubt, withDoubt } from "../../domain/intake/finding";
+import { type Doubt, type Finding, withDoubt } from "../../domain/intake/finding";
 import type { TextRun } from "../../ports/document-engine";
-import { calendarOf, type ReadingContext } from "./calendar";
+import { calendarOf, type ReadingContext, setOldDatesAside } from "./calendar";
+import { chooseDrafts } from "./choose-drafts";
 import type { Draft, Reading } from "./draft";
 import { referencesOf } from "./fields/assign-references";
 import { boardingDetails } from "./fields/boarding-details";
@@ -21,15 +22,10 @@ import { unfoldHalves, unfoldStacks } from "./layout/lost-columns";
 import { unfoldPanels } from "./layout/panels";
 import { chooseLegs } from "./legs/choose-legs";
 import type { Leg } from "./legs/leg";
-import { legDrafts } from "./legs/leg-drafts";
-import { loneRide } from "./legs/lone-ride";
 import { cheapest, present } from "./lists";
-import { outingDrafts } from "./outings/outing-drafts";
-import { UNNAMED_OUTING } from "./outings/outing-kind";
-import { type Line, linesBetween } from "./page";
+import type { Line } from "./page";
 import { pageText } from "./page-text";
 import { withoutRepeats } from "./repeats";
-import { stayDrafts } from "./stays/stay-drafts";
 import { scanDocument } from "./tokens/scan-page";
 import { topicsOf } from "./topics";
 
@@ -49,6 +45,7 @@ interface Layout {
 async function layoutOf(texts: string[] | undefined, context: ReadingContext): Promise<Layout | undefined> {
   const page = texts && (await scanDocument(texts));
   if (!page) return undefined;
+  setOldDatesAside(page, context);
   const reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
   const legs = await chooseLegs(reading);
   return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
@@ -64,25 +61,6 @@ async function bestLayout(texts: string[], context: ReadingContext): Promise<Lay
   for (const unfold of [unfoldPanels, unfoldHalves, unfoldStacks])
     layouts.push(await layoutOf(unfold(across.reading.lines), context));
   return cheapest(present(...layouts), ({ score }) => -score);
-}
-
-/** In the order of the page. */
-function draftsOf({ reading, legs }: Layout, references: Reference[]): Draft[] {
-  const journeys = legDrafts(legs, reading);
-  const placed = journeys.filter(
-    (leg) => !hasDoubt(leg, "reading") && (leg.finding.origin ?? leg.finding.destination),
-  );
-  const taken = new Set(placed.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
-  const hasReference = references.some(isLabelledReference);
-  const stays = stayDrafts(reading, taken, hasReference);
-  // A ticket's directions and opening hours can pass for a poor journey.
-  const isTrip = stays.length > 0 || placed.some((leg) => !hasDoubt(leg, "zone") && !hasDoubt(leg, "number"));
-  const outings = isTrip ? [] : outingDrafts(reading, hasReference);
-  const trip = [...journeys, ...stays].sort((a, b) => a.firstLine - b.firstLine);
-  if (outings.some(({ doubts }) => !doubts.includes(UNNAMED_OUTING))) return outings;
-  if (trip.length > 0) return trip;
-  const rides = legDrafts(loneRide(reading), reading);
-  return rides.length > 0 ? rides : outings;
 }
 
 const withoutUnknowns = <T extends object>(fields: T) =>
@@ -110,7 +88,8 @@ export async function readText(source: string | TextRun[][], context: ReadingCon
   if (!layout) return [];
   const { lines } = layout.reading;
   const references = referencesIn(lines);
-  const drafts = withFields(draftsOf(layout, references), lines, references);
+  const booked = await chooseDrafts(layout.reading, layout.legs, references.some(isLabelledReference));
+  const drafts = withFields(booked, lines, references);
   const travelers = travelersIn(layout.reading);
   return inTravelOrder(withoutRepeats(withChanges(drafts, lines))).map((draft, index) => {
     const cost = index === 0 ? totalOf(lines) : undefined;

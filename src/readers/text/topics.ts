@@ -35,6 +35,8 @@ function weightOn(line: Line, topic: Topic, countsCodes: boolean): number {
   if (mentions(line, "directions")) return 0;
   const words = line.labels
     .filter((label) => means(label, ...SIGNS[topic]))
+    // "Quai de Bercy" and "track your order" are no platforms.
+    .filter((label) => !means(label, "platform") || !/^ [a-z]{2}/.test(line.text.slice(label.end)))
     .reduce((sum, label) => sum + (topic === "flight" && means(label, "station") ? AIRPORT_WEIGHT : 1), 0);
   const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
   const codes =

@@ -76,7 +76,7 @@ function printedMoments({ pass, fields }: PassSources, subject: Subject, near: I
   // An airline's time with no label is as often boarding as departure.
   if (subject.type === "flight") start.time = momentIn(named, near, startZone).time;
   const end = momentIn(
-    [...fieldsMeaning(fields, endRoles, OTHER_ROLES), ...arrival],
+    [...fieldsMeaning(fields, endRoles, OTHER_ROLES).flatMap(bothHalves), ...arrival],
     start.date ?? near,
     endZone,
   );

@@ -32,7 +32,7 @@ const GROUPED_DIGITS = "\\d{3,4}(?:[ .]\\d{3,4}){2,3}";
 const CAPITALS = "[A-Z\\d][A-Z\\d-]{3,22}[A-Z\\d](?:(?<=-\\d{1,20})/[A-Z\\d]{1,6})?";
 const MIXED_CASE = "(?=[A-Za-z]{0,10}\\d)[A-Za-z\\d]{6,20}$";
 const CODE = new RegExp(
-  `(?<![${LETTERS}\\d])(?:[A-Z\\d]{2}/)?(${GROUPED_DIGITS}|${CAPITALS}|^${MIXED_CASE}|^\\d{4}$)(?![${LETTERS}\\d@]|[.,:/]\\d)`,
+  `(?<![${LETTERS}\\d])(?:[A-Z\\d]{2}/)?(${GROUPED_DIGITS}|${CAPITALS}|^${MIXED_CASE}|^\\d{4}$)(?![${LETTERS}\\d@]|[.,:/]\\d|(?<=[A-Z]{5}):)`,
 );
 const DATE = /^\d{4}-\d\d-\d\d$|^\d\d-\d\d-\d{4}$|^\d\d-?[A-Z]{3}-?(\d\d){0,2}$/;
 const AIR_TICKET_NUMBER = /^\d{3}-\d{10}$/;
@@ -76,7 +76,7 @@ function codeIn(text: string, isLabelSure: boolean): string | undefined {
     return undefined;
   if (!isLabelSure && words.length > labels.length) return undefined;
   if (/\d/.test(code)) return code;
-  const standsAlone = !/^ [A-Z]{2}|^[/:]/.test(text.slice(match.index + match[0].length));
+  const standsAlone = !/^ [A-Z]{2}|^\//.test(text.slice(match.index + match[0].length));
   return standsAlone && !isWord(code) && (isLabelSure || LOCATOR.test(code)) ? code : undefined;
 }
 

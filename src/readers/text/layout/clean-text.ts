@@ -68,6 +68,7 @@ export function cleanLines(text: string): string[] {
   checkLimit(text.length, "characters");
   const spaced = text
     .replace(INVISIBLE, "")
+    .replace(/\b(n)\.?º/gi, "$1°")
     .normalize("NFKC")
     .replace(LINK, " ")
     .replace(ICON, " ")

@@ -1,3 +1,4 @@
+import { mapInTurns } from "../../../domain/intake/in-turns";
 import type { Reading } from "../draft";
 import { cheapest, countLeading } from "../lists";
 import { positionOf } from "../page";
@@ -52,7 +53,7 @@ export async function chooseLegs(reading: Reading): Promise<Leg[]> {
     .sort((a, b) => positionOf(a.last) - positionOf(b.last));
   // By the kind of their last leg, the choices that beat all that end earlier.
   const leaders = new Map<string, Choice[]>();
-  for (const leg of candidates) {
+  await mapInTurns(candidates, "candidates", (leg) => {
     const options = kindsOf(leg, leg.from?.name).map(({ kind, points }): Choice => {
       const choices = leaders.get(kind) ?? [];
       const before =
@@ -71,7 +72,7 @@ export async function chooseLegs(reading: Reading): Promise<Leg[]> {
       if (choice.total > (choices.at(-1)?.total ?? 0)) choices.push(choice);
       leaders.set(kind, choices);
     }
-  }
+  });
   const legs: Leg[] = [];
   for (let choice = leaders.get(ANY)?.pop(); choice; choice = choice.before) legs.push(choice.leg);
   return legs.reverse();

@@ -51,7 +51,7 @@ function departureDateAmong(
 ): DateToken | undefined {
   const nearest = cheapest(dates, (date) => departureCost(date, leg, usualOffset));
   const twin = nearest && dates[dates.indexOf(nearest) - 1];
-  if (!nearest || !twin || nearest.role === "departure") return nearest;
+  if (!nearest || !twin || (nearest.role === "departure" && !nearest.isRoleFromAbove)) return nearest;
   // Of an overnight leg's two dates, the arrival's may be the nearer.
   return linesApart(twin, nearest) <= TRAILING_LINES &&
     calendar(twin).date !== calendar(nearest).date &&
@@ -118,7 +118,8 @@ function followingOn(leg: Leg, before: DatedLeg, lines: Line[]): DateReading | u
 export function dateLegs(legs: Leg[], { dates: all, calendar, lines }: Reading): DatedLeg[] {
   const ofLegs = all.filter(mayBeOfALeg);
   // A ticket may print no day but the one on which it is valid.
-  const dates = ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued");
+  const dates =
+    ofLegs.length > 0 ? ofLegs : all.filter(({ role }) => role !== "issued").slice(0, legs.length);
   const dated: DatedLeg[] = [];
   const used = new Set<DateToken | undefined>();
   const shared = sharedOffsets(legs, dates);

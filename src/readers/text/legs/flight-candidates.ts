@@ -9,7 +9,7 @@ import {
   type Token,
   tokensAround,
 } from "../page";
-import { mentions } from "../tokens/labels";
+import { says } from "../tokens/labels";
 import { flightRoute } from "./flight-routes";
 import { type Extent, extentOf, type Leg, type Stop, type Times } from "./leg";
 import { type PlacePair, placePairs, type ScoredTimes, spreadPoints } from "./scoring";
@@ -112,7 +112,7 @@ export async function flightCandidates(reading: Reading, pairs: ScoredTimes[]): 
   const topicAt = ({ line }: Token) =>
     reading.topicAt(line, ["train", "flight", "bus", "ferry", "car", "hotel"]);
   const speaksOfFlying =
-    reading.lines.some((line) => mentions(line, "flight", "aviation", "terminal", "gate")) ||
+    says(reading.lines, "flight", "aviation", "terminal", "gate") ||
     reading.airports.some(({ isCode }) => isCode);
   const numbers = reading.services.filter(
     (service) =>

@@ -3,6 +3,7 @@ import { lazy } from "../../../domain/lazy";
 import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
 import {
+  GROUND_MODES,
   linesApart,
   linesBetween,
   MODES,
@@ -35,6 +36,7 @@ const POINTS = {
   besideTime: 1,
   besideOtherTime: -2,
   inSentence: -2,
+  timeInOtherSentence: -4,
   perLineFromTime: -0.2,
   perHour: -0.1,
   overlong: -2.5,
@@ -49,7 +51,6 @@ const MAX_ROUTES = 5;
 const NUMBER_REACH = { count: 2, lines: 8 };
 /** Few trains or buses run longer, so the times are likelier in the wrong order. */
 const LONG_RIDE_MINUTES = 17 * 60;
-const GROUND_MODES = MODES.filter((mode) => mode !== "flight");
 
 const nameOf = (token: Token) => textOf(token.line, token);
 
@@ -68,7 +69,8 @@ function closenessPoints(place: Token, time: Token, others: Token[]): number {
 }
 
 /** A sentence has capitals for other reasons, so a stop in one needs its "from" or "to". */
-const isInSentence = ({ line, role }: Token) => line.isProse && line.cells.length === 1 && !role;
+const isInSentence = ({ line, role }: Token) =>
+  line.isProse && line.cells.length === 1 && (role ?? "time") === "time";
 
 function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: Token[]): number {
   const { from, to } = pair;
@@ -78,6 +80,7 @@ function routePoints(pair: PlacePair<PlaceToken>, times: ScoredTimes, others: To
     pair.score +
     parallelPoints(times, pair) * LAYOUT_WEIGHT +
     (hasArrow ? POINTS.arrow : [from, to].filter(isInSentence).length * POINTS.inSentence) +
+    (isInSentence(times.departs) && times.departs.line !== from.line ? POINTS.timeInOtherSentence : 0) +
     closenessPoints(from, times.departs, others) +
     closenessPoints(to, times.arrives ?? times.departs, others);
   const limit = times.arrives ? ROUTE_POINTS.withArrival : ROUTE_POINTS.withoutArrival;

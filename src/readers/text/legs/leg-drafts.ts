@@ -31,6 +31,11 @@ function flightDoubts({ from, to, flight, service }: DatedLeg, bareNumber?: stri
         : "No flight number was found.",
     },
 
+    service?.isSure === false &&
+      /^.?\d/.test(service.numbers.flight ?? "") && {
+        about: "number",
+        reason: `${service.numbers.flight} is of no known airline, so it may be another number.`,
+      },
     flight?.isPlausible === false && {
       about: "time",
       reason: "The times do not fit a direct flight between these airports.",

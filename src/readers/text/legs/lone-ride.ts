@@ -1,6 +1,6 @@
 import type { Reading } from "../draft";
 import { textOf } from "../layout/rows";
-import { MODES, type PlaceToken, tokensAround } from "../page";
+import { GROUND_MODES, MODES, type PlaceToken, tokensAround } from "../page";
 import { says } from "../tokens/labels";
 import { isKnownPlace } from "../tokens/names";
 import { extentOf, type Leg } from "./leg";
@@ -30,8 +30,9 @@ export function loneRide(reading: Reading): Leg[] {
   if (!says(lines, "admission", "booking", "reference") || says(lines, "offer")) return [];
   const [departs, arrives] = ["departure", "arrival"].map((end) => times.find(({ role }) => role === end));
   const [from, to] = labelledRoute(reading) ?? (departs && routeOnOneLine(reading)) ?? [];
-  const mode = from && topicAt(from.line, MODES);
-  if (!from || !to || !mode || mode === "flight") return [];
+  if (!from || !to || (topicAt(from.line, MODES) === "flight" && says(lines, "flight"))) return [];
+  const mode = topicAt(from.line, GROUND_MODES);
+  if (!mode) return [];
   const stops = { from: stopAt(from), to: stopAt(to) };
   return [{ mode, departs, arrives: departs && arrives, ...stops, ...extentOf(from, to, departs), score: 0 }];
 }

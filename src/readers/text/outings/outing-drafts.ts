@@ -14,7 +14,7 @@ import {
   tokensAround,
 } from "../page";
 import { venueZone } from "../places/venue-zone";
-import { endOfRange, MAX_TIME_GAP } from "../tokens/times";
+import { endOfRange, isRange, MAX_TIME_GAP } from "../tokens/times";
 import { type Kind, type Moment, outingKind } from "./outing-kind";
 
 const TIME_REACH = { count: 4, lines: 5 };
@@ -47,7 +47,7 @@ function endOf({ date, time }: Moment, { dates, times, calendar }: Reading): str
       positionOf(other) > positionOf(date) &&
       (other.role === "end" || other.line === date.line) &&
       isOfTheTrip(other) &&
-      calendar(other).date > day,
+      (calendar(other).date > day || (time && isRange(time, other))),
   );
   const until = time && (times.find(({ role }) => role === "end") ?? endOfRange(time));
   const beside = closing?.line.times.find(

@@ -56,7 +56,8 @@ function guessedKind(
     ) || services.some(({ isSure, numbers }) => isSure && numbers.flight);
   if (!isFixed || isOfATrip || !OF_AN_OUTING.includes(date.role)) return undefined;
   if (!hasReference && says(lines, "offer")) return undefined;
-  if (says(terse, "admission")) return "event";
+  // A help desk has tickets too, and tells of them in sentences.
+  if (says(terse, "admission") && (date.role || !/ [a-z]+ [a-z]+ /.test(date.line.unread))) return "event";
   if (!time || !(hasReference || says(lines, "booking"))) return undefined;
   if (says(terse, "event", "hall", "seat")) return "event";
   return says(terse, "restaurant", "party") ? "restaurant" : undefined;

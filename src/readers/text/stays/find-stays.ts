@@ -2,7 +2,7 @@ import { daysBetween } from "../../../domain/time/dates";
 import { isOfTheTrip, type Reading } from "../draft";
 import { linesNear } from "../fields/address";
 import { type DateToken, type Line, linesApart } from "../page";
-import { mentions } from "../tokens/labels";
+import { says } from "../tokens/labels";
 import { TOPICS } from "../topics";
 import type { Role } from "../vocabulary/language";
 import { means } from "../vocabulary/lexicon";
@@ -31,16 +31,20 @@ export const isLabelledStay = ({ kind, begins }: Stay): boolean =>
 
 const isUnlabelled = ({ role }: DateToken) => role === undefined || role === "date";
 
+/** A journey departs before it arrives. A hotel has them the other way round, even amid flights and trains. */
+function isVisit(begins: DateToken, ends: DateToken, lines: Line[]): boolean {
+  if (!STAY_ROLES.hotel.begins.includes(begins.role) || ends.role !== "departure") return false;
+  const near = linesNear(lines, ends.line).slice(0, NIGHTS_REACH);
+  return (
+    says(near, "checkOut", "lodging", "nights") || (linesApart(begins, ends) <= 1 && says(near, "hotel"))
+  );
+}
+
 function kindOf(begins: DateToken, ends: DateToken, reading: Reading, taken: Set<Line>): Kind | undefined {
   if (begins.role === "checkIn" && ends.role === "checkOut") return "hotel";
-  // A journey departs before it arrives. A hotel has them the other way round, and may name the guest's flights.
-  const isVisit =
-    begins.role === "arrival" &&
-    ends.role === "departure" &&
-    linesNear(reading.lines, ends.line)
-      .slice(0, NIGHTS_REACH)
-      .some((line) => mentions(line, "checkOut", "lodging", "nights"));
-  const kind = isVisit ? "hotel" : reading.topicAt(begins.line, begins.role === "pickUp" ? ["car"] : TOPICS);
+  const kind = isVisit(begins, ends, reading.lines)
+    ? "hotel"
+    : reading.topicAt(begins.line, begins.role === "pickUp" ? ["car"] : TOPICS);
   if ((kind !== "hotel" && kind !== "car") || (taken.has(begins.line) && begins.role !== "pickUp"))
     return undefined;
   const opens = STAY_ROLES[kind].begins.includes(begins.role);
@@ -52,10 +56,7 @@ function kindOf(begins: DateToken, ends: DateToken, reading: Reading, taken: Set
     (closes || isUnlabelled(ends)) &&
     linesApart(begins, ends) <= PAIR_REACH.unlabelledLines;
   // Offers have bare ranges of dates too.
-  return isRange &&
-    linesNear(reading.lines, begins.line).some((line) => mentions(line, "reference", "booking"))
-    ? kind
-    : undefined;
+  return isRange && says(linesNear(reading.lines, begins.line), "reference", "booking") ? kind : undefined;
 }
 
 /** "3 nights" or "Nights: 3". */

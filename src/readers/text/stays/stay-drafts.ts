@@ -1,4 +1,5 @@
 import type { Doubt } from "../../../domain/intake/finding";
+import { mapInTurns } from "../../../domain/intake/in-turns";
 import { addDays } from "../../../domain/time/dates";
 import { type Draft, isOfTheTrip, type Reading, wallTime } from "../draft";
 import { addressNear, labelledText, linesNear } from "../fields/address";
@@ -23,6 +24,8 @@ import { findStays, isLabelledStay, STAY_ROLES, type Stay } from "./find-stays";
 
 const TIME_REACH = { count: 6, lines: 60 };
 const TIME_UNDER_DATE_LINES = 2;
+/** Further from the dates, an "arrive" or a "depart" is a journey's. */
+const ARRIVAL_TIME_LINES = 3;
 /** In lines of distance. */
 const UNLABELLED_COST = 0.5;
 const DESK_REACH = { above: 5, below: 3 };
@@ -46,19 +49,18 @@ function standsWith(time: TimeToken, date: DateToken, other?: DateToken): boolea
 }
 
 /** The time by the date, or wherever a label such as "Check-in from" gives it. */
-function timeOf(stay: Stay, end: "begins" | "ends", { times }: Reading): TimeToken | undefined {
+function timeOf(stay: Stay, end: "begins" | "ends", times: TimeToken[]): TimeToken | undefined {
   const otherEnd = end === "begins" ? "ends" : "begins";
   const date = stay[end];
   return cheapest(tokensAround(times, date ?? stay.begins, TIME_REACH).filter(isOfTheTrip), (time) => {
     const lines = linesApart(time, date ?? stay.begins);
     if (time.role === STAY_ROLES[stay.kind][end][0]) return lines;
     // Beside a flight's number stands the flight's time.
+    if (time.line.services.length > 0) return Infinity;
     const isOwn =
-      date &&
-      time.line.services.length === 0 &&
-      time.role !== STAY_ROLES[stay.kind][otherEnd][0] &&
-      standsWith(time, date, stay[otherEnd]);
-    return isOwn ? lines + UNLABELLED_COST : Infinity;
+      date && time.role !== STAY_ROLES[stay.kind][otherEnd][0] && standsWith(time, date, stay[otherEnd]);
+    const isNamedAsJourney = lines <= ARRIVAL_TIME_LINES && STAY_ROLES[stay.kind][end].includes(time.role);
+    return isOwn || isNamedAsJourney ? lines + UNLABELLED_COST : Infinity;
   });
 }
 
@@ -90,16 +92,22 @@ function hireCarAt(line: Line, lines: Line[]) {
   };
 }
 
-export const stayDrafts = (reading: Reading, taken: Set<Line>, hasReference: boolean): Draft[] =>
-  findStays(reading, taken).map((stay) => {
+export const stayDrafts = (reading: Reading, taken: Set<Line>, hasReference: boolean): Promise<Draft[]> =>
+  mapInTurns(findStays(reading, taken), "findings", (stay) => {
     const { kind, begins, ends = begins, days } = stay;
     const { date, doubts: dateDoubts } = reading.calendar(begins);
     const { finding, zone, doubts } = (kind === "car" ? hireCarAt : hotelAt)(begins.line, reading.lines);
-    const until = timeOf(stay, "ends", reading);
+    const times = reading.times.filter((time) => time.line === begins.line || !taken.has(time.line));
+    const since = timeOf(stay, "begins", times);
+    const until = timeOf(
+      stay,
+      "ends",
+      times.filter((time) => time !== since),
+    );
     return {
       finding: {
         ...finding,
-        start: wallTime(date, timeOf(stay, "begins", reading)),
+        start: wallTime(date, since),
         startZone: zone,
         end: wallTime(addDays(date, days), until && (endOfRange(until) ?? until)),
         endZone: zone,

@@ -60,8 +60,9 @@ function airfieldsIn(line: Line, names: Mention[]): Mention[] {
   });
 }
 
-/** "DEL-BOM" or "SFO to SAN". */
-function isInRoute({ text }: Line, { start, end }: Span): boolean {
+/** "DEL-BOM", "SFO to SAN" or "08:00 SAN". */
+function isInRoute({ text, times }: Line, { start, end }: Span): boolean {
+  if (end === text.length && times.some((time) => time.end === start - 1)) return true;
   const partners = [
     /\b([A-Z]{3}) ?(?:[-→]|to) ?$/.exec(text.slice(0, start)),
     /^ ?(?:[-→]|to) ?([A-Z]{3})\b/.exec(text.slice(end)),

@@ -2,7 +2,7 @@ import { type Cell, textOf } from "../layout/rows";
 import { type Line, linesBetween } from "../page";
 import { type Label, means } from "../vocabulary/lexicon";
 import { overlaps } from "../words";
-import { isSmallWord, labelsOn } from "./labels";
+import { isSmallWord, labelsOn, mentions } from "./labels";
 
 const MAX_CAPTION_LENGTH = 140;
 /** For one that ends in a colon or is in two languages, whose words need not all be known. */
@@ -10,6 +10,7 @@ const MAX_CAPTION_WORDS = 8;
 /** A cell with more is a row of headings whose columns were lost. */
 const MAX_CAPTION_LABELS = 2;
 export const MAX_STACKED_CAPTIONS = 10;
+const MIN_MENU_ITEMS = 3;
 const OPPOSITES = [
   ["departure", "arrival"],
   ["from", "to"],
@@ -31,6 +32,14 @@ export function isCaption(line: Line, cell: Cell): boolean {
     known.length * 2 > cell.words.length || (/[:/]/.test(text) && cell.words.length <= MAX_CAPTION_WORDS);
   return isMostlyKnown && !labels.every((label) => isSmallWord(label) || means(label, "station"));
 }
+
+/** "Flights | Hotels | Check-in", at the top of an e-mail, says nothing of what follows. */
+export const isMenu = (line: Line): boolean =>
+  line.cells.length >= MIN_MENU_ITEMS &&
+  !/[\d:]/.test(line.text) &&
+  mentions(line, "hotel") &&
+  mentions(line, "flight", "car") &&
+  !areOpposites(line.labels);
 
 export const isCaptionLine = (line: Line): boolean =>
   !/\d/.test(line.text) && line.cells.filter((cell) => isCaption(line, cell)).length * 2 > line.cells.length;

@@ -44,6 +44,6 @@ export function isMerePreposition(line: Line, label: Label): boolean {
   );
   if (means(after, "from", "to") || means(before, "from", "to")) return false;
   const isOf = /^d[aeo]$/i.test(textOf(line, label));
-  if (isOf && (means(before, "station") || (after && !means(after, "station")))) return true;
+  if (isOf && (means(before, "station", "platform") || (after && !means(after, "station")))) return true;
   return /^ [a-zà-ÿ]/.test(line.text.slice(label.end));
 }

@@ -71,7 +71,11 @@ function nameOf(line: Line, phrase: Word[]): PlaceToken[] {
   const first = proper.find((word) => isCapitalised(word.text));
   const last = proper.at(-1);
   const hasOwnWord = proper.some(
-    (word) => !labelOn(line, word) && (word.text.length > 2 || isJapanese(word.text)),
+    // Porto is a town, and Italian for a harbour.
+    (word) =>
+      labelOn(line, word)
+        ? isStationWord(word) && zonesOfPlace(word.text).length > 0
+        : word.text.length > 2 || isJapanese(word.text),
   );
   if (!first || !last || !hasOwnWord || last.end - first.start > MAX_NAME_LENGTH) return [];
   const written = line.text.slice(first.start, last.end);

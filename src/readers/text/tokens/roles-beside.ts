@@ -4,7 +4,7 @@ import { LANGUAGES } from "../vocabulary/all-languages";
 import { weekdaysNamed } from "../vocabulary/calendar-names";
 import type { Role } from "../vocabulary/language";
 import { isJapanese, overlaps, type Word } from "../words";
-import { isCaption } from "./captions";
+import { areOpposites, isCaption } from "./captions";
 import { isUnread } from "./claim";
 import { labelsLeadingTo } from "./labels";
 import { HEADING, type Kind, roleAmong } from "./role-kinds";
@@ -16,6 +16,15 @@ export function roleAfter({ line, end }: Token, kind: Kind): Role | undefined {
   const label = line.labels.find(({ start }) => start === end || start === end + 1);
   const text = label ? textOf(line, label) : "";
   return label && text.length === 1 && isJapanese(text) ? roleAmong([label], kind) : undefined;
+}
+
+/** "Check-in / Check-out: 6 May - 8 May". */
+export function roleInPair(token: Token, kind: Kind): Role | undefined {
+  const values: Token[] = token.line[kind];
+  if (!values[0] || values.length !== 2) return undefined;
+  const labels = labelsLeadingTo(token.line, values[0]).reverse();
+  const label = labels.length === 2 && areOpposites(labels) && labels[values.indexOf(token)];
+  return label ? roleAmong([label], kind) : undefined;
 }
 
 export function roleBefore(token: Token, kind: Kind): Role | undefined {

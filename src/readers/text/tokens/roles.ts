@@ -1,9 +1,9 @@
 import { type Line, linesBetween } from "../page";
 import { means } from "../vocabulary/lexicon";
 import { KINDS } from "./role-kinds";
-import { roleAfter, roleBefore, roleByArrow, roleOfHours } from "./roles-beside";
+import { roleAfter, roleBefore, roleByArrow, roleInPair, roleOfHours } from "./roles-beside";
 import { roleInColumn, roleInOrder, roleOfBlock, roleUnder } from "./roles-from-captions";
-import { endOfRange, MAX_TIME_GAP } from "./times";
+import { endOfRange, isRange, MAX_TIME_GAP } from "./times";
 
 /** The date of a forwarded e-mail's header, or of its "On …, someone wrote". */
 function isMailDate(line: Line, lines: Line[]): boolean {
@@ -25,6 +25,7 @@ export function assignRoles(line: Line, lines: Line[]): void {
       const beside =
         roleOfHours(token, kind) ??
         roleAfter(token, kind) ??
+        roleInPair(token, kind) ??
         roleBefore(token, kind) ??
         roleByArrow(token, kind);
       const isVague = beside === undefined || beside === "date" || beside === "time";
@@ -50,5 +51,7 @@ export function assignRoles(line: Line, lines: Line[]): void {
     if (date.role !== "issued" && (date.role !== "aside" || date.isRoleFromAbove)) continue;
     const time = line.times.find(({ start }) => start >= date.end && start - date.end <= MAX_TIME_GAP);
     if (time && time.role !== "departure") time.role = date.role;
+    const next = line.dates[line.dates.indexOf(date) + 1];
+    if (next && isRange(time ?? date, next)) Object.assign(next, { role: date.role, isRoleFromAbove: false });
   }
 }

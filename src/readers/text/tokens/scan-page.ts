@@ -5,7 +5,7 @@ import { checkLimit } from "../text-limits";
 import type { Language } from "../vocabulary/language";
 import { labelsIn, languagesOf } from "../vocabulary/lexicon";
 import { findAirports } from "./airports";
-import { isCaptionLine } from "./captions";
+import { isCaptionLine, isMenu } from "./captions";
 import { inLineOrder, strikeOut } from "./claim";
 import { claimDates, claimLooseDates } from "./dates";
 import { isMerePreposition } from "./labels";
@@ -46,6 +46,7 @@ function lineOf(row: Row, languages: Language[]): Line {
     unread: row.text,
     isCaption: false,
   });
+  if (isMenu(line)) line.labels = [];
   line.labels = line.labels.map((label) =>
     isMerePreposition(line, label) ? { ...label, meanings: ["filler"] } : label,
   );

@@ -88,11 +88,11 @@ const continuesList = ({ line, start }: ServiceToken, before?: ServiceToken) =>
   before && /^ ?[/,+&(] ?$/.test(line.text.slice(before.end, start));
 
 /** In capitals, small words look like airlines: "UP TO 50", "HALLS 1 ET 2". */
-const isWordOfPhrase = (line: Line, { start }: Span) =>
+const isWordOfPhrase = (line: Line, { start, end }: Span) =>
   line.labels.some((label) => label.start === start && (isSmallWord(label) || means(label, "from", "to"))) &&
   /[A-Z\d] $/.test(line.unread.slice(0, start)) &&
-  line.dates.length === 0 &&
-  !airlinesIn(line).some(({ end }) => end === start - 1);
+  (line.dates.length === 0 || /^ [A-Z]{4}/.test(line.unread.slice(end))) &&
+  !airlinesIn(line).some((airline) => airline.end === start - 1);
 
 /** LH 717, which may also be a train: IC 148. */
 const claimCoded = (line: Line, above?: Line): ServiceToken[] =>
@@ -104,7 +104,9 @@ const claimCoded = (line: Line, above?: Line): ServiceToken[] =>
     if (!flight || (mode && mode !== "flight") || means(labelOf(line, span), ...OTHER_NUMBERS))
       return undefined;
     if (mode) return { numbers: { flight }, isSure: true };
-    if ((!gap && LOOKALIKE.test(code + digits)) || (!isKnown && /\d|-|\t/.test(code + gap))) return undefined;
+    // "B12" is likelier a gate than flight 2 of an airline that we do not know.
+    const isPlainlyWritten = !/-|\t/.test(gap ?? "") && (!/\d/.test(code) || /^\d{3}/.test(digits));
+    if ((!gap && LOOKALIKE.test(code + digits)) || (!isKnown && !isPlainlyWritten)) return undefined;
     if (gap && isWordOfPhrase(line, span)) return undefined;
     const isTrainToo = trainKindsIn(line).some((kind) => kind.start === span.start);
     const numbers = isTrainToo ? { flight, train: `${code} ${digits}` } : { flight };

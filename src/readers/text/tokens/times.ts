@@ -1,5 +1,5 @@
 import { textOf } from "../layout/rows";
-import type { DurationToken, Line, TimeToken } from "../page";
+import type { DurationToken, Line, TimeToken, Token } from "../page";
 import { means } from "../vocabulary/lexicon";
 import { LETTERS, type Span } from "../words";
 import { claim, inLineOrder } from "./claim";
@@ -113,9 +113,12 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
   });
 }
 
+export const isRange = (opening: Token, closing: Token): boolean =>
+  opening.line === closing.line && RANGE_LINK.test(opening.line.text.slice(opening.end, closing.start));
+
 /** The "11:00" of "07:00 - 11:00". */
 export function endOfRange(time: TimeToken): TimeToken | undefined {
-  const { times, text } = time.line;
+  const { times } = time.line;
   const next = times[times.indexOf(time) + 1];
-  return next && RANGE_LINK.test(text.slice(time.end, next.start)) ? next : undefined;
+  return next && isRange(time, next) ? next : undefined;
 }

@@ -8,7 +8,7 @@ export const BRANDS = {
     "Airbnb, Vrbo, Hilton, Hampton, DoubleTree, Marriott, Courtyard, Sheraton, Westin, Hyatt, InterContinental, Crowne Plaza, Radisson, ibis, Novotel, Mercure, Sofitel, Best Western, Scandic, Travelodge, Meliá, citizenM",
   car: "Hertz, Europcar, Sixt, Alamo, Thrifty, Goldcar",
   train:
-    "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, RegioJet, Leo Express, PKP, Polregio, Shinkansen, JR, IRCTC, Korail, Vy, MTRX, Öresundståg, Mälartåg, MÁV, Koleo, Thameslink, TransPennine, Caledonian Sleeper, European Sleeper",
+    "Amtrak, Brightline, VIA Rail, Trainline, LNER, GWR, Avanti West Coast, ScotRail, CrossCountry, Eurostar, SNCF, TGV, OUIGO, Deutsche Bahn, FlixTrain, ÖBB, Westbahn, SBB, CFF, Trenitalia, Frecciarossa, Italo, Renfe, Iryo, SNCB, NMBS, NS, Intercity, Sprinter, SJ, DSB, VR, RegioJet, Leo Express, PKP, Polregio, Shinkansen, JR, IRCTC, Korail, Trenord, Heathrow Express, Gatwick Express, Stansted Express, Arlanda Express, Flytoget, Vy, MTRX, Öresundståg, Mälartåg, MÁV, Koleo, Thameslink, TransPennine, Caledonian Sleeper, European Sleeper",
   bus: "FlixBus, Greyhound, Megabus, National Express, BlaBlaCar Bus, Eurolines, ALSA, Rede Expressos, Itabus, Lux Express, OnniBus, Citylink, Peter Pan, Ecolines, Swebus, Nettbuss, Ouibus, BoltBus, PolskiBus, ClickBus, redBus",
   ferry:
     "DFDS, Stena Line, Tallink, Silja, Viking Line, Color Line, Fjord Line, Finnlines, Scandlines, TT-Line, Eckerö Line, Baleària, Grimaldi, Moby, Tirrenia, GNV, Jadrolinija, Seajets",

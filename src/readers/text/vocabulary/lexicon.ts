@@ -20,7 +20,7 @@ interface Worded {
 const UNMISTAKABLE_LENGTH = 7;
 const TELLING_LENGTH = 3;
 /** A language is in use with this share of the leading one's phrases. Beside English small print, a few are enough. */
-const IN_USE = { share: 0.4, atLeast: 2, besideEnglish: 5 };
+const IN_USE = { share: 0.4, atLeast: 2, besideEnglish: 4 };
 
 const lexicon = lazy(() => {
   const index = new PhraseIndex<{ meaning: Meaning; language: Language }>();

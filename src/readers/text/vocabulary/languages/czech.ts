@@ -45,7 +45,7 @@ export const czech: Language = {
     coach: "vůz",
     row: "řada",
     reference: "kód rezervace, číslo rezervace, rezervační kód, rezervační číslo, kód transakce",
-    order: "číslo objednávky, objednávka, jízdenka č, číslo jízdenky, elektronická jízdenka",
+    order: "číslo objednávky, objednávka, jízdenka č, číslo jízdenky, elektronická jízdenka, rezervace",
     traveler: "cestující, jméno",
     venue: "místo konání",
     address: "adresa",

@@ -47,7 +47,7 @@ export const dutch: Language = {
     row: "rij",
     reference:
       "boekingsnummer, boekingscode, boekingsreferentie, reserveringsnummer, reserveringscode, bevestigingsnummer, boekingsnr, reserveringsnr, bevestigingscode, dossiernummer",
-    order: "bestelnummer, ordernummer, boeking, reservering",
+    order: "bestelnummer, ordernummer, boeking, reservering, boekingsbevestiging",
     traveler: "passagier, passagiers, reiziger, reizigers, naam",
     venue: "locatie",
     address: "adres",

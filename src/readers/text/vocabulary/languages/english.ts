@@ -49,8 +49,8 @@ export const english: Language = {
     restaurant:
       "restaurant, table, table for, party of, party size, diners, dinner reservation, covers, bistro, brasserie, dining reservation, lunch reservation",
     event:
-      "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour, gig, musical, screening, workshop, meetup, visit, game, live",
-    admission: "ticket, tickets, admission, admit, section, standing",
+      "event, concert, show, festival, performance, match, conference, exhibition, film, movie, tour, gig, musical, screening, workshop, meetup, game, live",
+    admission: "ticket, tickets, admission, admit, section, standing, registration, attendee ticket, stalls",
     gate: "gate",
     platform: "platform, track, plat, platf",
     terminal: "terminal, departure terminal",

@@ -48,7 +48,7 @@ export const finnish: Language = {
     coach: "vaunu",
     row: "rivi",
     reference: "varaustunnus, varausnumero, varauskoodi, vahvistusnumero",
-    order: "tilausnumero, varaus",
+    order: "tilausnumero, varaus, varausvahvistus",
     traveler: "matkustaja, matkustajat, nimi",
     venue: "tapahtumapaikka",
     address: "osoite",

@@ -46,7 +46,7 @@ export const french: Language = {
     block: "bloc, secteur",
     row: "rang",
     reference:
-      "référence de réservation, numéro de réservation, code de réservation, n° de réservation, numéro de confirmation, référence de dossier, référence dossier, dossier voyage, dossier, référence de votre réservation, numéro de dossier, n° de dossier, code de confirmation, référence du voyage, réf dossier",
+      "référence de réservation, numéro de réservation, code de réservation, n° de réservation, numéro de confirmation, référence de dossier, référence dossier, dossier voyage, dossier, référence de votre réservation, numéro de dossier, n° de dossier, code de confirmation, référence du voyage, réf dossier, n° de confirmation",
     order: "commande",
     otherNumber: "référence client, numéro de billet",
     traveler: "passager, passagers, voyageur, voyageurs, nom, conducteur",

@@ -54,7 +54,7 @@ export const german: Language = {
     reference:
       "buchungscode, buchungsnummer, buchungsnr, buchungsreferenz, reservierungsnummer, reservierungsnr, reservierungscode, bestätigungsnummer, auftragsnummer, auftragsnr, auftrags-nr, buchungs-nr, reservierungs-nr, buchungs-id, filekey, abholcode",
     order:
-      "bestellnummer, auftrag, buchung, reservierung, vorgangsnummer, bestellnr, bestell-nr, bestellcode, referenz, referenznummer, bestellung",
+      "bestellnummer, auftrag, buchung, reservierung, vorgangsnummer, bestellnr, bestell-nr, bestellcode, referenz, referenznummer, bestellung, buchungsbestätigung, reservierungsbestätigung, vorgangs-nr",
     traveler: "reisender, reisende, passagier, passagiere, fluggast, fahrgast, gast, fahrer",
     venue: "veranstaltungsort, ort, spielstätte",
     address: "adresse, anschrift",
@@ -71,6 +71,8 @@ export const german: Language = {
     party: "personen, gäste",
     offer: "jetzt buchen, tickets ab, tickets sichern",
     directions: "anfahrt, öpnv, öffentlichen verkehrsmitteln, nächste haltestelle",
+    checkIn: "einchecken",
+    checkOut: "auschecken",
     booking: "buchung, gebucht, reservierung, reserviert, bestätigt, buchungsbestätigung, bestellung",
     station: "hbf, hb, hauptbahnhof, bahnhof, bf, flughafen, zob, busbahnhof",
     honorific: "herr, frau",

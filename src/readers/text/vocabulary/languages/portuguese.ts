@@ -29,7 +29,7 @@ export const portuguese: Language = {
     inbound: "volta, regresso",
     flight: "voo, voos",
     aviation: "aeroporto, companhia aérea, cartão de embarque",
-    train: "comboio, trem",
+    train: "comboio, trem, comboios",
     bus: "autocarro, ônibus, rodoviária, viação",
     ferry: "barco, balsa",
     hotel: "alojamento, pousada, acomodação, hospedagem",
@@ -47,7 +47,7 @@ export const portuguese: Language = {
     row: "fila",
     carrierReference: "número de reserva da transportadora",
     reference:
-      "código de reserva, código da reserva, referência da reserva, referência de reserva, número de reserva, número da reserva, localizador, código de confirmação, número de confirmação, n° da reserva, n° de reserva, código localizador",
+      "código de reserva, código da reserva, referência da reserva, referência de reserva, número de reserva, número da reserva, localizador, código de confirmação, número de confirmação, n° da reserva, n° de reserva, código localizador, n° de confirmação",
     order: "reserva, pedido, encomenda",
     traveler: "passageiro, passageiros, hóspede, nome",
     address: "endereço, morada",

@@ -45,7 +45,7 @@ export const spanish: Language = {
     coach: "coche",
     row: "fila",
     reference:
-      "localizador, código de reserva, número de reserva, código de confirmación, número de confirmación, referencia de reserva, código de reservación, clave de reservación, n° de reserva, código de compra, referencia de la reserva, código de la reserva",
+      "localizador, código de reserva, número de reserva, código de confirmación, número de confirmación, referencia de reserva, código de reservación, clave de reservación, n° de reserva, código de compra, referencia de la reserva, código de la reserva, n° de confirmación",
     order: "reserva, pedido, referencia",
     traveler: "pasajero, pasajeros, viajero, huésped, nombre, titular",
     venue: "lugar, recinto",
