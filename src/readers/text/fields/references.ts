@@ -43,7 +43,8 @@ const MAX_LETTERS_ONLY = 10;
 const TERSE =
   /(?:\b[A-Z\d]{2}\/|\/DC[A-Z\d]{2}\*|^\s*RP\/.* )([A-Z\d]{6})(?: \/E)?$|^([A-Z\d]{6})\/[A-Z\d]{2} /;
 
-const LOOSE_LOCATOR = /(?<![^\s(#:])[A-Z\d]{6}(?![^\s).,])/g;
+/** 2X23KG is a baggage allowance. */
+const LOOSE_LOCATOR = /(?<![^\s(#:])[A-Z\d]{6}(?<!\dKG)(?![^\s).,])/g;
 /** Unlike a name or a word in capitals. */
 const UNSPEAKABLE = /[^AEIOUY]{4}|Q[^U]/;
 const GUESS_REACH = 4;

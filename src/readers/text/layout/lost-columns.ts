@@ -1,3 +1,6 @@
+import { chunk } from "es-toolkit/array/chunk";
+import { takeWhile } from "es-toolkit/array/takeWhile";
+import { unzip } from "es-toolkit/array/unzip";
 import type { Line } from "../page";
 import { labelsLeadingTo } from "../tokens/labels";
 import { means } from "../vocabulary/lexicon";
@@ -77,16 +80,14 @@ export function unfoldStacks(lines: Line[]): string[] | undefined {
   if (first < 0) return undefined;
   const valued = lines.slice(first).filter((line) => valuesOn(line).length > 0);
   const rowCount = valued.findIndex((line) => !isLoneNumber(line));
-  const rows: Line[][] = Array.from({ length: Math.max(0, rowCount) }, () => []);
-  let reached = first;
-  while (rowCount > 0 && valued.length >= rowCount) {
-    const column = valued.splice(0, rowCount);
-    if (column.some(({ index }, row) => index - row !== column[0]?.index)) break;
-    column.forEach((line, row) => {
-      rows[row]?.push(line);
-      reached = line.index + 1;
-    });
-  }
+  if (rowCount < 0) return undefined;
+  const columns = takeWhile(
+    chunk(valued, rowCount),
+    (column) =>
+      column.length === rowCount && column.every(({ index }, row) => index - row === column[0]?.index),
+  );
+  const rows = unzip(columns);
+  const reached = (columns.at(-1)?.at(-1)?.index ?? first) + 1;
   return [lines.slice(0, first), ...rows, lines.slice(reached)].flatMap((block) => [
     ...block.map(({ text }) => text),
     "",

@@ -5,9 +5,16 @@ import type { Reading } from "../draft";
 import { cheapest, present } from "../lists";
 import { type DateToken, type Line, linesApart, linesBetween, positionOf, tokensAround } from "../page";
 import { DAY_MINUTES } from "../tokens/times";
-import { means } from "../vocabulary/lexicon";
 import { keysOf } from "../words";
-import { anchorOf, DATE_REACH, departureCost, sharedOffsets, TRAILING_LINES } from "./date-placing";
+import {
+  anchorOf,
+  DATE_REACH,
+  departureCost,
+  headsNextJourney,
+  isLabelledBelow,
+  sharedOffsets,
+  TRAILING_LINES,
+} from "./date-placing";
 import { type FlightTime, flightTime } from "./flight-time";
 import type { Leg, Stop } from "./leg";
 import { MAX_DAYS_UNDER_WAY, mayBeOfALeg } from "./scoring";
@@ -75,21 +82,7 @@ function arrivalDateAmong(
   });
 }
 
-/** "Return: Monday 10 June" under the last leg of the way out. */
-const headsNextJourney = ({ line }: DateToken, leg: Leg) =>
-  line.index > leg.last.line.index && means(line.labels[0], "inbound");
-
-const isLabelledBelow = ({ role, line }: DateToken, leg: Leg) =>
-  (role === "date" || role === "departure") && line.index === leg.last.line.index + 1;
-
 const townOf = (stop?: Stop) => keysOf(stop?.name ?? "")[0];
-
-/** Where a day heads its legs, a date below a connection's departure is that of its arrival, or of what follows. */
-function isPastConnection({ line, role }: DateToken, leg: Leg, before: DatedLeg, isLast: boolean): boolean {
-  const connects = townOf(leg.from) === townOf(before.to) && townOf(leg.to) !== townOf(before.from);
-  const hasOtherOwner = !isLast || line.index <= (leg.arrives?.line.index ?? -1);
-  return before.isDatedAbove && connects && !role && line.index > anchorOf(leg).line.index && hasOtherOwner;
-}
 
 /** Only the printed length of a layover tells 25 hours from one. */
 function waitsOverADay({ departs }: Leg, { arrives }: Leg, lines: Line[]): boolean {
@@ -114,8 +107,23 @@ function followingOn(leg: Leg, before: DatedLeg, lines: Line[]): DateReading | u
   return { date, doubts: connects && !isWayBack ? doubts : [NO_DATE] };
 }
 
+/** Where a day heads its legs, a date below a connection's departure is that of its arrival, or of the next leg. */
+function isPastConnection(
+  date: DateToken,
+  leg: Leg,
+  { before, next }: { before?: DatedLeg; next?: Leg },
+  { calendar, lines }: Reading,
+): boolean {
+  if (!before?.isDatedAbove || date.role || date.line.index <= anchorOf(leg).line.index) return false;
+  if (townOf(leg.from) !== townOf(before.to) || townOf(leg.to) === townOf(before.from)) return false;
+  if (date.line.index > leg.last.line.index) return next !== undefined;
+  const start = followingOn(leg, before, lines);
+  return start !== undefined && arrivalOf(leg, start.date).arrivalDate === calendar(date).date;
+}
+
 /** Gives each leg its days, from the top of the page down. A leg for which there is no date is left out. */
-export function dateLegs(legs: Leg[], { dates: all, calendar, lines }: Reading): DatedLeg[] {
+export function dateLegs(legs: Leg[], reading: Reading): DatedLeg[] {
+  const { dates: all, calendar, lines } = reading;
   const ofLegs = all.filter(mayBeOfALeg);
   // A ticket may print no day but the one on which it is valid.
   const dates =
@@ -145,7 +153,7 @@ export function dateLegs(legs: Leg[], { dates: all, calendar, lines }: Reading):
       calendar,
       usualOffset,
     );
-    const own = nearest && before && isPastConnection(nearest, leg, before, !next) ? undefined : nearest;
+    const own = nearest && isPastConnection(nearest, leg, { before, next }, reading) ? undefined : nearest;
     const start = own ? calendar(own) : before && followingOn(leg, before, lines);
     if (!start) return;
     if (own) usualOffset = own.line.index - anchorOf(leg).line.index;

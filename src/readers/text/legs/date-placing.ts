@@ -1,5 +1,6 @@
 import { cheapest, groupBy } from "../lists";
 import { type DateToken, inSameColumn, type Token, tokensAround } from "../page";
+import { means } from "../vocabulary/lexicon";
 import { type Leg, shapeOf } from "./leg";
 import { isLabelledOtherwise } from "./scoring";
 
@@ -93,3 +94,10 @@ export function sharedOffsets(legs: Leg[], dates: DateToken[]): Map<Leg, number>
   }
   return shared;
 }
+
+/** "Return: Monday 10 June" under the last leg of the way out. */
+export const headsNextJourney = ({ line }: DateToken, leg: Leg): boolean =>
+  line.index > leg.last.line.index && means(line.labels[0], "inbound");
+
+export const isLabelledBelow = ({ role, line }: DateToken, leg: Leg): boolean =>
+  (role === "date" || role === "departure") && line.index === leg.last.line.index + 1;
