@@ -9,7 +9,9 @@ export const test = base.extend({
   taps: async ({ context }, use) => {
     const made = [];
     await context.exposeFunction("countTap", () => made.push("tap"));
-    await context.addInitScript(() => addEventListener("pointerdown", () => window.countTap(), true));
+    await context.addInitScript(() =>
+      document.addEventListener("pointerdown", () => window.countTap(), true),
+    );
     await use(() => made.splice(0).length);
   },
 });
