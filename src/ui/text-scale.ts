@@ -17,7 +17,7 @@ export function useScaledSize(
   return { fontSize: size.fontSize * scale, lineHeight: size.lineHeight && size.lineHeight * scale };
 }
 
-const LEAST_WIDTH_FOR_COLUMNS = 280;
+const LEAST_WIDTH_FOR_COLUMNS = 330;
 
 /** True when the text is so large for the window that what stood side by side must stack. */
 export const useIsCramped = (): boolean =>

@@ -56,7 +56,7 @@ for (const [name, { fontSize = 16, ...options }] of Object.entries(SETUPS)) {
       const look = async (place) => expect.soft(await faultsOn(page), place).toEqual([]);
 
       await page.goto("/");
-      await expect(text(page, "Add trip")).toHaveCSS("font-size", `${fontSize}px`);
+      await expect(text(page, /^Add one/)).toHaveCSS("font-size", `${fontSize}px`);
       await look("empty");
       await seed(await crowdedApp());
       for (const walk of Object.values(walks(page, look))) {

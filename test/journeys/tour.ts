@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { twoFlights } from "../support/itineraries";
 import { expect } from "./harness";
 import { button, chooseFiles, field, fill, heading, openTab, press, text } from "./steps";
@@ -5,6 +6,7 @@ import { button, chooseFiles, field, fill, heading, openTab, press, text } from 
 /** Each walk starts on the trip list of `crowdedApp`, and calls `look(name)` at every screen and sheet. */
 export function walks(page, look) {
   const dialog = page.getByRole("dialog");
+  const code = page.getByRole("main").getByRole("img", { name: "Ticket code" });
   const back = () => press(page, "Back");
 
   async function screen(name, opener, landmark) {
@@ -21,8 +23,6 @@ export function walks(page, look) {
     await expect(dialog).toBeHidden();
   }
 
-  const openTrip = () => press(page, /^Lisbon/);
-
   return {
     async trips() {
       await look("home");
@@ -36,6 +36,7 @@ export function walks(page, look) {
       await expect(button(page, "More for pass.pkpass")).toBeAttached();
       await look("documents");
       await sheet("document-menu", "More for pass.pkpass");
+      await sheet("link-events", "More for pass.pkpass", "Link to events");
       await sheet("attach", /^Attach/);
       await back();
       await screen("empty-trip", /^Donau/, text(page, "Nothing planned yet"));
@@ -58,7 +59,9 @@ export function walks(page, look) {
       await screen("event-editor", "More details", field(page, "Notes"));
       await sheet("zone-picker", /^Departure time zone/);
       await back();
-      await screen("code", "Show ticket", page.getByRole("main").getByRole("img", { name: "Ticket code" }));
+      await screen("code", "Show ticket", code);
+      await expect(code).toBeInViewport({ ratio: 0.99 });
+      await sheet("bearer", "Edit name and seat");
       await screen("original", "Original", page.getByRole("img", { name: /^Page 1/ }));
       await press(page, "Next ticket");
       await screen("pass", "Next ticket", text(page, "Tagus Air"));
@@ -66,7 +69,7 @@ export function walks(page, look) {
     },
 
     async costs() {
-      await openTrip();
+      await press(page, /^Lisbon/);
       await openTab(page, "Costs");
       await expect(page.getByRole("region", { name: "Total" })).toContainText(/rates/i);
       await look("costs");
@@ -101,6 +104,11 @@ export function walks(page, look) {
       await sheet("currency-picker", /^Home currency/);
       await sheet("default-alert", /^Default/);
       await sheet("delete-all", "Delete all data");
+      const [backup] = await Promise.all([page.waitForEvent("download"), press(page, /^Back up everything/)]);
+      await chooseFiles(page, "Restore from a backup", { "backup.zip": await readFile(await backup.path()) });
+      await page.getByRole("radio", { name: "Keep both" }).first().click();
+      await look("already-here");
+      await screen("imported", "Continue", button(page, "Done"));
     },
   };
 }

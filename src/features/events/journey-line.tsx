@@ -11,6 +11,8 @@ import { useSurroundings } from "../../ui/surroundings";
 import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 
+const WIDEST_DURATION = 80;
+
 interface EndProps {
   place?: Place;
   time?: ZonedTime;
@@ -19,13 +21,26 @@ interface EndProps {
   align?: "right";
 }
 
+/** "AM" and its kin are set small, so that two times fit side by side on a narrow phone. */
+function Clock({ text }: { text: string }) {
+  const [, before, figures = text, after] = /^(\D*)(\d.*\d)(\D*)$/.exec(text) ?? [];
+  const small = (words?: string) => (words ? <Text variant="label">{words}</Text> : null);
+  return (
+    <>
+      {small(before)}
+      {figures}
+      {small(after)}
+    </>
+  );
+}
+
 function End({ place, time, showsZone, daysLater, align }: EndProps) {
   const { format } = useSurroundings();
   const clock = time && format.time(time.at);
   return (
     <Column grow gap="xs" style={{ justifyContent: "space-between" }}>
       {place && (
-        <Column>
+        <Column style={align ? { paddingLeft: space.xs } : { paddingRight: space.xs }}>
           <Text align={align} variant={place.code ? "display" : "heading"} numberOfLines={3}>
             {place.code ?? place.name}
           </Text>
@@ -39,9 +54,9 @@ function End({ place, time, showsZone, daysLater, align }: EndProps) {
       {clock ? (
         <Column>
           <Text align={align} variant="title" tabular>
-            {clock}
+            <Clock text={clock} />
             {daysLater ? (
-              <Text variant="small" color="accent" strong>
+              <Text variant="label" color="accent">
                 {daysLater > 0 ? ` +${daysLater}` : ` −${-daysLater}`}
               </Text>
             ) : null}
@@ -65,10 +80,13 @@ export function JourneyLine({ event }: { event: Timed & Pick<TripEvent, "origin"
   const showsZone = [start, end].some((time) => time && !showSameTime(time, timeZone));
   return (
     <FittedText>
-      <Inline gap="sm" align="stretch">
+      <Inline align="stretch">
         <End place={event.origin} time={start} showsZone={showsZone} />
         {(end || event.destination) && (
-          <Column align="center" style={{ paddingTop: event.origin?.code ? space.sm : 0 }}>
+          <Column
+            align="center"
+            style={{ maxWidth: WIDEST_DURATION, paddingTop: event.origin?.code ? space.sm : 0 }}
+          >
             <Icon glyph={ArrowRight} color="muted" />
             {duration ? (
               <Text variant="small" color="muted" tabular>

@@ -91,7 +91,7 @@ export function TicketViewer({ deck, attachmentId, parent }: TicketViewerProps) 
                   disabled={!canStep(-1)}
                   onPress={() => step(-1)}
                 />
-                <Text strong align="center" numberOfLines={2} maxFontSizeMultiplier={1.5} aria-live="polite">
+                <Text strong align="center" numberOfLines={2} aria-live="polite">
                   {captionOf(deck, ticket)}
                 </Text>
                 <IconButton

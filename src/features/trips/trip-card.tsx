@@ -14,7 +14,7 @@ import { Inline } from "../../ui/layout";
 import { openFromList } from "../../ui/navigation";
 import { useFormat } from "../../ui/surroundings";
 import { Tappable } from "../../ui/tappable";
-import { Text } from "../../ui/text";
+import { FittedText, Text } from "../../ui/text";
 import { makeStyles, radius, space, TAP_SIZE } from "../../ui/theme";
 import { useApp } from "../shell/app-context";
 import { FavoriteStar } from "./favorite-star";
@@ -57,9 +57,11 @@ export const TripCard = memo(function TripCard({ record, aboveId, belowId }: Omi
         onLongPress={openMenu}
         style={styles.face}
       >
-        <Text variant="title" color="onPicture" numberOfLines={2} style={styles.destination}>
-          {trip.destination}
-        </Text>
+        <FittedText>
+          <Text variant="title" color="onPicture" numberOfLines={3} style={styles.destination}>
+            {trip.destination}
+          </Text>
+        </FittedText>
         <Inline wrap gap="sm">
           <StatusChip trip={trip} />
           <Text variant="small" color="onPicture" strong>
