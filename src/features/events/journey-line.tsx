@@ -12,6 +12,7 @@ import { FittedText, Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 
 const WIDEST_DURATION = 80;
+const ROOM_FOR_DAYS_LATER = 6;
 
 interface EndProps {
   place?: Place;
@@ -36,11 +37,12 @@ function Clock({ text }: { text: string }) {
 
 function End({ place, time, showsZone, daysLater, align }: EndProps) {
   const { format } = useSurroundings();
+  const inwards = align ? "marginLeft" : "marginRight";
   const clock = time && format.time(time.at);
   return (
     <Column grow gap="xs" style={{ justifyContent: "space-between" }}>
       {place && (
-        <Column style={align ? { paddingLeft: space.xs } : { paddingRight: space.xs }}>
+        <Column style={{ [inwards]: space.xs }}>
           <Text align={align} variant={place.code ? "display" : "heading"} numberOfLines={3}>
             {place.code ?? place.name}
           </Text>
@@ -52,7 +54,7 @@ function End({ place, time, showsZone, daysLater, align }: EndProps) {
         </Column>
       )}
       {clock ? (
-        <Column>
+        <Column style={{ [inwards]: -ROOM_FOR_DAYS_LATER }}>
           <Text align={align} variant="title" tabular>
             <Clock text={clock} />
             {daysLater ? (
