@@ -1,6 +1,6 @@
 import { type } from "arktype";
-import { jsonOrNothing } from "../src/backend/json";
 import { EXTRACT_DEADLINE_MS } from "../src/backend/protocol";
+import { isObject, jsonOrNothing } from "../src/domain/json";
 
 export type Environment = Record<string, string | undefined>;
 
@@ -41,8 +41,8 @@ const Variables = type({
   "LLM_API_KEY?": type(/^[!-~]+$/).configure({ expected: "printable ASCII with no spaces" }),
   "LLM_PARAMETERS?": type("string").pipe((text, context) => {
     const parameters = jsonOrNothing(text);
-    return parameters instanceof Object && !Array.isArray(parameters)
-      ? (parameters as Record<string, unknown>)
+    return isObject(parameters)
+      ? parameters
       : context.error('a JSON object such as {"reasoning_effort":"low"}');
   }),
   LLM_TIMEOUT_MS: wholeNumber(1, LONGEST_MODEL_WAIT_MS).default(`${LONGEST_MODEL_WAIT_MS}`),

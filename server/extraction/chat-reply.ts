@@ -1,5 +1,5 @@
 import { type } from "arktype";
-import { jsonOrNothing } from "../../src/backend/json";
+import { jsonOrNothing } from "../../src/domain/json";
 import type { Instant } from "../../src/domain/time/dates";
 import { Problem } from "../problem";
 

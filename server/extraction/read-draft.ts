@@ -1,11 +1,11 @@
 import { type } from "arktype";
-import { jsonOrNothing } from "../../src/backend/json";
 import {
   type AiDraft,
   type AiDraftEvent,
   Confidence,
   MAX_DRAFT_EVENTS,
 } from "../../src/domain/intake/ai-draft";
+import { jsonOrNothing } from "../../src/domain/json";
 import { isCurrency } from "../../src/domain/money/currencies";
 import { EVENT_TYPES, OTHER_KINDS, type Place } from "../../src/domain/records/event";
 import { MAX_LINE_LENGTH, Money } from "../../src/domain/records/fields";

@@ -1,8 +1,8 @@
 import { type } from "arktype";
 import { Hono, type MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
-import { jsonOrNothing } from "../../src/backend/json";
 import { MAX_ITINERARY_LENGTH } from "../../src/domain/intake/ai-draft";
+import { jsonOrNothing } from "../../src/domain/json";
 import { HOUR_MS } from "../../src/domain/time/dates";
 import type { Clock } from "../../src/ports/clock";
 import type { ItineraryExtractor } from "../../src/ports/itinerary-extractor";

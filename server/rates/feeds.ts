@@ -1,5 +1,5 @@
 import { type } from "arktype";
-import { jsonOrNothing } from "../../src/backend/json";
+import { jsonOrNothing } from "../../src/domain/json";
 import { isCurrency } from "../../src/domain/money/currencies";
 import { DateText } from "../../src/domain/records/fields";
 import type { RateTable } from "../../src/domain/records/rate-table";

@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit/array/sortBy";
 import { MAX_ALERTS_PER_EVENT } from "../domain/alerts/event-alerts";
 import type { Contents } from "../domain/backup/contents";
+import { isObject } from "../domain/json";
 import type { Pace } from "../domain/pace";
 import { InstantText } from "../domain/records/fields";
 import { emptyTripRecord, type TripRecord, VAULT_ID, type Vault } from "../domain/records/library";
@@ -9,7 +10,7 @@ import { MANIFEST_NAME } from "./entry-names";
 import { InvalidExport, refusePastLimits } from "./invalid-export";
 import * as records from "./read-records";
 import { FORMAT_VERSION } from "./write-manifest";
-import { isWritten, type Written, withoutNulls } from "./written-forms";
+import { type Written, withoutNulls } from "./written-forms";
 
 /** Runs `read`, and says where in the manifest it failed. */
 function at<Result>(place: string, read: () => Result): Result {
@@ -21,7 +22,7 @@ function at<Result>(place: string, read: () => Result): Result {
 }
 
 function checkOutline(manifest: unknown): Written {
-  if (!isWritten(manifest) || manifest.formatVersion === undefined)
+  if (!isObject(manifest) || manifest.formatVersion === undefined)
     throw new InvalidExport(`Its ${MANIFEST_NAME} has no formatVersion.`);
   const { formatVersion } = manifest;
   if (typeof formatVersion !== "number") throw new InvalidExport("Its formatVersion is not a number.");
@@ -56,7 +57,7 @@ export async function readManifest(parsed: unknown, now: string, pace: Pace): Pr
     const ids = new Set<string>();
     for (const [index, listed] of list.entries()) {
       const written = withoutNulls(listed);
-      if (!isWritten(written)) throw new InvalidExport(`${name}[${index}] is not a record.`);
+      if (!isObject(written)) throw new InvalidExport(`${name}[${index}] is not a record.`);
       const title = written.title ?? written.destination ?? written.fileName;
       at(`${name}[${index}]${typeof title === "string" ? ` “${title.slice(0, 80)}”` : ""}`, () => {
         const item = read(written, now);

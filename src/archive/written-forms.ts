@@ -1,3 +1,4 @@
+import { isObject, type JsonObject } from "../domain/json";
 import { airportByCode, airportByIdent, airportPlace } from "../domain/places/airports";
 import { isClockTime, isIsoDate, wallMs } from "../domain/time/dates";
 import { knownZone, stampAt, stampsOf } from "../domain/time/zones";
@@ -6,10 +7,7 @@ import { knownZone, stampAt, stampsOf } from "../domain/time/zones";
  * Other programs, and people, write the format's fields in more ways than the app stores them. These bring a
  * record to the stored form. What they cannot make sense of they leave, for the schema to name.
  */
-export type Written = Record<string, unknown>;
-
-export const isWritten = (value: unknown): value is Written =>
-  typeof value === "object" && value !== null && !Array.isArray(value);
+export type Written = JsonObject;
 
 // The deepest field that is read is in attachment.tickets[].legs[].
 const DEEPEST_FIELD = 5;
@@ -17,7 +15,7 @@ const DEEPEST_FIELD = 5;
 export function withoutNulls(value: unknown, depth = 0): unknown {
   if (depth > DEEPEST_FIELD) return undefined;
   if (Array.isArray(value)) return value.map((item) => withoutNulls(item, depth + 1));
-  if (!isWritten(value)) return value;
+  if (!isObject(value)) return value;
   const kept: Written = {};
   for (const [key, field] of Object.entries(value))
     if (field !== null && field !== undefined && key !== "__proto__")

@@ -1,6 +1,6 @@
+import { jsonOrNothing } from "../domain/json";
 import { plural } from "../domain/plural";
 import { Refusal } from "../domain/refusal";
-import { jsonOrNothing } from "./json";
 import { PROBLEMS, type ProblemCode, ProblemReply } from "./protocol";
 
 interface Question<Reply> {

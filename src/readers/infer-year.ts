@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array/minBy";
 import type { Doubt } from "../domain/intake/finding";
 import { addDays, daysBetween, type IsoDate } from "../domain/time/dates";
 
@@ -15,7 +16,7 @@ export interface ShortIssueDate {
   dayOfYear: number;
 }
 
-const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
+export const yearOf = (date: IsoDate): number => Number(date.slice(0, 4));
 
 export const dayOfYear =
   (day: number): YearlyDay =>
@@ -28,7 +29,7 @@ const datesAround = (day: YearlyDay, date: IsoDate) =>
   [-1, 0, 1].flatMap((step) => day(yearOf(date) + step) ?? []);
 
 const nearestTo = (anchor: IsoDate, dates: IsoDate[]): IsoDate | undefined =>
-  [...dates].sort((a, b) => Math.abs(daysBetween(anchor, a)) - Math.abs(daysBetween(anchor, b)))[0];
+  minBy(dates, (date) => Math.abs(daysBetween(anchor, date)));
 
 /** A ticket is issued in its issuer's zone, where it can already be the day after the journey's. */
 export const firstSinceIssue = (day: YearlyDay, issuedOn: IsoDate): IsoDate | undefined =>

@@ -1,7 +1,5 @@
-import { formatSize } from "../domain/documents/limits";
+import { formatSize, MEGABYTE } from "../domain/documents/limits";
 import { Refusal } from "../domain/refusal";
-
-const MEGABYTE = 1024 * 1024;
 
 /** What one file may ask of the readers. docs/reading.md lists these for the traveler. */
 export const LIMITS = {

@@ -1,10 +1,9 @@
 import { jsonrepair } from "jsonrepair";
-import { attempt } from "./attempt";
+import { isObject, type JsonObject, jsonOrNothing } from "../domain/json";
+import { tryParse } from "../domain/try-parse";
 
 // Passes and markup follow their schemas only loosely, and one odd value must not cost the others.
 // So values are picked out one at a time rather than validated as a whole.
-
-export type JsonObject = Record<string, unknown>;
 
 // Repair slows with the square of the number of faults.
 const MAX_REPAIRED_LENGTH = 100_000;
@@ -14,13 +13,10 @@ const withoutDoubledCommas = (text: string) =>
 
 /** Also takes stray commas, comments and raw line breaks in strings. Nothing when it is beyond repair. */
 export const parseLooseJson = (text: string): unknown =>
-  attempt(() => JSON.parse(text)) ??
+  jsonOrNothing(text) ??
   (text.length > MAX_REPAIRED_LENGTH
     ? undefined
-    : attempt(() => JSON.parse(jsonrepair(withoutDoubledCommas(text)))));
-
-export const isObject = (value: unknown): value is JsonObject =>
-  typeof value === "object" && value !== null && !Array.isArray(value);
+    : tryParse(() => JSON.parse(jsonrepair(withoutDoubledCommas(text)))));
 
 /** A single value counts as a list of one. */
 export const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : [value]);

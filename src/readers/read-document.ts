@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { codeKeyOf } from "../domain/documents/code-key";
 import { type FileType, withExtension } from "../domain/documents/file-type";
 import type { Finding } from "../domain/intake/finding";
@@ -65,7 +66,7 @@ function innerFileOf(part: Part, findings: Finding[]): InnerFile[] {
       name: withExtension(file.name, type.extension),
       bytes: file.bytes,
       hasCode,
-      findingIndexes: [...new Set(indexes)],
+      findingIndexes: uniq(indexes),
     },
   ];
 }

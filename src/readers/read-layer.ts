@@ -1,7 +1,7 @@
 import { type FileType, sniffFile } from "../domain/documents/file-type";
 import { checkFileSize } from "../domain/documents/limits";
 import { Refusal, reasonOf } from "../domain/refusal";
-import { attempt } from "./attempt";
+import { tryParse } from "../domain/try-parse";
 import { calendarEntries, entriesText } from "./calendar/calendar-entries";
 import { calendarFindings } from "./calendar/calendar-findings";
 import { codeFindings } from "./describe-code";
@@ -56,7 +56,7 @@ export async function readLayer(
   { name, bytes }: NamedFile,
   context: ReadingContext,
 ): Promise<Layer & { type?: FileType }> {
-  const type = attempt(() => sniffFile(name, bytes));
+  const type = tryParse(() => sniffFile(name, bytes));
   try {
     checkFileSize(bytes.length);
     // The saved contents of a binary rail code are of no file type.

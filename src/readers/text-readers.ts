@@ -4,7 +4,7 @@ import { decodeText } from "../domain/decode-text";
 import { type Finding, isFlagged } from "../domain/intake/finding";
 import { lazy } from "../domain/lazy";
 import type { IsoDate } from "../domain/time/dates";
-import { attempt } from "./attempt";
+import { tryParse } from "../domain/try-parse";
 import { codeFindings } from "./describe-code";
 import { openEmail } from "./email/open-email";
 import { htmlText } from "./html/html-text";
@@ -25,7 +25,7 @@ const embeddedPictures = (page: HtmlDocument): NamedFile[] =>
   DomUtils.getElementsByTagName("img", page).flatMap(({ attribs }) => {
     const [, extension, base64 = ""] =
       /^data:image\/(png|jpeg|webp);base64,([\s\S]+)/.exec(attribs.src ?? "") ?? [];
-    const bytes = extension && attempt(() => fromBase64(base64.replace(/\s/g, "")));
+    const bytes = extension && tryParse(() => fromBase64(base64.replace(/\s/g, "")));
     return bytes ? { name: `Picture.${extension}`, bytes } : [];
   });
 

@@ -1,6 +1,7 @@
 import { decodeText } from "../../domain/decode-text";
 import { preparedPath, textPath } from "../../domain/documents/paths";
 import type { Prepared } from "../../domain/documents/prepared";
+import { jsonOrNothing } from "../../domain/json";
 import type { Attachment } from "../../domain/records/attachment";
 import { readFile } from "../../ports/file-store";
 import type { Needs } from "../app-context";
@@ -11,11 +12,7 @@ export async function readPrepared(
   { localPath }: Attachment,
 ): Promise<Prepared | undefined> {
   const bytes = localPath ? await readFile(files, preparedPath(localPath)) : undefined;
-  try {
-    return bytes && (JSON.parse(decodeText(bytes)) as Prepared);
-  } catch {
-    return undefined;
-  }
+  return bytes && (jsonOrNothing(decodeText(bytes)) as Prepared | undefined);
 }
 
 /** The text found in a file when it was prepared. Empty before that, and for a file without any. */

@@ -7,9 +7,9 @@ import type { ReviewFile, Source } from "../../domain/intake/review";
 import type { Attachment } from "../../domain/records/attachment";
 import { explanationOf, Refusal } from "../../domain/refusal";
 import { Cancelled, stopIfCancelled } from "../../domain/task";
+import { tryParse } from "../../domain/try-parse";
 import { bytesSource, readAll, readFile } from "../../ports/file-store";
 import type { IncomingFile } from "../../ports/pickers";
-import { attempt } from "../../readers/attempt";
 import { describeCode } from "../../readers/describe-code";
 import { type Reading, readDocument } from "../../readers/read-document";
 import { deviceToday } from "../device-time";
@@ -74,7 +74,7 @@ async function readSource(app: Attacher, file: IncomingFile, batch: Batch): Prom
   const { reading, password } = await readUnlocked(app, name, bytes, batch);
   const { findings, innerFiles, text, problems } = reading;
   // The saved contents of a rail code can be read, though they are of no type that can be attached.
-  const type = findings.length > 0 ? attempt(() => sniffFile(name, bytes)) : sniffFile(name, bytes);
+  const type = findings.length > 0 ? tryParse(() => sniffFile(name, bytes)) : sniffFile(name, bytes);
   if (reading.isLocked && type?.kind === "pdf")
     throw new Refusal("This PDF is locked", "Import it again and enter its password.");
 

@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
-import { attempt } from "../attempt";
-import type { JsonObject } from "../loose-json";
+import type { JsonObject } from "../../domain/json";
+import { tryParse } from "../../domain/try-parse";
 
 export interface CalendarProperty {
   parameters: JsonObject;
@@ -28,7 +28,7 @@ const unescaped = (value: string): string => ICAL.design.icalendar.value.text.fr
 
 function parseProperty(line: string): [name: string, CalendarProperty] | undefined {
   if (!PROPERTY_LINE.test(line) || line.indexOf(":") > MAX_PARAMETERS_LENGTH) return undefined;
-  return attempt(() => {
+  return tryParse(() => {
     const [name, parameters, , value] = ICAL.parse.property(
       line.replace(UNQUOTED_ZONE, '$1"$2"$3'),
       AS_WRITTEN,

@@ -2,7 +2,7 @@ import ICAL from "ical.js";
 import { findIana } from "windows-iana";
 import { hasTime, isoInstant, wallMs, wallOf } from "../../domain/time/dates";
 import { instantOf, knownZone, stampAt } from "../../domain/time/zones";
-import { attempt } from "../attempt";
+import { tryParse } from "../../domain/try-parse";
 import { textOf } from "../loose-json";
 import { parseWrittenTime, type WrittenTime } from "../written-time";
 import type { CalendarComponent, CalendarProperty } from "./calendar-components";
@@ -24,7 +24,7 @@ const UNUSUAL_RULE =
 
 function zoneRules(source: string | undefined): ICAL.Timezone | undefined {
   if (!source || source.length > MAX_ZONE_LENGTH || UNUSUAL_RULE.test(source)) return undefined;
-  return attempt(() => new ICAL.Timezone(ICAL.Component.fromString(source)));
+  return tryParse(() => new ICAL.Timezone(ICAL.Component.fromString(source)));
 }
 
 /** Reads DTSTART and DTEND. A zone that only this calendar defines gives an offset in place of a name. */
@@ -47,13 +47,13 @@ export function calendarTimeReader(components: CalendarComponent[]) {
     if (!written || !zoneId || !hasTime(written.wall) || written.isUtc) return written;
     const { wall } = written;
     const zone = zoneNamed(zoneId);
-    if (!zone) return { wall, offset: attempt(() => ownOffset(zoneId, wall)) };
+    if (!zone) return { wall, offset: tryParse(() => ownOffset(zoneId, wall)) };
     return /^(Etc\/)?(UTC|GMT)$/.test(zone) ? { wall, offset: 0, isUtc: true } : { wall, zone };
   };
 }
 
 export function afterDuration(start: WrittenTime, duration: string): WrittenTime | undefined {
-  return attempt(() => {
+  return tryParse(() => {
     const lengthMs = ICAL.Duration.fromString(duration).toSeconds() * 1000;
     const { wall, zone } = start;
     const end = zone

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { categoryOf, type EventCategory, isJourney } from "../../domain/events/category";
 import type { Finding } from "../../domain/intake/finding";
 import { airportByCode, airportPlace } from "../../domain/places/airports";
@@ -16,7 +17,7 @@ const VEHICLES = ["flight", "train", "bus", "ferry"] as const;
 const LABELLED_LINE = /^([^\s:]{1,20}(?: [^\s:]{1,3})?): +(\S.*)/;
 
 const airportsIn = (text: string) =>
-  [...new Set(text.match(/\b[A-Z]{3}\b/g))].flatMap((code) => airportByCode(code) ?? []);
+  uniq(text.match(/\b[A-Z]{3}\b/g) ?? []).flatMap((code) => airportByCode(code) ?? []);
 
 /** The value of a line such as "Platform: 4". */
 const labelledIn = (description: string, meaning: Meaning) =>

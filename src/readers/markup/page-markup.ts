@@ -1,6 +1,7 @@
 import { DomUtils } from "htmlparser2";
+import type { JsonObject } from "../../domain/json";
 import { type HtmlDocument, type HtmlElement, type HtmlNode, isElement } from "../html/parse-html";
-import { type JsonObject, parseLooseJson } from "../loose-json";
+import { parseLooseJson } from "../loose-json";
 
 type MicrodataItem = Map<string, unknown[]>;
 

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { airportByCode, airportPlace } from "../../domain/places/airports";
 import { flightNumber } from "../spelling";
 import type { Subject } from "../stated-finding";
@@ -15,10 +16,7 @@ function addressOf(place: SchemaItem): string | undefined {
   );
   // Some issuers put the whole address in the street's place, and its parts after it again.
   const [street = "", ...rest] = parts;
-  return (
-    [...new Set([street, ...rest.filter((part) => !street.includes(part))])].join(", ") ||
-    address.text("name")
-  );
+  return uniq([street, ...rest.filter((part) => !street.includes(part))]).join(", ") || address.text("name");
 }
 
 const zoneOf = (place: SchemaItem) =>

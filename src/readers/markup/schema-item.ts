@@ -1,7 +1,8 @@
+import { isObject, type JsonObject } from "../../domain/json";
 import { knownZone } from "../../domain/time/zones";
 import { htmlText } from "../html/html-text";
 import { parseHtml } from "../html/parse-html";
-import { isObject, type JsonObject, listOf, textOf } from "../loose-json";
+import { listOf, textOf } from "../loose-json";
 import { asLine } from "../spelling";
 import { parseWrittenTime, type WrittenTime } from "../written-time";
 

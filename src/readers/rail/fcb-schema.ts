@@ -1,4 +1,4 @@
-import { attempt } from "../attempt";
+import { tryParse } from "../../domain/try-parse";
 import {
   berth,
   brands,
@@ -230,7 +230,7 @@ function documents(version: FcbVersion) {
   const document = extensibleSequence({ "token?": token, ticket });
   let hasStopped = false;
   return list((read) => {
-    const next = hasStopped ? undefined : attempt(() => document(read).ticket);
+    const next = hasStopped ? undefined : tryParse(() => document(read).ticket);
     hasStopped = !next;
     return next;
   });

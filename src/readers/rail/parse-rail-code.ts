@@ -1,5 +1,5 @@
 import type { IsoDate } from "../../domain/time/dates";
-import { attempt } from "../attempt";
+import { tryParse } from "../../domain/try-parse";
 import { LIMITS } from "../limits";
 import { readElementList, readFrenchRegional, readFrenchTicket } from "./element-list-codes";
 import type { RailTicket } from "./rail-ticket";
@@ -18,5 +18,5 @@ const FORMATS = [
 /** Nothing when the bytes are in no rail format that we know. Signatures are not checked. */
 export function parseRailCode(code: Uint8Array, today: IsoDate): RailTicket | undefined {
   if (code.length > LIMITS.codeBytes) return undefined;
-  return FORMATS.map((readFormat) => attempt(() => readFormat(code, today))).find(Boolean);
+  return FORMATS.map((readFormat) => tryParse(() => readFormat(code, today))).find(Boolean);
 }

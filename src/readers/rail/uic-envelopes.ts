@@ -2,7 +2,7 @@ import { latin1toString } from "@exodus/bytes/single-byte.js";
 import { unzlibSync } from "fflate";
 import type { Finding } from "../../domain/intake/finding";
 import { type IsoDate, makeDate } from "../../domain/time/dates";
-import { attempt } from "../attempt";
+import { tryParse } from "../../domain/try-parse";
 import { textOf } from "../loose-json";
 import { bitReader } from "./bit-reader";
 import { company, numberOrText } from "./fcb-common-types";
@@ -52,13 +52,13 @@ function legFromOwnRecords(data: Uint8Array, issuedOn = ""): Finding[] {
 export function readUic918(code: Uint8Array, today: IsoDate): RailTicket | undefined {
   const start = RECORDS_START.get(latin1toString(code.subarray(0, 5)));
   if (!start) return undefined;
-  const data = attempt(() => unzlibSync(code.subarray(start))) ?? new Uint8Array();
+  const data = tryParse(() => unzlibSync(code.subarray(start))) ?? new Uint8Array();
   const records = recordsIn(data);
   const [head, flexible, layout] = ["U_HEAD", "U_FLEX", "U_TLAY"].map((name) => records.get(name));
   const [, key = "", day, month, year] = HEAD_RECORD.exec(head ? latin1toString(head.bytes) : "") ?? [];
   const issuedOn = makeDate(Number(year), Number(month), Number(day));
 
-  const content = flexible && attempt(() => readFcb(flexible.bytes, flexible.version));
+  const content = flexible && tryParse(() => readFcb(flexible.bytes, flexible.version));
   const { standard, fields = [] } = layout ? parseTicketLayout(layout.bytes) : {};
   const printed = standard === "RCT2" ? readRct2(fields, today, issuedOn) : undefined;
   const legs = content?.legs.length

@@ -1,12 +1,13 @@
 import type { Doubt } from "../../domain/intake/finding";
 import { daysBetween, type IsoDate } from "../../domain/time/dates";
-import { candidatesOf, fitsWeekday, type Order, printedYear, yearOf } from "./date-candidates";
+import { yearOf } from "../infer-year";
+import { candidatesOf, fitsWeekday, type Order, printedYear } from "./date-candidates";
 import { orderOf } from "./date-order";
 import { textOf } from "./layout/rows";
 import { present } from "./lists";
 import type { DateToken, Page } from "./page";
 
-export interface ReadingContext {
+export interface KnownDates {
   today: IsoDate;
   /** The date of the e-mail that the text came in. */
   sentOn?: IsoDate;
@@ -34,7 +35,7 @@ interface Anchor {
   basis?: "booking" | "trip" | "weekday";
 }
 
-function anchorOf({ dates }: Page, order: Order, { today, sentOn }: ReadingContext): Anchor {
+function anchorOf({ dates }: Page, order: Order, { today, sentOn }: KnownDates): Anchor {
   const nearest = (token?: DateToken) => token && candidatesOf(token, order, sentOn ?? today)[0];
   const full = dates.filter((token) => printedYear(token, sentOn ?? today));
   const bookedOn = nearest(full.find(({ role }) => role === "issued")) ?? sentOn;
@@ -64,7 +65,7 @@ function dayOf(token: DateToken, order: Order, anchor: Anchor): IsoDate {
 }
 
 /** Beside dates of about now, one from many years ago is a birthday or the small print's, even with no label. */
-export function setOldDatesAside({ dates }: Page, { today, sentOn = today }: ReadingContext): void {
+export function setOldDatesAside({ dates }: Page, { today, sentOn = today }: KnownDates): void {
   const ageOf = ({ year, isYearLoose }: DateToken) =>
     year && !isYearLoose ? yearOf(sentOn) - year : undefined;
   if (!dates.some((date) => ageOf(date) === 0 || ageOf(date) === -1)) return;
@@ -72,7 +73,7 @@ export function setOldDatesAside({ dates }: Page, { today, sentOn = today }: Rea
     if ((ageOf(date) ?? 0) > OLD_DATE_YEARS && date.role !== "departure") date.role = "aside";
 }
 
-export function calendarOf(page: Page, context: ReadingContext): Calendar {
+export function calendarOf(page: Page, context: KnownDates): Calendar {
   const { order, isGuess } = orderOf(page, context.sentOn ?? context.today);
 
   const anchor = anchorOf(page, order, context);

@@ -1,4 +1,5 @@
 import { daysBetween, type IsoDate, makeDate, weekdayOf } from "../../domain/time/dates";
+import { yearOf } from "../infer-year";
 import type { DateToken } from "./page";
 
 export type Order = "day-first" | "month-first";
@@ -8,8 +9,6 @@ const PAST_DAY_COST = 6;
 const LOOSE_YEAR_REACH = 2;
 /** Wide enough to hold a 29 February. */
 const YEAR_STEPS = [0, 1, -1, 2, -2];
-
-export const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
 
 export function remoteness(date: IsoDate, anchor: IsoDate): number {
   const days = daysBetween(anchor, date);

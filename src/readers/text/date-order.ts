@@ -4,11 +4,11 @@ import { textOf } from "./layout/rows";
 import { cheapest } from "./lists";
 import type { DateToken, Page } from "./page";
 
-export const ORDERS: Order[] = ["day-first", "month-first"];
+const ORDERS: Order[] = ["day-first", "month-first"];
 /** How much nearer the dates must come out for the order that is unusual in the text's country to win. */
-export const UNUSUAL_ORDER_COST = 2;
+const UNUSUAL_ORDER_COST = 2;
 
-export const looksAmerican = ({ prices, times }: Page) =>
+const looksAmerican = ({ prices, times }: Page) =>
   prices.some(({ money }) => money.currency === "USD") ||
   times.some((time) => /m\.?$/i.test(textOf(time.line, time)));
 

@@ -1,10 +1,11 @@
 // The stages: scan the page for values and labels, group them into legs, stays or an outing, add the fields
 // that are printed around each, and settle what is cancelled or told twice. docs/text-reader.md says more.
 
+import { sumBy } from "es-toolkit/math/sumBy";
 import { isStay } from "../../domain/events/category";
 import { type Doubt, type Finding, withDoubt } from "../../domain/intake/finding";
 import type { TextRun } from "../../ports/document-engine";
-import { calendarOf, type ReadingContext, setOldDatesAside } from "./calendar";
+import { calendarOf, type KnownDates, setOldDatesAside } from "./calendar";
 import { chooseDrafts } from "./choose-drafts";
 import type { Draft, Reading } from "./draft";
 import { referencesOf } from "./fields/assign-references";
@@ -42,17 +43,17 @@ interface Layout {
   score: number;
 }
 
-async function layoutOf(texts: string[] | undefined, context: ReadingContext): Promise<Layout | undefined> {
+async function layoutOf(texts: string[] | undefined, context: KnownDates): Promise<Layout | undefined> {
   const page = texts && (await scanDocument(texts));
   if (!page) return undefined;
   setOldDatesAside(page, context);
   const reading = { ...page, calendar: calendarOf(page, context), topicAt: topicsOf(page.lines) };
   const legs = await chooseLegs(reading);
-  return { reading, legs, score: legs.reduce((sum, leg) => sum + leg.score, 0) };
+  return { reading, legs, score: sumBy(legs, ({ score }) => score) };
 }
 
 /** The page read line by line, or with its columns unfolded where that makes better legs. */
-async function bestLayout(texts: string[], context: ReadingContext): Promise<Layout | undefined> {
+async function bestLayout(texts: string[], context: KnownDates): Promise<Layout | undefined> {
   const across =
     (await layoutOf(texts, context)) ??
     (await layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context));
@@ -82,7 +83,7 @@ function withFields(drafts: Draft[], lines: Line[], references: Reference[]): Dr
 }
 
 /** The legs, stays and events in a text, or in the pages of a PDF. Rejects with a Refusal past a limit. */
-export async function readText(source: string | TextRun[][], context: ReadingContext): Promise<Finding[]> {
+export async function readText(source: string | TextRun[][], context: KnownDates): Promise<Finding[]> {
   const text = typeof source === "string" ? withCapitals(source) : source.map(pageText).join("\n\n");
   const layout = await bestLayout(cleanLines(text), context);
   if (!layout) return [];

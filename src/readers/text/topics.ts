@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math/sum";
 import { cheapest } from "./lists";
 import type { Line } from "./page";
 import { STRENGTH } from "./tokens/airport-mentions";
@@ -37,7 +38,10 @@ function weightOn(line: Line, topic: Topic, countsCodes: boolean): number {
     .filter((label) => means(label, ...SIGNS[topic]))
     // "Quai de Bercy" and "track your order" are no platforms.
     .filter((label) => !means(label, "platform") || !/^ [a-z]{2}/.test(line.text.slice(label.end)))
-    .reduce((sum, label) => sum + (topic === "flight" && means(label, "station") ? AIRPORT_WEIGHT : 1), 0);
+    .reduce(
+      (total, label) => total + (topic === "flight" && means(label, "station") ? AIRPORT_WEIGHT : 1),
+      0,
+    );
   const numbers = line.services.filter(({ numbers, isSure }) => isSure && topic in numbers).length;
   const codes =
     topic === "flight" && countsCodes
@@ -55,7 +59,7 @@ function spread(weights: number[]): number[] {
     });
   };
   const fromBelow = fading([...weights].reverse()).reverse();
-  const background = BACKGROUND * weights.reduce((sum, weight) => sum + weight, 0);
+  const background = BACKGROUND * sum(weights);
   return fading(weights).map((fromAbove, index) => fromAbove + (fromBelow[index] ?? 0) + background);
 }
 

@@ -1,10 +1,12 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
+import { uniq } from "es-toolkit/array/uniq";
 import { decodeText } from "../../domain/decode-text";
+import { isObject, type JsonObject } from "../../domain/json";
 import { Refusal } from "../../domain/refusal";
 import type { Barcode } from "../../domain/tickets/barcode";
 import type { WalletPass } from "../../domain/tickets/wallet-pass";
 import { LIMITS, tooLarge } from "../limits";
-import { isObject, type JsonObject, parseLooseJson } from "../loose-json";
+import { parseLooseJson } from "../loose-json";
 import { baseName, type OpenZip, openZip, type UnpackBudget } from "../unzip";
 import { passBarcodes } from "./pass-barcodes";
 import { passFace } from "./pass-face";
@@ -41,7 +43,7 @@ async function openPass(zip: OpenZip, locale: string): Promise<OpenedPass> {
   // A pass that was zipped by hand lies in a folder.
   const root = passPath.slice(0, -PASS_FILE.length);
   const languages = zip.paths.flatMap((path) => /^[\w-]+\.lproj\//.exec(path.slice(root.length))?.[0] ?? []);
-  const folders = [root + (chooseLanguageFolder([...new Set(languages)], locale) ?? ""), root];
+  const folders = [root + (chooseLanguageFolder(uniq(languages), locale) ?? ""), root];
   const locate = (names: string[]) =>
     folders.flatMap((folder) => names.map((name) => folder + name)).find((path) => zip.paths.includes(path));
 

@@ -3,9 +3,10 @@ import { createMultibyteEncoder } from "@exodus/bytes/multi-byte.js";
 import { createSinglebyteEncoder, latin1fromString } from "@exodus/bytes/single-byte.js";
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { utf16fromStringLoose } from "@exodus/bytes/utf16.js";
+import type { JsonObject } from "../../domain/json";
 import type { Barcode, CodeFormat } from "../../domain/tickets/barcode";
-import { attempt } from "../attempt";
-import { type JsonObject, objectsOf, textOf } from "../loose-json";
+import { tryParse } from "../../domain/try-parse";
+import { objectsOf, textOf } from "../loose-json";
 
 const FORMATS = new Map<unknown, CodeFormat>([
   ["PKBarcodeFormatQR", "qr"],
@@ -20,9 +21,9 @@ function encode(message: string, charset: string): Uint8Array {
   if (encoding === "utf-16be") return utf16fromStringLoose(message, "uint8-be");
   return (
     // The web reads ISO-8859-1 as windows-1252, which lacks bytes that a binary rail code needs.
-    (encoding === "windows-1252" ? attempt(() => latin1fromString(message)) : undefined) ??
-    attempt(() => createSinglebyteEncoder(encoding)(message)) ??
-    attempt(() => createMultibyteEncoder(encoding)(message)) ??
+    (encoding === "windows-1252" ? tryParse(() => latin1fromString(message)) : undefined) ??
+    tryParse(() => createSinglebyteEncoder(encoding)(message)) ??
+    tryParse(() => createMultibyteEncoder(encoding)(message)) ??
     utf8fromStringLoose(message)
   );
 }

@@ -1,6 +1,7 @@
+import { isObject, type JsonObject } from "../../domain/json";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
 import { withoutMarkup } from "../html/html-text";
-import { isObject, type JsonObject, objectOf, objectsOf, textOf } from "../loose-json";
+import { objectOf, objectsOf, textOf } from "../loose-json";
 
 type Translate = (...values: unknown[]) => string | undefined;
 

@@ -1,9 +1,10 @@
 import { isJourney } from "../../domain/events/category";
 import type { Doubt, Finding } from "../../domain/intake/finding";
+import type { JsonObject } from "../../domain/json";
 import { dateOf, type IsoDate } from "../../domain/time/dates";
 import { knownZone } from "../../domain/time/zones";
 import { codeFindings } from "../describe-code";
-import { type JsonObject, objectOf, objectsOf, textOf } from "../loose-json";
+import { objectOf, objectsOf, textOf } from "../loose-json";
 import { zoneNear, zonesOf } from "../place-zones";
 import { statedFinding } from "../stated-finding";
 import { parseWrittenTime } from "../written-time";

@@ -1,3 +1,5 @@
+import { maxBy } from "es-toolkit/array/maxBy";
+
 // A comment, a quoted string, a bare word, or the sign between a key and its value.
 const TOKEN = /\/\*[\s\S]*?(?:\*\/|$)|\/\/.*|"((?:[^"\\]|\\[\s\S])*)"?|([\w.-]+)|(=)/g;
 const ESCAPES: Record<string, string> = { n: "\n", r: "\r", t: "\t" };
@@ -33,5 +35,5 @@ export function chooseLanguageFolder(folders: string[], locale: string): string 
     if (itsVariants.length === 0) return 3;
     return itsVariants.some((variant) => variants.includes(variant)) ? 4 : 2;
   };
-  return [...folders].sort((a, b) => nearness(b) - nearness(a))[0];
+  return maxBy(folders, nearness);
 }

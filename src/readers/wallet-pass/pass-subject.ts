@@ -1,9 +1,10 @@
 import { isJourney } from "../../domain/events/category";
 import type { Finding } from "../../domain/intake/finding";
+import type { JsonObject } from "../../domain/json";
 import { airportByCode, airportPlace } from "../../domain/places/airports";
 import type { Place } from "../../domain/records/event";
 import type { PassField, WalletPass } from "../../domain/tickets/wallet-pass";
-import { type JsonObject, objectOf, textOf } from "../loose-json";
+import { objectOf, textOf } from "../loose-json";
 import { flightNumber, flightNumbersIn, moneyOf, partyOf, seatInCoach, seatInHall } from "../spelling";
 import { type Subject, typeOf } from "../stated-finding";
 import { airportNamed } from "../text/places/airport-named";

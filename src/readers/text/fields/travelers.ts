@@ -1,6 +1,6 @@
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { personName } from "../../spelling";
 import { cellAt, cellInColumn, textOf } from "../layout/rows";
-import { groupBy } from "../lists";
 import { type Line, linesBetween, type Page } from "../page";
 import { labelsOn } from "../tokens/labels";
 import type { Language } from "../vocabulary/language";
@@ -80,8 +80,6 @@ export function travelersIn(page: Page): string[] | undefined {
   const listed = (line: Line) =>
     (line.text.match(LISTED_NAME) ?? []).flatMap((name) => personName(name) ?? []);
   const names = [...labelled, ...lines.flatMap(titled), ...lines.flatMap(listed)];
-  const spellings = [...groupBy(names, (name) => keysOf(name).sort().join(" ")).values()];
-  return spellings.length > 0
-    ? spellings.flatMap((same) => same.slice(0, 1)).slice(0, MAX_TRAVELERS)
-    : undefined;
+  const people = uniqBy(names, (name) => keysOf(name).sort().join(" "));
+  return people.length > 0 ? people.slice(0, MAX_TRAVELERS) : undefined;
 }

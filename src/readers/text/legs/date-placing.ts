@@ -1,3 +1,4 @@
+import { meanBy } from "es-toolkit/math/meanBy";
 import { cheapest, groupBy } from "../lists";
 import { type DateToken, inSameColumn, type Token, tokensAround } from "../page";
 import { means } from "../vocabulary/lexicon";
@@ -73,7 +74,7 @@ const placingsOf = (leg: Leg, dates: DateToken[]): Placing[] =>
 function sharedCost(placings: Placing[]): number {
   const lengths = placings.map(({ date }) => date.line.words.length).sort((a, b) => a - b);
   const difference = (lengths.at(-1) ?? 0) - (lengths[0] ?? 0);
-  const mean = placings.reduce((sum, { date, leg }) => sum + departureCost(date, leg), 0) / placings.length;
+  const mean = meanBy(placings, ({ date, leg }) => departureCost(date, leg));
   return mean + Math.min(difference * COST.perWordOfDifference, COST.prose);
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math/sumBy";
 import { daysBetween } from "../../../domain/time/dates";
 import type { Calendar } from "../calendar";
 import { isOfTheTrip, type Reading } from "../draft";
@@ -105,7 +106,7 @@ export function placePairs<T extends PlaceToken>(
     const pairs = following.flatMap((to, count): PlacePair<T>[] => {
       if (isSame(from, to)) return [];
       const passed = following.slice(0, count).filter((other) => !isSame(other, from) && !isSame(other, to));
-      const passedStrength = passed.reduce((sum, other) => sum + other.strength, 0) / FULL_STRENGTH;
+      const passedStrength = sumBy(passed, ({ strength }) => strength) / FULL_STRENGTH;
       const score = from.strength + to.strength + passedStrength * POINTS.passedOver;
       // "To Paris from London".
       const isReversed =

@@ -1,4 +1,5 @@
 import { rawTimeZones } from "@vvo/tzdb";
+import { uniq } from "es-toolkit/array/uniq";
 import { lazy } from "../../../domain/lazy";
 import { zonesOfCountry } from "../../../domain/time/zones";
 import { PhraseIndex } from "../phrase-index";
@@ -71,7 +72,7 @@ export function zonesOfPlace(text: string): string[] {
   const stateZones = zonesOfState(US_STATE.exec(text)?.[1]);
   const words = wordsOf(text);
   const towns = townsIn(text, words);
-  const zones = [...new Set(towns.map(({ zone }) => zone))];
+  const zones = uniq(towns.map(({ zone }) => zone));
   if (stateZones.length > 0)
     return stateZones.length === 1
       ? stateZones

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array/uniq";
 import { lazy } from "../../../domain/lazy";
 import { PhraseIndex } from "../phrase-index";
 import { entriesOf, isJapanese, keyOf, keysOf, type Span, type Word } from "../words";
@@ -48,7 +49,7 @@ export function labelsIn({ text, words }: Worded, languages: Language[]): Label[
         spoken.length === 0 && (end - start >= UNMISTAKABLE_LENGTH || isJapanese(text.charAt(start)))
           ? values
           : spoken;
-      return { start, end, meanings: [...new Set(senses.map(({ meaning }) => meaning))] };
+      return { start, end, meanings: uniq(senses.map(({ meaning }) => meaning)) };
     })
     .filter(({ meanings }) => meanings.length > 0);
 }

@@ -1,5 +1,5 @@
 /** The result of a parser that throws on bad input, or nothing. */
-export function attempt<T>(parse: () => T): T | undefined {
+export function tryParse<T>(parse: () => T): T | undefined {
   try {
     return parse();
   } catch {
