@@ -1,3 +1,4 @@
+import type { Format } from "../format";
 import type { TripEvent } from "../records/event";
 import { categoryOf } from "./category";
 import { gateName } from "./wording";
@@ -7,11 +8,13 @@ export interface Fact {
   value: string;
 }
 
-/** Where to go and where to sit, as far as it is known. */
+/** When and where to go and where to sit, as far as it is known. */
 export const boardingFacts = (
-  event: Pick<TripEvent, "type" | "kind" | "terminal" | "gate" | "seat">,
+  event: Pick<TripEvent, "type" | "kind" | "boardingAt" | "terminal" | "gate" | "seat">,
+  format: Format,
 ): Fact[] =>
   [
+    { label: "Boarding", value: (event.boardingAt && format.time(event.boardingAt)) || "" },
     { label: "Terminal", value: event.terminal ?? "" },
     { label: gateName(categoryOf(event)), value: event.gate ?? "" },
     { label: "Seat", value: event.seat ?? "" },

@@ -50,11 +50,7 @@ export function itineraryPage(record: TripRecord, codes: PrintedCode[], format: 
   const figuresFor = (id?: string) => codes.filter(({ eventId }) => eventId === id).map(codeFigure);
 
   function booking({ event }: ItineraryEntry) {
-    const facts = [
-      { label: "Reference", value: event.bookingRef },
-      { label: "Boarding", value: event.boardingAt && format.time(event.boardingAt) },
-      ...boardingFacts(event),
-    ];
+    const facts = [{ label: "Reference", value: event.bookingRef }, ...boardingFacts(event, format)];
     return html`<div class="row">${facts.map(({ label, value }) => value && html`<p><span class="label">${label}</span><b>${value}</b></p>`)}</div>
       ${event.notes && html`<p class="note muted">${event.notes}</p>`}
       <div class="row">${figuresFor(event.id)}</div>`;

@@ -18,6 +18,7 @@ import { EventIcon } from "../../ui/event-icon";
 import { Icon } from "../../ui/icon";
 import { Column, Inline } from "../../ui/layout";
 import { Row } from "../../ui/row";
+import { useFormat } from "../../ui/surroundings";
 import { Tappable } from "../../ui/tappable";
 import { Text } from "../../ui/text";
 import { radius, space } from "../../ui/theme";
@@ -47,9 +48,10 @@ export const EventCard = memo(function EventCard({
   isOutsideTrip,
 }: EventCardProps) {
   const words = useTimeWords();
+  const format = useFormat();
 
   const place = event.locationText === event.title ? event.address : (event.locationText ?? event.address);
-  const details = joinFacts(place, ...boardingFacts(event).map(factInWords));
+  const details = joinFacts(place, ...boardingFacts(event, format).map(factInWords));
   return (
     <RowGroup>
       <Tappable

@@ -53,8 +53,7 @@ export function EventSummary({ event }: { event: TripEvent }) {
   const copy = useCopy();
   const { bookingRef, costAmount: amount, costCurrency: currency } = event;
   const category = categoryOf(event);
-  const boarding = event.boardingAt && format.time(event.boardingAt);
-  const facts = [...(boarding ? [{ label: "Boarding", value: boarding }] : []), ...boardingFacts(event)];
+  const facts = boardingFacts(event, format);
   const [place, address] = [event.locationText, event.address].filter(Boolean);
   const copyMark = <Icon glyph={Copy} color="muted" size={18} />;
   return (
