@@ -1,4 +1,4 @@
-// Prints what the app's own readers find in a file: `npm run -s read -- --today 2027-05-01 ticket.pdf`.
+// Prints a file's bookings and codes as JSON: `npm run -s read -- --today 2027-05-01 ticket.pdf`.
 import { readFile, stat } from "node:fs/promises";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";

@@ -33,7 +33,7 @@ export const durationMs = (event: Timed): number | undefined =>
     ? endInstant(event) - startInstant(event)
     : undefined;
 
-/** By instant: across the date line, local order puts a train before the flight that brings you to it. */
+/** By instant, since the clocks can show an earlier time on landing than they did at take-off. */
 export const inTimeOrder = <T extends Timed>(events: readonly T[]): T[] =>
   events
     .map((event) => ({ event, start: startInstant(event) }))

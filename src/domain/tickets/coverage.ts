@@ -10,7 +10,7 @@ const SAME_DAY_POINTS = 5;
 const monthAndDay = (at: string) => at.slice(5, 10);
 
 /** How well what is printed beside a code fits an event. It is 0 when nothing is known or nothing fits. */
-export const coverage = (label: TicketLabel | undefined, event: TripEvent): number =>
+const coverage = (label: TicketLabel | undefined, event: TripEvent): number =>
   Math.max(
     0,
     ...(label?.covers ?? []).map(

@@ -20,7 +20,7 @@ export interface Ticket extends Bearer {
   leg?: Leg;
 }
 
-export type TripContents = Pick<TripRecord, "events" | "attachments">;
+type TripContents = Pick<TripRecord, "events" | "attachments">;
 
 export function ticketsIn(attachment: Attachment): Ticket[] {
   if (!attachment.tickets?.length) return [{ key: attachment.id, attachment }];
