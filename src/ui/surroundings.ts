@@ -25,7 +25,7 @@ export interface Wayfinding {
   leaveSheet(): void;
 }
 
-/** What fields and screens need to know of the device. It is read again on every return to the foreground. */
+/** What fields and screens need to know of the device, refreshed whenever the app comes to the front. */
 export interface Surroundings {
   format: Format;
   timeZone: string;

@@ -73,7 +73,7 @@ export const radius = { control: 10, card: 14, sheet: 20, round: 999 } as const;
 export const TAP_SIZE = 44;
 /** The widest that a column of content grows. */
 export const COLUMN_WIDTH = 680;
-/** From this window width, the trip list and the trip sit side by side. */
+/** A window this wide keeps the trip list in a pane on the left. */
 export const WIDE_WINDOW = 900;
 export const LIST_PANE_WIDTH = 400;
 

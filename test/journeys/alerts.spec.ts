@@ -231,7 +231,7 @@ test.describe("editing", () => {
     expect([entry.start.toISOString(), entry.alarms.length]).toEqual(["2027-05-09T23:00:00.000Z", 10]);
   });
 
-  test("an edit that moves an alert into the past saves, and says which", async ({ page, open }) => {
+  test("moving an event earlier is saved, and names the alert it outran", async ({ page, open }) => {
     await open(await flightWith(120, 1440));
     await press(page, "Edit");
     await fill(page, { "Departure date": "8 Jan 2027" });

@@ -42,7 +42,7 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
-test("one PDF with four boarding passes gives four tickets, by swipe, button and key", async ({
+test("each of the four boarding passes in a PDF is reached by swipe, button and key", async ({
   page,
   seed,
 }) => {

@@ -40,7 +40,7 @@ async function launchWith(trips, status = "granted", overrides = {}) {
 const flightWith = (...offsets) => [aTripWithAlerts(aTokyoFlight(), ...offsets)];
 
 describe("a notification", () => {
-  it("says what and when in the event's zone, without the booking reference", async () => {
+  it("gives the title and local time, and hides the booking reference", async () => {
     const flight = aTokyoFlight({
       title: "Home (k7q 2zx)",
       bookingRef: "K7Q2ZX",

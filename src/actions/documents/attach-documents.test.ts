@@ -60,7 +60,7 @@ test("a ticket never opened before shows after a restart without the engine", as
   expect(later.files.entries.has(await openPages(later, ticket).imagePath(0))).toBe(true);
 });
 
-test("one PDF with four boarding passes gives four tickets with names and seats", async () => {
+test("each boarding pass in a family's PDF becomes a ticket with its name and seat", async () => {
   const { attachFile } = await setUp();
   const { tickets } = await attachFile(
     "family.pdf",
@@ -88,7 +88,7 @@ test.each([boardingPassCode(), aCode("qr", "https://example.com/t/9f3a7c21d04be8
   },
 );
 
-test("two passes with one serial number and different codes are two tickets", async () => {
+test("passes are told apart by their codes, even when they share a serial number", async () => {
   const { app, attachFile } = await setUp();
   const codes = FAMILY.slice(0, 2).map(boardingPassCode);
   const passes = await attachFile(

@@ -11,7 +11,7 @@ function destinationZone({ destination }: Trip): string | undefined {
   return match && fold(destination).startsWith(fold(match.city)) ? match.zone : undefined;
 }
 
-/** The zone where the trip has the traveler at a wall time, or at the end of a bare date. */
+/** Which zone the traveler is in at a wall time, going by the trip. A bare date means its end. */
 export function zoneOnTrip(
   { trip, events }: { trip: Trip; events: (Timed & Pick<TripEvent, "type" | "kind">)[] },
   wall: string,

@@ -5,8 +5,8 @@ export type IsoDate = string;
 export type Instant = number;
 
 /**
- * What the clocks in a place show. `at` is `2027-05-10T08:00:00+09:00`, where the offset only tells the two
- * passes of a repeated hour apart, or a bare date when no time is known.
+ * What the clocks in a place show. `at` is `2027-05-10T08:00:00+09:00`, whose offset matters only in the
+ * hour that occurs twice, or a bare date when no time is known.
  */
 export interface ZonedTime {
   at: string;

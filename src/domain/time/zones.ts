@@ -56,7 +56,7 @@ function instantsShowing(wall: string, zone: string): Instant[] {
 export const stampsOf = (wall: string, zone: string): string[] =>
   instantsShowing(wall, zone).map((instant) => stampAt(instant, zone));
 
-/** The wall time decides, so a flight keeps its printed time when a country changes its clocks' rules. */
+/** Goes by the wall time: if a zone's rules change after booking, 08:00 on the ticket is still 08:00. */
 export function instantOf({ at, zone }: ZonedTime): Instant {
   const [first, second] = instantsShowing(at, zone);
   if (second !== undefined && hasTime(at) && at.endsWith(offsetText(offsetAt(second, zone)))) return second;
