@@ -1,5 +1,6 @@
 import { hasDoubt } from "../../domain/intake/finding";
 import type { Draft, Reading } from "./draft";
+import { withFarTimes } from "./legs/far-times";
 import type { Leg } from "./legs/leg";
 import { legDrafts } from "./legs/leg-drafts";
 import { loneRide } from "./legs/lone-ride";
@@ -13,7 +14,7 @@ const isWellRead = (leg: Draft) =>
 
 /** What a page books, in its order: legs and stays, or else an outing, or else the best guess at either. */
 export async function chooseDrafts(reading: Reading, legs: Leg[], hasReference: boolean): Promise<Draft[]> {
-  const journeys = legDrafts(legs, reading);
+  const journeys = legDrafts(withFarTimes(legs, reading), reading);
   const wellRead = journeys.filter(isWellRead);
   const taken = new Set(wellRead.flatMap((leg) => linesBetween(reading.lines, leg.firstLine, leg.lastLine)));
   const stays = await stayDrafts(reading, taken, hasReference);

@@ -8,6 +8,10 @@ const OVERLAP: Doubt = {
   about: "time",
   reason: "It overlaps another leg of the booking, so one of them may be misread.",
 };
+const SAME_DESTINATION: Doubt = {
+  about: "place",
+  reason: "Another leg goes to the same airport that day, so one of them may be misread.",
+};
 const SAME_NUMBER: Doubt = {
   about: "number",
   reason: "Another leg has the same number, so one of them may be misread.",
@@ -25,8 +29,10 @@ function clashOf(earlier?: Draft, later?: Draft): Doubt | undefined {
   if (!isJourney(a) || !isJourney(b) || a.cancelled || b.cancelled) return undefined;
   if (a.end && a.endZone && b.startZone && instantAt(a.end, a.endZone) > instantAt(b.start, b.startZone))
     return OVERLAP;
+  const isSameDay = dateOf(a.end ?? a.start) === dateOf(b.start);
+  if (isSameDay && a.destination?.code && a.destination.code === b.destination?.code) return SAME_DESTINATION;
   // A flight may keep its number through a stop, but does not turn back or resume days later.
-  const isThrough = a.origin?.code !== b.destination?.code && dateOf(a.end ?? a.start) === dateOf(b.start);
+  const isThrough = a.origin?.code !== b.destination?.code && isSameDay;
   const isReused =
     a.type === "flight" && a.number && a.number === b.number && routeOf(earlier) !== routeOf(later);
   return isReused && !isThrough ? SAME_NUMBER : undefined;

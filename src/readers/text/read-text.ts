@@ -19,7 +19,8 @@ import { travelersIn } from "./fields/travelers";
 import { inTravelOrder } from "./in-travel-order";
 import { withCapitals } from "./layout/capitals";
 import { cleanLines } from "./layout/clean-text";
-import { unfoldHalves, unfoldStacks } from "./layout/lost-columns";
+import { hasLostLineBreaks } from "./layout/lost-breaks";
+import { unfoldHalves, unfoldStacks, unfoldTurns } from "./layout/lost-columns";
 import { unfoldPanels } from "./layout/panels";
 import { chooseLegs } from "./legs/choose-legs";
 import type { Leg } from "./legs/leg";
@@ -35,6 +36,11 @@ const CONFIDENCE = 0.75;
 const GUESSED_REFERENCE: Doubt = {
   about: "reference",
   reason: "The booking reference has no clear label, so it is a guess.",
+};
+
+const RUN_TOGETHER: Doubt = {
+  about: "reading",
+  reason: "The text has lost its line breaks, so what belongs together is a guess.",
 };
 
 interface Layout {
@@ -59,7 +65,7 @@ async function bestLayout(texts: string[], context: KnownDates): Promise<Layout 
     (await layoutOf(context.travelDay ? [context.travelDay].concat(texts) : undefined, context));
   if (!across) return undefined;
   const layouts: (Layout | undefined)[] = [across];
-  for (const unfold of [unfoldPanels, unfoldHalves, unfoldStacks])
+  for (const unfold of [unfoldPanels, unfoldHalves, unfoldStacks, unfoldTurns])
     layouts.push(await layoutOf(unfold(across.reading.lines), context));
   return cheapest(present(...layouts), ({ score }) => -score);
 }
@@ -92,6 +98,7 @@ export async function readText(source: string | TextRun[][], context: KnownDates
   const booked = await chooseDrafts(layout.reading, layout.legs, references.some(isLabelledReference));
   const drafts = withFields(booked, lines, references);
   const travelers = travelersIn(layout.reading);
+  const isRunTogether = hasLostLineBreaks(text);
   return inTravelOrder(withoutRepeats(withChanges(drafts, lines))).map((draft, index) => {
     const cost = index === 0 ? totalOf(lines) : undefined;
     const finding: Finding = {
@@ -101,9 +108,10 @@ export async function readText(source: string | TextRun[][], context: KnownDates
       cost,
       confidence: CONFIDENCE,
     };
-    return present(...draft.doubts, draft.reference?.isGuess && GUESSED_REFERENCE).reduce(
-      withDoubt,
-      withoutUnknowns(finding),
-    );
+    return present(
+      ...draft.doubts,
+      draft.reference?.isGuess && GUESSED_REFERENCE,
+      isRunTogether && RUN_TOGETHER,
+    ).reduce(withDoubt, withoutUnknowns(finding));
   });
 }

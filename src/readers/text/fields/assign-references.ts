@@ -1,10 +1,11 @@
 import { isJourney } from "../../../domain/events/category";
 import { type Draft, linesFrom, nearestDraft } from "../draft";
 import { countLeading } from "../lists";
-import { isLabelledReference, LOCATOR, NEAR_LABEL_RANK, type Reference } from "./references";
+import { CARRIER_RANK, isLabelledReference, LOCATOR, NEAR_LABEL_RANK, type Reference } from "./references";
 
 /** Outranks any label, since an airline takes nothing else at check-in. */
 const LOCATOR_RANK = 3;
+const AIRLINE_CODE = /^(?!\d{7})\w{5,8}$/;
 
 /** One ticket covers a train and the bus that it connects with. */
 const sellerOf = ({ finding }: Draft) =>
@@ -14,7 +15,8 @@ const sellerOf = ({ finding }: Draft) =>
 function referencesFor(draft: Draft, drafts: Draft[], references: Reference[]): Reference[] {
   const { finding } = draft;
   const own = references.filter(
-    ({ line }) => sellerOf(nearestDraft(drafts, line) ?? draft) === sellerOf(draft),
+    ({ line, rank }) =>
+      (rank === CARRIER_RANK ? "flight" : sellerOf(nearestDraft(drafts, line) ?? draft)) === sellerOf(draft),
   );
   const eligible = own.length > 0 ? own : references;
   const isLocator = (code: string) =>
@@ -27,9 +29,15 @@ function referencesFor(draft: Draft, drafts: Draft[], references: Reference[]): 
 /** The booking reference of each draft. The drafts are in the order of the page. */
 export function referencesOf(drafts: Draft[], all: Reference[]): Draft["reference"][] {
   const isOnlyCode = all.every(({ code }) => code === all[0]?.code);
-  const references = isOnlyCode ? all : all.filter(isLabelledReference);
+  const labelled = all.filter(isLabelledReference);
+  // A flight needs its locator, even where only the agency's number has a clear label.
+  const lacksLocator =
+    drafts.every(({ finding }) => finding.type === "flight") &&
+    !labelled.some(({ code }) => AIRLINE_CODE.test(code));
+  const strays = all.filter(({ rank }) => rank === NEAR_LABEL_RANK);
+  const references = isOnlyCode ? all : lacksLocator && strays.length > 0 ? strays.slice(0, 1) : labelled;
   // A trip with several airlines has several locators, and one of them was not placed.
-  const hasStrayLocator = all.some(({ rank }) => rank === NEAR_LABEL_RANK);
+  const hasStrayLocator = strays.length > 0;
   const bySeller = new Map<string, { best: Reference[]; comeFirst: boolean }>();
   return drafts.map((draft) => {
     const best = bySeller.get(sellerOf(draft))?.best ?? referencesFor(draft, drafts, references);

@@ -1,5 +1,5 @@
 import { flightNumber } from "../../spelling";
-import { cellAt } from "../layout/rows";
+import { cellAt, textOf } from "../layout/rows";
 import { type Line, linesBetween } from "../page";
 import { airportNamesIn } from "../places/airport-index";
 import { isUnread } from "../tokens/claim";
@@ -17,7 +17,7 @@ export interface Reference {
   rank: number;
 }
 
-const CARRIER_RANK = 3;
+export const CARRIER_RANK = 3;
 /** Below zero, a code has no label of its own and only looks like a reference. */
 export const NEAR_LABEL_RANK = -1;
 const UNLABELLED_RANK = -2;
@@ -34,7 +34,7 @@ const MIXED_CASE = "(?=[A-Za-z]{0,10}\\d)[A-Za-z\\d]{6,20}$";
 const CODE = new RegExp(
   `(?<![${LETTERS}\\d])(?:[A-Z\\d]{2}/)?(${GROUPED_DIGITS}|${CAPITALS}|^${MIXED_CASE}|^\\d{4}$)(?![${LETTERS}\\d@]|[.,:/]\\d|(?<=[A-Z]{5}):)`,
 );
-const DATE = /^\d{4}-\d\d-\d\d$|^\d\d-\d\d-\d{4}$|^\d\d-?[A-Z]{3}-?(\d\d){0,2}$/;
+const DATE = /^\d{4}-\d\d-\d\d$|^\d\d-\d\d-\d{4}$|^\d\d-?[A-Za-z]{3}-?(\d\d){0,2}$/;
 const AIR_TICKET_NUMBER = /^\d{3}-\d{10}$/;
 const MAX_WORDS_BEFORE = 4;
 const MAX_WEAK_CAPTION_WORDS = 3;
@@ -44,7 +44,7 @@ const TERSE =
   /(?:\b[A-Z\d]{2}\/|\/DC[A-Z\d]{2}\*|^\s*RP\/.* )([A-Z\d]{6})(?: \/E)?$|^([A-Z\d]{6})\/[A-Z\d]{2} /;
 
 /** 2X23KG is a baggage allowance. */
-const LOOSE_LOCATOR = /(?<![^\s(#:])[A-Z\d]{6}(?<!\dKG)(?![^\s).,])/g;
+const LOOSE_LOCATOR = /(?<![^\s(#:])[A-Z\d]{6,7}(?<!\dKG|[A-Z]{7})(?![^\s).,])/g;
 /** Unlike a name or a word in capitals. */
 const UNSPEAKABLE = /[^AEIOUY]{4}|Q[^U]/;
 const GUESS_REACH = 4;
@@ -77,7 +77,8 @@ function codeIn(text: string, isLabelSure: boolean): string | undefined {
     return undefined;
   if (!isLabelSure && words.length > labels.length) return undefined;
   if (/\d/.test(code)) return code;
-  const standsAlone = !/^ [A-Z]{2}|^\//.test(text.slice(match.index + match[0].length));
+  const endsName = /[A-Z]{2} $/.test(lead) && labels.length === 0;
+  const standsAlone = !endsName && !/^ [A-Z]{2}|^\//.test(text.slice(match.index + match[0].length));
   return standsAlone && !isWord(code) && (isLabelSure || LOCATOR.test(code)) ? code : undefined;
 }
 
@@ -101,7 +102,10 @@ function guessedIn(lines: Line[]): Reference[] {
       mentions(above, "carrierReference", "reference"),
     );
     const isLikely =
-      isAnnounced || mentions(line, "subject", "booking", "order") || LOCATOR.test(line.text.trim());
+      isAnnounced ||
+      mentions(line, "subject", "booking", "order") ||
+      (line.dates.length === 0 &&
+        line.cells.some((cell) => textOf(line, cell).match(LOOSE_LOCATOR)?.[0] === textOf(line, cell)));
     return (isLikely ? (line.unread.match(LOOSE_LOCATOR) ?? []) : [])
       .filter((code) =>
         /\d/.test(code)

@@ -68,6 +68,12 @@ export function unfoldHalves(lines: Line[]): string[] | undefined {
   return reached > 0 ? texts.flat() : undefined;
 }
 
+/** The page with these blocks in place of a band of its lines. */
+const pageWith = (blocks: Line[][], band: Line[], lines: Line[]): string[] =>
+  [lines.slice(0, band[0]?.index), ...blocks, lines.slice((band.at(-1)?.index ?? lines.length) + 1)].flatMap(
+    (block) => [...block.map(({ text }) => text), ""],
+  );
+
 const isLoneNumber = (line?: Line) =>
   line?.services[0]?.isSure === true && valuesOn(line).flat().length === 1;
 
@@ -86,10 +92,29 @@ export function unfoldStacks(lines: Line[]): string[] | undefined {
     (column) =>
       column.length === rowCount && column.every(({ index }, row) => index - row === column[0]?.index),
   );
-  const rows = unzip(columns);
-  const reached = (columns.at(-1)?.at(-1)?.index ?? first) + 1;
-  return [lines.slice(0, first), ...rows, lines.slice(reached)].flatMap((block) => [
-    ...block.map(({ text }) => text),
-    "",
-  ]);
+  return pageWith(unzip(columns), columns.flat(), lines);
+}
+
+const countsOn = (line: Line) => [line.services, line.dates, line.times].map(({ length }) => length).join();
+
+const areAlike = (a?: Line, b?: Line) =>
+  a && b && b.index - a.index <= MAX_PLAIN_LINES && countsOn(a) === countsOn(b);
+
+/**
+ * Two legs that stood side by side take turns once each cell is on a line of its own. This is the page with those
+ * lines dealt back into two blocks. Nothing when no two numbers take turns so.
+ */
+export function unfoldTurns(lines: Line[]): string[] | undefined {
+  const valued = lines.filter((line) => valuesOn(line).length > 0);
+  const isPair = (at: number) => areAlike(valued[at], valued[at + 1]);
+  let start = valued.findIndex(
+    (line, at) => line.services.length > 0 && line.times.length === 0 && isPair(at),
+  );
+  if (start < 0) return undefined;
+  let end = start;
+  while (isPair(start - 2)) start -= 2;
+  while (isPair(end)) end += 2;
+  const band = valued.slice(start, end);
+  if (band.every(({ times }) => times.length === 0)) return undefined;
+  return pageWith(unzip(chunk(band, 2)), band, lines);
 }

@@ -1,5 +1,11 @@
-import { monthNamed } from "../vocabulary/calendar-names";
+import { airportByCode } from "../../../domain/places/airports";
+import { AIRLINES } from "../vocabulary/airlines";
+import { LANGUAGES } from "../vocabulary/all-languages";
+import { monthNamed, weekdaysNamed } from "../vocabulary/calendar-names";
+import type { Meaning } from "../vocabulary/language";
 import { english } from "../vocabulary/languages/english";
+import { labelsIn, means } from "../vocabulary/lexicon";
+import { wordsOf } from "../words";
 
 const GLUED_DAY_AND_HOUR = /\b([A-Z][a-z]{2,8}) (\d{2,4})(:\d\d ?[AP]M)/g;
 /** Each matches the end of a value or a word that something else follows with no space between. */
@@ -8,11 +14,52 @@ const GLUED_ENDS = [
   /(?:(?<![:+-])\d\d:\d\d|[a-z,] 20\d\d|\d[./]\d\d[./]20\d\d|\d ?[AP]M)(?=\d\d?:\d\d)/g,
   // 10:25 AMHeathrow, 3 May 2027Friday and UA924Class
   /(?:\d ?[AP]M|[ ./]20\d\d|\b[A-Z][A-Z\d] ?\d{2,4})(?=[A-Z][a-zà-ÿ]{2,}(?![a-z]*\d))/g,
+  // K7QX2MYour and DCDeparts
+  /(?:[A-Z\d][A-Z]|[A-Z]\d{1,4})(?=[A-Z][a-zà-ÿ]{3}(?![A-Za-z]*\d))/g,
   // referenceK7QX2M and Fri14May27
   /[a-z]{4}(?=[A-Z][A-Z\d]{5}\b)|\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)(?=\d\d? ?[A-Z][a-z]{2})/g,
   // EconomyUA 15 and Boeing 767UA 15
-  /(?:[a-z]{4}|[a-z] A?[37]\d\d)(?=[A-Z]{2} ?\d{2,4}\b)/g,
+  /(?:[a-z]{3}|[a-z] [AE]?[137]\d\d)(?=[A-Z]{2} ?\d{2,4}(?:\b|[A-Z][a-z]{3}))/g,
 ];
+
+const GLUED_WORDS = /(?:[A-ZÀ-Þ][a-zß-ÿ]+){2,}/g;
+const GLUED_AIRPORT = /\b([A-Z]{3})(?=([A-Z]{2})\d{3,4}\b)/g;
+/** Other words may be half of a name, as in FlixBus and InterCity. */
+const FIELD_LABELS: Meaning[] = [
+  "departure",
+  "arrival",
+  "from",
+  "to",
+  "date",
+  "clock",
+  "terminal",
+  "duration",
+];
+/** Shorter ones begin names, as in DeKalb. */
+const WHOLE_LABEL = /^(To|.{3,})$/;
+const WEEKDAY_LENGTH = 6;
+
+const standsApart = (text = "") =>
+  (WHOLE_LABEL.test(text) &&
+    means(labelsIn({ text, words: wordsOf(text) }, LANGUAGES)[0], ...FIELD_LABELS)) ||
+  (text.length >= WEEKDAY_LENGTH && weekdaysNamed(text, LANGUAGES).length > 0);
+
+/** FromDublinToLondon and CopenhagenMonday. */
+const withLabelsApart = (line: string) =>
+  line.replace(GLUED_WORDS, (glued) =>
+    glued
+      .split(/(?=[A-ZÀ-Þ])/)
+      .map((word, index, words) =>
+        index > 0 && (standsApart(words[index - 1]) || standsApart(word)) ? ` ${word}` : word,
+      )
+      .join(""),
+  );
+
+/** AMSKL1127. */
+const withAirportsApart = (line: string) =>
+  line.replace(GLUED_AIRPORT, (code, _, airline: string) =>
+    airportByCode(code) && airline in AIRLINES ? `${code}  ` : code,
+  );
 
 /** In "May 36:00 PM", a day that the line has already named decides. */
 const withDayAndHourApart = (line: string) =>
@@ -29,4 +76,7 @@ const withDayAndHourApart = (line: string) =>
 
 /** Copying a web page, or a mailer's plain version of one, runs its elements together. This parts them. */
 export const unglue = (line: string): string =>
-  GLUED_ENDS.reduce((parted, end) => parted.replace(end, "$&  "), withDayAndHourApart(line));
+  GLUED_ENDS.reduce(
+    (parted, end) => parted.replace(end, "$&  "),
+    withAirportsApart(withDayAndHourApart(withLabelsApart(line))),
+  );

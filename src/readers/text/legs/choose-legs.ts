@@ -15,7 +15,7 @@ interface Choice {
 }
 
 /** For a leg that is like the one before it: a document prints them all alike, and one starts where another ends. */
-const POINTS = { sameOrder: 1.5, sameLines: 2.5, followsOn: 1, sameNumber: -3 };
+const POINTS = { sameOrder: 1.5, sameLines: 2.5, followsOn: 1, reused: -3 };
 const ANY = "";
 
 /** The kinds of leg that this one is of, and what each would gain by following another of its kind. */
@@ -45,6 +45,20 @@ const reusesNumber = (leg: Leg, before: Leg) =>
   leg.service.numbers[leg.mode] === before.service?.numbers[leg.mode] &&
   leg.from?.name !== before.from?.name;
 
+/** Times or a destination that are printed again must not be given to the next leg's number. */
+function repeatsUnderOtherNumber(leg: Leg, before: Leg): boolean {
+  if (!leg.arrives || !leg.service || !before.service) return false;
+  const hasSameTimes =
+    leg.departs?.minutes === before.departs?.minutes && leg.arrives.minutes === before.arrives?.minutes;
+  const hasSameDestination =
+    leg.to?.airport !== undefined &&
+    leg.to.airport === before.to?.airport &&
+    leg.from?.name !== before.from?.name;
+  return (
+    leg.service.numbers[leg.mode] !== before.service.numbers[leg.mode] && (hasSameTimes || hasSameDestination)
+  );
+}
+
 /** The readings that explain the page best together, with no stretch of it used twice (weighted interval scheduling). */
 export async function chooseLegs(reading: Reading): Promise<Leg[]> {
   const pairs = timePairs(reading);
@@ -63,7 +77,11 @@ export async function chooseLegs(reading: Reading): Promise<Leg[]> {
         before,
         total:
           leg.score +
-          (before ? before.total + points + (reusesNumber(leg, before.leg) ? POINTS.sameNumber : 0) : 0),
+          (before
+            ? before.total +
+              points +
+              (reusesNumber(leg, before.leg) || repeatsUnderOtherNumber(leg, before.leg) ? POINTS.reused : 0)
+            : 0),
       };
     });
     const choice = cheapest(options, ({ total }) => -total) as Choice;

@@ -12,6 +12,7 @@ import {
   departureCost,
   headsNextJourney,
   isLabelledBelow,
+  opensNextLeg,
   sharedOffsets,
   TRAILING_LINES,
 } from "./date-placing";
@@ -159,7 +160,15 @@ export function dateLegs(legs: Leg[], reading: Reading): DatedLeg[] {
     if (own) usualOffset = own.line.index - anchorOf(leg).line.index;
     // Where the first leg has its date above it, a date below a leg heads the next one.
     if (!before && (usualOffset ?? 0) < 0) trailingLines = 0;
-    const printed = own && arrivalDateAmong(near, own, leg, calendar);
+
+    const printed =
+      own &&
+      arrivalDateAmong(
+        near.filter((date) => !next || !opensNextLeg(date, leg, next)),
+        own,
+        leg,
+        calendar,
+      );
     used.add(own).add(printed);
     const printedDay = printed
       ? calendar(printed).date

@@ -1,6 +1,7 @@
 import { meanBy } from "es-toolkit/math/meanBy";
 import { cheapest, groupBy } from "../lists";
-import { type DateToken, inSameColumn, type Token, tokensAround } from "../page";
+import { type DateToken, inSameColumn, linesApart, type Token, tokensAround } from "../page";
+import { mentions } from "../tokens/labels";
 import { means } from "../vocabulary/lexicon";
 import { type Leg, shapeOf } from "./leg";
 import { isLabelledOtherwise } from "./scoring";
@@ -102,3 +103,11 @@ export const headsNextJourney = ({ line }: DateToken, leg: Leg): boolean =>
 
 export const isLabelledBelow = ({ role, line }: DateToken, leg: Leg): boolean =>
   (role === "date" || role === "departure") && line.index === leg.last.line.index + 1;
+
+/** It is below a leg, and among the lines of the next or labelled in that one's heading. */
+export const opensNextLeg = (date: DateToken, leg: Leg, next: Leg): boolean =>
+  date.line.index > leg.last.line.index &&
+  (date.line.index >= next.first.line.index ||
+    (date.role === "arrival" &&
+      mentions(date.line, "departure") &&
+      linesApart(date, next.first) <= linesApart(date, leg.last)));

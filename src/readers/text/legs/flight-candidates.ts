@@ -20,6 +20,7 @@ const POINTS = {
   sureNumber: 4.5,
   possibleNumber: 2,
   passedNumber: -1.5,
+  passedAirport: -1,
   noTimes: -1,
   /** A parcel also has a code and goes from one city to another. */
   noWordOfFlying: -4,
@@ -53,6 +54,10 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
   });
   return placePairs(airports, isSameAirport)
     .map((pair) => ({
+      ...pair,
+      score: pair.score + airportsPassed(anchor, pair, airports) * POINTS.passedAirport,
+    }))
+    .map((pair) => ({
       pair,
       rank: pair.score + spreadPoints(extentOf(anchor, times.arrives, pair.from, pair.to)),
     }))
@@ -63,6 +68,19 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
 
 const isSameAirport = (a: AirportToken, b: AirportToken) =>
   a.airports[0]?.city === b.airports[0]?.city || a.airports.some((airport) => b.airports.includes(airport));
+
+/** How many other airports stand between a leg's time and a route that is printed below it. */
+function airportsPassed(anchor: Token, { from, to }: PlacePair<AirportToken>, near: AirportToken[]): number {
+  if (!from || !to) return 0;
+  return near.filter(
+    (other) =>
+      other.isCode &&
+      positionOf(other) > positionOf(anchor) &&
+      other.line.index < from.line.index &&
+      !isSameAirport(other, from) &&
+      !isSameAirport(other, to),
+  ).length;
+}
 
 function numberPoints(
   service: ServiceToken | undefined,

@@ -13,7 +13,7 @@ import {
   type Token,
   tokensAround,
 } from "../page";
-import { mentions } from "../tokens/labels";
+import { mentions, says } from "../tokens/labels";
 import { DAY_MINUTES } from "../tokens/times";
 import { TOPICS } from "../topics";
 import { extentOf, type Leg, type Stop } from "./leg";
@@ -51,6 +51,9 @@ const MAX_ROUTES = 5;
 const NUMBER_REACH = { count: 2, lines: 8 };
 /** Few trains or buses run longer, so the times are likelier in the wrong order. */
 const LONG_RIDE_MINUTES = 17 * 60;
+
+/** A suburban train, but on a boarding pass a gate or a sequence number. */
+const LETTER_AND_NUMBER = /^[A-Z] ?\d+$/;
 
 const nameOf = (token: Token) => textOf(token.line, token);
 
@@ -129,10 +132,12 @@ function modeAt({ line }: Token, reading: Reading): Mode | undefined {
  * prints the station of a change only once.
  */
 export async function groundCandidates(reading: Reading, pairs: ScoredTimes[]): Promise<Leg[]> {
+  const isAllFlying = says(reading.lines, "flight") && !says(reading.lines, "train", "railway", "platform");
   const numbers = reading.services.filter(
     (service) =>
       modeOf(service) &&
       !mentions(service.line, "directions") &&
+      !(isAllFlying && LETTER_AND_NUMBER.test(nameOf(service))) &&
       (!service.numbers.flight || reading.topicAt(service.line, ["train", "flight"]) === "train"),
   );
   const candidates = await mapInTurns(pairs, "legs", (times) => {

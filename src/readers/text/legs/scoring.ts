@@ -24,6 +24,7 @@ const POINTS = {
 const TIME_REACH = { count: 3, lines: 14 };
 const MAX_PLACES_PASSED = 4;
 export const MAX_DAYS_UNDER_WAY = 3;
+const MAX_CHECK_IN_MINUTES = 75;
 const FULL_STRENGTH = 3;
 const NOT_OF_A_LEG: (Role | undefined)[] = ["boarding", "checkIn", "checkOut", "pickUp", "dropOff", "doors"];
 
@@ -67,9 +68,19 @@ const directionPoints = (start: Token, end?: Token) =>
   [start, end].filter((token) => isLabelledOtherwise(token) && token?.role !== "previous").length *
     POINTS.labelledOtherwise;
 
+const areRowsOfTwoLegs = (...lines: [Line, Line]) =>
+  lines[0] !== lines[1] && lines.every(({ services, times }) => services.length === 1 && times.length > 1);
+
+const isPlainlyDeparture = (time: TimeToken) =>
+  time.line.times.length === 1 &&
+  !time.line.isProse &&
+  time.role === "departure" &&
+  isLabelled(time.line, time, "departure");
+
 /** Times on these two lines may be the two ends of one leg. */
 function mayPair(upper: Line, lower: Line, calendar: Calendar): boolean {
   if (lower.index - upper.index > TIME_REACH.lines) return false;
+  if (areRowsOfTwoLegs(upper, lower)) return false;
   const [first, second] = [upper, lower].map(({ dates }) => (dates.length === 1 ? dates[0] : undefined));
   if (upper === lower || !first || !second) return true;
   // Rows that each have a date and a price are entries of a statement or a list of offers.
@@ -77,13 +88,18 @@ function mayPair(upper: Line, lower: Line, calendar: Calendar): boolean {
   return Math.abs(daysBetween(calendar(first).date, calendar(second).date)) <= MAX_DAYS_UNDER_WAY;
 }
 
+/** In a row, such a time between the departure and the arrival is when check-in closes. */
+const isShortlyBefore = (time: TimeToken, departs: TimeToken) =>
+  time.minutes < departs.minutes && departs.minutes - time.minutes <= MAX_CHECK_IN_MINUTES;
+
 /** Each time as a departure: alone, and with each of the next few as its arrival. */
 export function timePairs({ times: all, calendar }: Reading): ScoredTimes[] {
   const times = all.filter(mayBeOfALeg);
   return times.flatMap((departs, index) => [
     { departs, score: directionPoints(departs) },
-    ...times.slice(index + 1, index + 1 + TIME_REACH.count).flatMap((arrives, passed) => {
-      if (!mayPair(departs.line, arrives.line, calendar)) return [];
+    ...times.slice(index + 1, index + 1 + TIME_REACH.count).flatMap((arrives, count, following) => {
+      if (!mayPair(departs.line, arrives.line, calendar) || isPlainlyDeparture(arrives)) return [];
+      const passed = following.slice(0, count).filter((time) => !isShortlyBefore(time, departs)).length;
       const notation = departs.notation === arrives.notation ? 0 : POINTS.mixedNotation;
       const score =
         POINTS.bothTimes +

@@ -33,7 +33,8 @@ export function rideZones(
   const [starts = [], ends = []] = [from, to].map(zonesOfPlace);
   // No ride leaves its continent, which rules out most namesakes.
   const shared = starts.map(continentOf).find((continent) => ends.map(continentOf).includes(continent));
-  const continent = shared ?? continentOf(home ?? starts[0] ?? ends[0] ?? "");
+  const isAtHome = home !== undefined && [starts[0], ends[0]].includes(home);
+  const continent = shared && !isAtHome ? shared : continentOf(home ?? starts[0] ?? ends[0] ?? "");
   const [start, end] = [starts, ends].map((zones) => zones.find((zone) => continentOf(zone) === continent));
   if (start && end) return { startZone: start, endZone: end, doubts: [] };
   const known = start ?? end;

@@ -29,6 +29,8 @@ const NIGHTS_REACH = 8;
 export const isLabelledStay = ({ kind, begins }: Stay): boolean =>
   STAY_ROLES[kind].begins.includes(begins.role);
 
+const isPriced = (stay: Stay) => !isLabelledStay(stay) && stay.begins.line.prices.length > 0;
+
 const isUnlabelled = ({ role }: DateToken) => role === undefined || role === "date";
 
 /** A journey departs before it arrives. A hotel has them the other way round, even amid flights and trains. */
@@ -93,11 +95,13 @@ function stayFrom(
 /** Hotels and hire cars. `taken` are the lines that legs were read from. */
 export function findStays(reading: Reading, taken: Set<Line>): Stay[] {
   const dates = reading.dates.filter(isOfTheTrip);
-  const stays = dates.flatMap(
+  const found = dates.flatMap(
     (begins, index) =>
       stayFrom(begins, dates.slice(index + 1, index + 1 + PAIR_REACH.count), reading, taken) ?? [],
   );
-
+  // The rate for some of the nights is printed with their dates.
+  const unpricedKinds = new Set(found.filter((stay) => !isPriced(stay)).map(({ kind }) => kind));
+  const stays = found.filter((stay) => !isPriced(stay) || !unpricedKinds.has(stay.kind));
   const labelledKinds = new Set(stays.filter(isLabelledStay).map(({ kind }) => kind));
   return stays.filter((stay) => isLabelledStay(stay) || !labelledKinds.has(stay.kind));
 }

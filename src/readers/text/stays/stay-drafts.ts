@@ -28,6 +28,7 @@ const TIME_UNDER_DATE_LINES = 2;
 const ARRIVAL_TIME_LINES = 3;
 /** In lines of distance. */
 const UNLABELLED_COST = 0.5;
+const OFFER_REACH = 4;
 const DESK_REACH = { above: 5, below: 3 };
 const MAY_BE_OFFER: Doubt = {
   about: "reading",
@@ -92,12 +93,21 @@ function hireCarAt(line: Line, lines: Line[]) {
   };
 }
 
+/** A journey's confirmation offers rooms and cars for its dates, and its reference is not theirs. */
+function isAdvertised({ begins, ends = begins }: Stay, lines: Line[]): boolean {
+  const near = linesBetween(lines, begins.line.index - OFFER_REACH, ends.line.index + OFFER_REACH);
+  return says(near, "offer") && !says(near, "reference");
+}
+
 export const stayDrafts = (reading: Reading, taken: Set<Line>, hasReference: boolean): Promise<Draft[]> =>
   mapInTurns(findStays(reading, taken), "findings", (stay) => {
     const { kind, begins, ends = begins, days } = stay;
     const { date, doubts: dateDoubts } = reading.calendar(begins);
     const { finding, zone, doubts } = (kind === "car" ? hireCarAt : hotelAt)(begins.line, reading.lines);
     const times = reading.times.filter((time) => time.line === begins.line || !taken.has(time.line));
+    const mayBeOffer = hasReference
+      ? taken.size > 0 && isAdvertised(stay, reading.lines)
+      : !isLabelledStay(stay) || says(reading.lines, "offer");
     const since = timeOf(stay, "begins", times);
     const until = timeOf(
       stay,
@@ -112,11 +122,7 @@ export const stayDrafts = (reading: Reading, taken: Set<Line>, hasReference: boo
         end: wallTime(addDays(date, days), until && (endOfRange(until) ?? until)),
         endZone: zone,
       },
-      doubts: present(
-        ...dateDoubts,
-        ...doubts,
-        !hasReference && (!isLabelledStay(stay) || says(reading.lines, "offer")) && MAY_BE_OFFER,
-      ),
+      doubts: present(...dateDoubts, ...doubts, mayBeOffer && MAY_BE_OFFER),
       firstLine: begins.line.index,
       lastLine: ends.line.index,
     };

@@ -10,12 +10,14 @@ const MAX_CAPTION_WORDS = 8;
 /** A cell with more is a row of headings whose columns were lost. */
 const MAX_CAPTION_LABELS = 2;
 export const MAX_STACKED_CAPTIONS = 10;
+const MAX_UNKNOWN_WORDS = 2;
 const MIN_MENU_ITEMS = 3;
 const OPPOSITES = [
   ["departure", "arrival"],
   ["from", "to"],
   ["checkIn", "checkOut"],
   ["pickUp", "dropOff"],
+  ["pickUp", "inbound"],
   ["boarding", "departure"],
 ] as const;
 
@@ -53,11 +55,20 @@ function captionsOn(line: Line): Label[][] {
   });
 }
 
+/** One heading of a table may be in words that the vocabulary lacks. */
+const isUnknownHeading = (line: Line, below: Line[], lines: Line[]) =>
+  below.length > 1 &&
+  lines[line.index - 1]?.isCaption &&
+  line.words.length <= MAX_UNKNOWN_WORDS &&
+  !/\d/.test(line.text) &&
+  line.airports.length === 0;
+
 /** The nearest run of lines above that hold only labels: the labels of each caption, and the run's last line. */
 export function captionsAbove(line: Line, lines: Line[]): { captions: Label[][]; last: Line } | undefined {
   const stack: Line[] = [];
   for (const above of linesBetween(lines, line.index - 2 * MAX_STACKED_CAPTIONS, line.index - 1).reverse()) {
     if (above.isCaption) stack.unshift(above);
+    else if (isUnknownHeading(above, stack, lines)) continue;
     else if (stack.length > 0 || line.index - above.index >= MAX_STACKED_CAPTIONS) break;
   }
   const last = stack.at(-1);

@@ -34,14 +34,14 @@ const YEAR_LAST = new RegExp(
 );
 /** As reservation systems write it: 03MAY, 03MAY27. In "03MAY 2030 2145" there is no year, only times. */
 const COMPACT =
-  /(?<![A-Z\d]|\d[:.])(\d\d?)([A-Z]{3})(20\d\d|\d\d)?(?![A-Z\d])(?: (20\d\d)(?! {0,3}[#+]?\d{4}|\d))?/gi;
+  /(?<![A-Z\d]|\d[:.])(\d\d?)([A-Z]{3})(20\d\d|\d\d)?(?![A-Z\d])(?:[ .](20\d\d)(?! {0,3}[#+]?\d{4}|\d))?/gi;
 const MONTH_DAY_YEAR = new RegExp(
   `(?<![${LETTERS}\\d])${MONTH}\\.?[ /-]{0,2}(\\d\\d?)${ORDINAL}(?: ?- ?\\d\\d?)?[ ,/-]{1,3}(${YEAR})(?!\\d)`,
   "gi",
 );
 const DAY_MONTH = new RegExp(
   `(?<![A-Z\\d]|\\d[:.,])(\\d\\d?)${ORDINAL}(?:\\.? {0,2}|[-/\\t]| - (?=\\S+ - ${YEAR}))(?:de |of )?${MONTH}\\.?` +
-    `(?:(?:[ ,/\\t-]{1,3}|,? del? )(${YEAR})(?!\\d)|([ /-]| ?['’])(\\d\\d)${NOT_A_TIME}(?! [${LETTERS}]{3,9} 20))?`,
+    `(?:(?:[ ,/\\t-]{1,3}|,? del? )(${YEAR})(?!\\d)|([ /.-]| ?['’])(\\d\\d)${NOT_A_TIME}(?! [${LETTERS}]{3,9} 20))?`,
   "gi",
 );
 const MONTH_DAY = new RegExp(`(?<![${LETTERS}])${MONTH}\\.? ?(\\d\\d?)${ORDINAL}${NOT_A_TIME}`, "gi");

@@ -44,7 +44,9 @@ export function roleInColumn(token: Token, kind: Kind, lines: Line[]): Role | un
   ).reverse()) {
     const cell = line.cells.length > 1 && cellInColumn(line, own);
     if (!cell) continue;
-    const hasValues = line[kind === "dates" ? "dates" : "times"].length > 0;
+    const next = line.cells[line.cells.indexOf(cell) + 1];
+    const hasValues =
+      line[kind === "dates" ? "dates" : "times"].length > 0 && !(next && isCaption(line, next));
     const role = !hasValues && isCaption(line, cell) && roleAmong(labelsOn(line, cell), kind);
     if (role) {
       if (areOpposites(labelsOn(line, cell))) return undefined;
@@ -97,15 +99,20 @@ export function roleInOrder(token: Token, kind: Kind, lines: Line[]): Role | und
     token.line.cells.length >= above.captions.length;
   if (!above || isByColumn) return undefined;
   const isLone = above.captions.length === 1;
+  const since = linesBetween(lines, above.last.index + 1, token.line.index);
+  const hasDuration = since.some(({ durations }) => durations.length > 0);
   const roles = above.captions
     .flatMap((labels) => (isLone ? roleAmong : captionRole)(labels, kind) ?? [])
+    .filter((role) => role !== "duration" || !hasDuration)
     // A heading in two languages is one heading.
     .filter((role, index, all) => role !== all[index - 1]);
-  const since = linesBetween(lines, above.last.index + 1, token.line.index);
-  // A line with its own flight or train is a whole row, so the count starts over.
-  const row = token.line.services.length > 0 ? [token.line] : since;
+
+  // A line with its own number, or with both its times, is a whole row, so the count starts over.
+  const row = token.line.services.length > 0 || token.line.times.length > 1 ? [token.line] : since;
   const role = roles[row.flatMap((line): Token[] => line[kind]).indexOf(token)];
   if (!role || (isLone && token.line[kind].length > 1 && token.line.cells.length > 1)) return undefined;
+  // Under "From" and "To" stand times that have no heading of their own.
+  if (role === "duration" && roles.length === 1 && areOpposites(above.captions.flat())) return undefined;
   const unrelated = since.filter(
     (line) => line.dates.length + line.times.length === 0 && line !== token.line,
   );

@@ -1,8 +1,10 @@
 import { type Line, linesBetween } from "../page";
 import { means } from "../vocabulary/lexicon";
+import { assignRoleByHour } from "./role-by-hour";
 import { KINDS } from "./role-kinds";
 import { roleAfter, roleBefore, roleByArrow, roleInPair, roleOfHours } from "./roles-beside";
 import { roleInColumn, roleInOrder, roleOfBlock, roleUnder } from "./roles-from-captions";
+import { roleInStack, roleInTurn } from "./roles-of-stacked-times";
 import { endOfRange, isRange, MAX_TIME_GAP } from "./times";
 
 /** The date of a forwarded e-mail's header, or of its "On …, someone wrote". */
@@ -31,6 +33,8 @@ export function assignRoles(line: Line, lines: Line[]): void {
       const isVague = beside === undefined || beside === "date" || beside === "time";
       const above = isVague
         ? (roleUnder(token, kind, lines) ??
+          roleInTurn(token, kind, lines) ??
+          roleInStack(token, kind, lines) ??
           roleInColumn(token, kind, lines) ??
           roleOfBlock(token, kind, lines) ??
           roleInOrder(token, kind, lines))
@@ -44,8 +48,9 @@ export function assignRoles(line: Line, lines: Line[]): void {
     if (until && time.role === "aside")
       Object.assign(until, { role: "aside", isRoleFromAbove: time.isRoleFromAbove });
     // Under "Flight time", 06:55 - 08:05 is no duration.
-    if (until && time.role === "duration") time.role = "time";
+    for (const end of until ? [time, until] : []) if (end.role === "duration") end.role = "time";
   }
+  assignRoleByHour(line, lines);
   for (const date of line.dates) {
     if (isMailDate(line, lines)) date.role = "issued";
     if (date.role !== "issued" && (date.role !== "aside" || date.isRoleFromAbove)) continue;

@@ -14,9 +14,11 @@ import { isSmallWord, labelsLeadingTo, labelsOn } from "./labels";
 type Carrier = { airline: string } | "train";
 
 const NUMBER_END = "(?![\\dA-Za-z]|[.,:/-]\\d)";
+/** The airline and the number may each have a column, before that of the date. */
+const COLUMN_GAP = ` {4,12}(?=\\d{2,4} +(?:[A-Z] +)?${STRUCK})`;
 /** A booking class may stand between the number and its date, as in a reservation system's "AA 100Y 12MAY". */
 const CODE_AND_NUMBER = new RegExp(
-  `(?<![A-Za-z\\d])([A-Z][A-Z\\d]|\\d[A-Z])\\)?( {0,3}|\\t| ?- ?)(\\d{1,4})(?:[A-Z](?= +${STRUCK}))?${NUMBER_END}`,
+  `(?<![A-Za-z\\d])([A-Z][A-Z\\d]|\\d[A-Z])\\)?( {0,3}|\\t| ?- ?|${COLUMN_GAP})(\\d{1,4})(?:[A-Z](?= +${STRUCK}))?${NUMBER_END}`,
   "g",
 );
 const NUMBER = new RegExp(`(?<![A-Za-z\\d]|\\d[.,:])(?:[A-Z]{1,3} ?)?\\d{1,6}${NUMBER_END}`, "g");
@@ -131,8 +133,10 @@ function claimWorded(line: Line, above?: Line): ServiceToken[] {
       if (isLoneLetter && !(isCapitalised(textOf(line, kind)) && digitsAt - kind.end <= 1)) return undefined;
       return service("train", singleSpaced(line.text.slice(kind.start, span.end)), kind.start);
     }
-    if (written.length === 1 || OUT_OF.test(line.text.slice(span.end))) return undefined;
     const carrier = names().airlines.find(leadsToDigits);
+    const isCount =
+      written.length === 1 && !(carrier?.end === span.start - 1 && cellAt(line, span).end === span.end);
+    if (isCount || OUT_OF.test(line.text.slice(span.end))) return undefined;
     if (carrier)
       return service(
         "flight",
@@ -144,6 +148,6 @@ function claimWorded(line: Line, above?: Line): ServiceToken[] {
 }
 
 export const claimServices = (line: Line, above?: Line): ServiceToken[] =>
-  inLineOrder([...claimCoded(line, above), ...claimWorded(line, above)]).filter(
-    (service, index, all) => !isCodeshare(line, service) && !continuesList(service, all[index - 1]),
-  );
+  inLineOrder([...claimCoded(line, above), ...claimWorded(line, above)])
+    .filter((service, index, all) => !continuesList(service, all[index - 1]))
+    .map((service) => (isCodeshare(line, service) ? { ...service, isSure: false } : service));

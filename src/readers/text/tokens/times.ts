@@ -98,7 +98,8 @@ export function claimTimes(line: Line, usesColons: boolean): TimeToken[] {
     ),
     ...claim(line, NOON, () => clockTime(12, 0, "colon")),
     ...claim(line, BARE, ([hours = "", minutes, half], span) => {
-      const isFlightNumber = /\b([A-Z]{2}|[A-Z]\d|\d[A-Z]) {0,2}$/.test(line.text.slice(0, span.start));
+      const gap = /\b(?:[A-Z]{2}|[A-Z]\d|\d[A-Z])(-| {0,12})$/.exec(line.text.slice(0, span.start))?.[1];
+      const isFlightNumber = gap !== undefined && (gap.length <= 2 || !followsDate(span));
       const isMarked =
         /hrs?$|m$/i.test(textOf(line, span)) || (half && mentions(line, "departure", "arrival"));
       const isExpected = isMarked || (isTerse && !isFlightNumber) || isAnnounced(span);

@@ -13,7 +13,7 @@ export const english: Language = {
     to: "to, destination",
     boarding: "boarding, boards, board at, gate opens, be at the gate, at gate",
     closing:
-      "gate closes, gate closure, gate closing, gate close, closes, boarding ends, boarding closes, latest check-in, last check-in, check-in closes, check-in opens, check-in deadline, check-in by, bag drop, baggage drop, arrive by, be at the airport, arrive at the airport, arrive at the station, gates close, counter closes, check-in ends, check-in closing, reporting time, report by, doors close",
+      "gate closes, gate closure, gate closing, gate close, closes, boarding ends, boarding closes, latest check-in, last check-in, check-in closes, check-in opens, check-in deadline, check-in by, bag drop, baggage drop, arrive by, be at the airport, arrive at the airport, arrive at the station, gates close, counter closes, check-in ends, check-in closing, reporting time, report by, doors close, clear security by, security by, drop-off closes, baggage drop-off, bag drop-off, go to gate, last call",
     checkIn: "check-in, checkin, checking in",
     checkOut: "check-out, checkout, checking out",
     pickUp: "pick-up, pickup, collection, collect, picking up",
@@ -93,6 +93,6 @@ export const english: Language = {
     honorific: "mr, mrs, ms, miss, mstr, dr",
     clock: "at, hrs, o'clock",
     filler:
-      "the, your, our, is, on, in, of, for, and, by, with, via, no, nr, number, code, id, details, information, info, summary, local, scheduled, estimated, status, class, economy, business, first class, standard, premium, adult, adults, child, direct, stop, stops, change, changes, route, journey, trip, baggage, cabin, carrier, service, operator, window, aisle, single, one way, dear, thank you, thanks, please, after",
+      "the, your, our, is, on, in, of, for, and, by, with, via, no, nr, number, code, id, details, information, info, summary, local, scheduled, estimated, status, class, economy, business, first class, standard, premium, adult, adults, child, direct, stop, stops, change, changes, route, journey, trip, baggage, cabin, carrier, service, operator, window, aisle, single, one way, dear, thank you, thanks, please, after, type, basis, issuing",
   },
 };

@@ -63,11 +63,12 @@ export const spanish: Language = {
     party: "personas",
     offer: "reserva ya, entradas desde",
     directions: "cómo llegar, transporte público",
+    carrierReference: "código de web check-in, código de check-in",
     booking: "reserva, confirmada, confirmación, compra",
     station: "estación, aeropuerto, puerto, estación de autobuses",
     honorific: "sr, sra",
     clock: "a las, horas",
     filler:
-      "el, la, del, tu, su, es, en, para, y, con, número, clase, turista, adulto, billete, a partir de, viaje",
+      "el, la, del, tu, su, es, en, para, y, con, número, clase, turista, adulto, billete, a partir de, viaje, n, nro, núm",
   },
 };
