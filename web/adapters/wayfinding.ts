@@ -18,7 +18,11 @@ export function browserWayfinding(): Wayfinding {
     if (target instanceof HTMLElement)
       trail = [target, ...trail.filter((element) => element !== target && element.isConnected)];
   });
-  addEventListener("popstate", dismissLooseSheets);
+  // Not popstate, which also follows the app's own way back and would close what it has just said.
+  window.navigation?.addEventListener(
+    "navigate",
+    ({ userInitiated }) => userInitiated && dismissLooseSheets(),
+  );
 
   function focusOn(element: HTMLElement | undefined) {
     (element ?? trail.find(isShown) ?? screenHeading())?.focus({ preventScroll: true });
