@@ -19,6 +19,13 @@ it.each([
   expect(eventDetails(formOf(flight))).toEqual({ ...flight, airportIdent: "EDDB" });
 });
 
+it("moves an arrival on the same day along with the departure", () => {
+  const form = formOf(aFlight());
+  expect(eventDetails({ ...form, start: { ...form.start, date: "2027-05-11" } }).endAt).toBe(
+    "2027-05-11T15:25:00+01:00",
+  );
+});
+
 it("compares the two ends as instants", () => {
   const form = formOf(aFlight());
   expect(problemsOf(withEnd(form, { time: "11:45" }))).toEqual([]);

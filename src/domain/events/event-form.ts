@@ -4,6 +4,7 @@ import { MoneyInput, moneyInput, moneyOf, moneyProblem } from "../money/money-in
 import { airportByCode } from "../places/airports";
 import { EVENT_TYPES, OTHER_KINDS, type Place, type TripEvent } from "../records/event";
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from "../records/fields";
+import { dateOf } from "../time/dates";
 import { MomentInput, momentInput, momentOf, momentProblem } from "../time/moment-input";
 import { defaultTitle, isJourney } from "./category";
 import { endsInOrder, startOf, type Timed } from "./span";
@@ -98,6 +99,7 @@ export function eventForm(
   event: Partial<EventDetails> & Pick<EventDetails, "type"> & Timed,
   money: Omit<MoneyInput, "text">,
 ): EventForm {
+  const end = momentInput({ at: event.endAt ?? "", zone: event.endTimeZone ?? event.startTimeZone });
   return {
     ...eachLine((name) => event[name] ?? ""),
     // A title that nobody typed goes on following the route.
@@ -105,7 +107,8 @@ export function eventForm(
     type: event.type,
     kind: event.kind ?? "",
     start: momentInput(startOf(event)),
-    end: momentInput({ at: event.endAt ?? "", zone: event.endTimeZone ?? event.startTimeZone }),
+    // Left as "the same day", the end moves with the start.
+    end: end.date === dateOf(event.startAt) && end.time ? { ...end, date: "" } : end,
     zoneIsGuessed: false,
     origin: placeInput(event.origin),
     destination: placeInput(event.destination),
