@@ -93,7 +93,7 @@ export function PassFront({
         <FactGrid
           facts={factsOf([...pass.fields.secondary, ...pass.fields.auxiliary])}
           colours={colours}
-          variant="heading"
+          variant="title"
         />
         <PassImage pass={pass} name="strip" />
       </Column>
