@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { updateEvent } from "../../actions/events/save-event";
+import { setTicketElsewhere } from "../../actions/gate/edit-tickets";
 import { describeDocument } from "../../domain/documents/describe-document";
 import { routes } from "../../domain/routes";
 import { RowGroup, Section } from "../../ui/card";
@@ -38,7 +38,7 @@ export function EventTickets({ record, event }: EventProps) {
             icon={Smartphone}
             title="Held in another app"
             value={event.ticketElsewhere ?? false}
-            onChange={(ticketElsewhere) => attempt(() => updateEvent(app, event, { ticketElsewhere }))}
+            onChange={(isElsewhere) => attempt(() => setTicketElsewhere(app, event, isElsewhere))}
           />
         )}
       </RowGroup>
