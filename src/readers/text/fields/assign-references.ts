@@ -37,7 +37,7 @@ export function referencesOf(drafts: Draft[], all: Reference[]): Draft["referenc
   const strays = all.filter(({ rank }) => rank === NEAR_LABEL_RANK);
   const references = isOnlyCode ? all : lacksLocator && strays.length > 0 ? strays.slice(0, 1) : labelled;
   // A trip with several airlines has several locators, and one of them was not placed.
-  const hasStrayLocator = strays.length > 0;
+  const hasStrayLocator = strays.some(({ code }) => LOCATOR.test(code));
   const bySeller = new Map<string, { best: Reference[]; comeFirst: boolean }>();
   return drafts.map((draft) => {
     const best = bySeller.get(sellerOf(draft))?.best ?? referencesFor(draft, drafts, references);

@@ -33,14 +33,19 @@ function isTable(paragraph: string[]): boolean {
   return gapped.length * 2 >= paragraph.length && padded.length * 3 < gapped.length;
 }
 
-/** Some mailers run all the cells of a table into one paragraph, and wrap it anywhere. This gives each cell a line. */
-export function withWrappedTablesUndone(lines: string[]): string[] {
+/** The runs of lines that a mailer wrapped. */
+export function paragraphsOf(lines: string[]): string[][] {
   const paragraphs: string[][] = [[]];
   lines.forEach((line, index) => {
     paragraphs.at(-1)?.push(line);
     if (!isWrapped(line, lines[index + 1])) paragraphs.push([]);
   });
-  return paragraphs.flatMap((paragraph) =>
+  return paragraphs;
+}
+
+/** Some mailers run all the cells of a table into one paragraph, and wrap it anywhere. This gives each cell a line. */
+export function withWrappedTablesUndone(lines: string[]): string[] {
+  return paragraphsOf(lines).flatMap((paragraph) =>
     isTable(paragraph) ? paragraph.join(" ").trim().split(CELL_GAP) : paragraph,
   );
 }

@@ -45,18 +45,13 @@ const reusesNumber = (leg: Leg, before: Leg) =>
   leg.service.numbers[leg.mode] === before.service?.numbers[leg.mode] &&
   leg.from?.name !== before.from?.name;
 
-/** Times or a destination that are printed again must not be given to the next leg's number. */
+/** Times that are printed again must not be given to the next leg's number. */
 function repeatsUnderOtherNumber(leg: Leg, before: Leg): boolean {
   if (!leg.arrives || !leg.service || !before.service) return false;
   const hasSameTimes =
     leg.departs?.minutes === before.departs?.minutes && leg.arrives.minutes === before.arrives?.minutes;
-  const hasSameDestination =
-    leg.to?.airport !== undefined &&
-    leg.to.airport === before.to?.airport &&
-    leg.from?.name !== before.from?.name;
-  return (
-    leg.service.numbers[leg.mode] !== before.service.numbers[leg.mode] && (hasSameTimes || hasSameDestination)
-  );
+
+  return leg.service.numbers[leg.mode] !== before.service.numbers[leg.mode] && hasSameTimes;
 }
 
 /** The readings that explain the page best together, with no stretch of it used twice (weighted interval scheduling). */

@@ -9,7 +9,7 @@ import {
   type Token,
   tokensAround,
 } from "../page";
-import { says } from "../tokens/labels";
+import { isLabelled, says } from "../tokens/labels";
 import { flightRoute } from "./flight-routes";
 import { type Extent, extentOf, type Leg, type Stop, type Times } from "./leg";
 import { type PlacePair, placePairs, type ScoredTimes, spreadPoints } from "./scoring";
@@ -49,6 +49,7 @@ function routesNear(reading: Reading, anchor: Token, times: Times): PlacePair<St
     countBefore(reading.times, positionOf(token)),
   ) as [number, number];
   const airports = tokensAround(reading.airports, anchor, AIRPORT_REACH).filter((airport) => {
+    if (isLabelled(airport.line, airport, "issued")) return false;
     const at = countBefore(reading.times, positionOf(airport));
     return at >= first - MAX_TIMES_BETWEEN && at <= last + 1 + MAX_TIMES_BETWEEN;
   });

@@ -9,6 +9,10 @@ const OTHER_NUMBER: Doubt = {
   reason:
     "Another flight number is printed beside this one, so it may be misread or a flight may be missing.",
 };
+const NO_TIME: Doubt = {
+  about: "time",
+  reason: "No time was found for this leg, though the others have theirs.",
+};
 const OTHER_TIME: Doubt = {
   about: "time",
   reason: "Several times are printed together, so which is the departure is a guess.",
@@ -18,10 +22,11 @@ const OTHER_TIME: Doubt = {
 export function leftoverDoubts(legs: Leg[], { services, lines }: Page): (leg: Leg) => Doubt[] {
   const flown = new Set(legs.map(({ departs, service }) => departs && service?.numbers.flight));
   const kept = new Set(legs.flatMap(({ departs, arrives }) => [departs?.minutes, arrives?.minutes]));
+  const hasTimedLeg = legs.some(({ departs }) => departs);
   const isOtherNumber = ({ isSure, numbers }: ServiceToken) =>
     isSure && numbers.flight && !flown.has(numbers.flight);
   return ({ mode, service, departs, first, last }) => {
-    if (!departs) return [];
+    if (!departs) return present(hasTimedLeg && NO_TIME);
     const isOtherTime = ({ role, notation, minutes }: TimeToken) =>
       !role && notation === departs.notation && !kept.has(minutes);
     const isLabelled =
