@@ -1,4 +1,5 @@
 import { addDays } from "../../src/domain/time/dates";
+import { hugeTrips } from "../support/libraries";
 import { anEvent, aTrip } from "../support/records";
 import { testApp } from "../support/test-app";
 import { expect, test } from "./harness";
@@ -81,6 +82,19 @@ test("an event with no time is all day, keeps its cost when reopened, and can be
   await expect(heading(page, "Delete Oceanário?")).toBeVisible();
   await press(page, "Delete");
   await expect(heading(page, "Nothing planned yet")).toBeVisible();
+});
+
+test("an edit shows in a trip of 500 events", async ({ page, seed }) => {
+  await openTrip({ page, seed }, { events: hugeTrips("2027-04-09")[1].events });
+  await press(page, /^LH100/);
+  await press(page, "Edit");
+  await fill(page, { "Booking reference": "K7QX2M" });
+  await press(page, "Save");
+  await expect(heading(page, "LH100")).toBeVisible();
+  await page.clock.fastForward("02:00");
+  await press(page, "Back");
+  await expect(button(page, "Add event")).toBeVisible();
+  await expect(button(page, "Copy booking reference K7QX2M")).toBeInViewport();
 });
 
 test.describe("seen from New York", () => {

@@ -11,6 +11,7 @@ import { Column } from "../../ui/layout";
 import { openFromList } from "../../ui/navigation";
 import { ActionBar } from "../../ui/page";
 import { useSurroundings } from "../../ui/surroundings";
+import { useHeldWhileHidden } from "../../ui/use-held-while-hidden";
 import { BackupReminder } from "../backup/backup-reminder";
 import { StorageNotices } from "../backup/storage-notices";
 import { HomeHeader } from "../gate/home-header";
@@ -24,7 +25,7 @@ import { TripList } from "./trip-list";
 const FILTERS = (["All", ...TRIP_STATUSES] as const).map((value) => ({ value, label: value }));
 
 export function TripsScreen() {
-  const trips = useLibrary((library) => library.trips);
+  const trips = useHeldWhileHidden(useLibrary((library) => library.trips));
   const { today } = useSurroundings();
   const [filter, setFilter] = useState<TripStatus | "All">("All");
   const shown = useMemo(
