@@ -32,7 +32,7 @@ export function filledFrom(form: EventForm, bookings: EventForm[], defaults?: Ev
   );
   const tells = (name: keyof EventForm) =>
     name === "start" || name === "end"
-      ? Boolean(booking[name].date) || isDefault(name)
+      ? Boolean(booking[name].date || booking[name].time) || isDefault(name)
       : !isEmpty(booking[name]);
   return pick(
     booking,

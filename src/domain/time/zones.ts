@@ -18,7 +18,13 @@ import {
 /** The IANA spelling of a zone named in any letter case. Old names such as `Asia/Calcutta` are known too. */
 export const knownZone = (name: string): string | undefined => moment.tz.zone(name)?.name;
 
-export const isKnownZone = (name: string): boolean => knownZone(name) !== undefined;
+// Every stored event is checked at launch, and nearly all of them name the same few zones.
+const checkedZones = new Set<string>();
+
+export function isKnownZone(name: string): boolean {
+  if (!checkedZones.has(name) && knownZone(name)) checkedZones.add(name);
+  return checkedZones.has(name);
+}
 
 /** The zones of a country, by its ISO 3166 code. */
 export const zonesOfCountry = (country: string): string[] => moment.tz.zonesForCountry(country) ?? [];
