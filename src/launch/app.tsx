@@ -1,14 +1,14 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useColorScheme, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { createFormat } from "../domain/format";
 import { cardAtGlance } from "../domain/gate/glance";
 import { type OpenRoute, RelieveFirstPaint } from "../features/gate/first-paint-context";
 import type { Clock } from "../ports/clock";
 import type { Device } from "../ports/device";
-import { useColors } from "../ui/theme";
+import { Failure } from "../ui/failure";
+import { IsDark, useColors } from "../ui/theme";
 import { FirstPaint } from "./first-paint";
-import { LaunchFailure } from "./launch-failure";
 
 /** The little that the first paint needs. */
 export interface LaunchServices {
@@ -53,14 +53,16 @@ function useLoadedApp(loadApp: AppProps["loadApp"], mayLoad: boolean): ReactNode
   const [content, setContent] = useState<ReactNode>();
   useEffect(() => {
     const load = () =>
-      loadApp().then(setContent, (error) => setContent(<LaunchFailure error={error} onRetry={load} />));
+      loadApp().then(setContent, (error) =>
+        setContent(<Failure title="The app could not start" error={error} onRetry={load} />),
+      );
     if (mayLoad) void load();
   }, [loadApp, mayLoad]);
   return content;
 }
 
 /** Paints the Next card at once, loads the app beneath it, and uncovers the app when both look the same. */
-export function App({ launch, loadApp }: AppProps) {
+function CoveredApp({ launch, loadApp }: AppProps) {
   const ground = { flex: 1, backgroundColor: useColors().ground };
   const first = useFirstCard(launch);
   const content = useLoadedApp(loadApp, first !== undefined);
@@ -101,5 +103,13 @@ export function App({ launch, loadApp }: AppProps) {
         </SafeAreaProvider>
       )}
     </View>
+  );
+}
+
+export function App(props: AppProps) {
+  return (
+    <IsDark value={useColorScheme() === "dark"}>
+      <CoveredApp {...props} />
+    </IsDark>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { type ColorName, useColors } from "./theme";
 
@@ -12,11 +13,11 @@ export interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, color = "ink", size = 22, filled }: IconProps) {
+export const Icon = memo(function Icon({ glyph: Drawing, color = "ink", size = 22, filled }: IconProps) {
   const value = useColors()[color];
   return (
     <View aria-hidden>
       <Drawing color={value} size={size} fill={filled ? value : "none"} />
     </View>
   );
-}
+});

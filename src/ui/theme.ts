@@ -1,4 +1,5 @@
-import { StyleSheet, type TextStyle, useColorScheme } from "react-native";
+import { createContext, use } from "react";
+import { StyleSheet, type TextStyle } from "react-native";
 
 const light = {
   ground: "#F2F3F5",
@@ -91,12 +92,13 @@ export const typeScale = {
   label: { fontSize: 12, lineHeight: 16, fontWeight: "600", letterSpacing: 0.6, textTransform: "uppercase" },
 } satisfies Record<string, TextStyle>;
 
-const useIsDark = (): boolean => useColorScheme() === "dark";
+/** Read once for the whole app: in a browser, each `useColorScheme` subscribes afresh on every render. */
+export const IsDark = createContext(false);
 
-export const useColors = (): Colors => (useIsDark() ? dark : light);
+export const useColors = (): Colors => (use(IsDark) ? dark : light);
 
 /** Gives a hook for styles that follow the theme. Call it at a module's top level. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) {
   const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
-  return (): Styles => (useIsDark() ? sheets.dark : sheets.light);
+  return (): Styles => (use(IsDark) ? sheets.dark : sheets.light);
 }

@@ -1,14 +1,12 @@
 import { View } from "react-native";
 import { Refusal, reasonOf } from "../domain/refusal";
-import { Tappable } from "../ui/tappable";
-import { Heading, Text } from "../ui/text";
-import { space } from "../ui/theme";
+import { Tappable } from "./tappable";
+import { Heading, Text } from "./text";
+import { space } from "./theme";
 
-export function LaunchFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function Failure({ title, error, onRetry }: { title: string; error: unknown; onRetry(): void }) {
   const { message, detail } =
-    error instanceof Refusal
-      ? error
-      : { message: "The app could not start", detail: `${reasonOf(error)}\nNothing was deleted.` };
+    error instanceof Refusal ? error : { message: title, detail: `${reasonOf(error)}\nNothing was deleted.` };
   return (
     <View
       role="main"
