@@ -8,7 +8,6 @@ export const tabItem = { ...column, paddingHorizontal: space.lg, paddingTop: spa
 
 /** A list of any length that fills a tab. Its rows are recycled. */
 export function TabList<Item>({ contentContainerStyle, ...list }: LegendListProps<Item>) {
-  // In a browser the rows of a hidden screen measure 0, and new data would make the list add rows without end.
   return useHeldWhileHidden(
     <LegendList
       {...list}

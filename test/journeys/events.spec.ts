@@ -3,7 +3,7 @@ import { hugeTrips } from "../support/libraries";
 import { anEvent, aTrip } from "../support/records";
 import { testApp } from "../support/test-app";
 import { expect, test } from "./harness";
-import { button, enterFlight, field, fill, heading, pickBySearch, press, text } from "./steps";
+import { button, enterFlight, field, fill, heading, openTab, pickBySearch, press, text } from "./steps";
 
 async function openTrip({ page, seed }, fields = {}) {
   await seed(await testApp({ trips: [aTrip({ id: "trip", ...fields })] }));
@@ -84,14 +84,20 @@ test("an event with no time is all day, keeps its cost when reopened, and can be
   await expect(heading(page, "Nothing planned yet")).toBeVisible();
 });
 
-test("an edit shows in a trip of 500 events", async ({ page, seed }) => {
+test("a trip of 500 events draws few of them, also while hidden, and shows an edit", async ({
+  page,
+  seed,
+}) => {
   await openTrip({ page, seed }, { events: hugeTrips("2027-04-09")[1].events });
+  await openTab(page, "Costs");
+  await expect(button(page, "Add expense")).toBeVisible();
+  await openTab(page, "Events");
   await press(page, /^LH100/);
   await press(page, "Edit");
   await fill(page, { "Booking reference": "K7QX2M" });
   await press(page, "Save");
   await expect(heading(page, "LH100")).toBeVisible();
-  await page.clock.fastForward("02:00");
+  expect(await page.getByText("Tokyo time").count()).toBeLessThan(20);
   await press(page, "Back");
   await expect(button(page, "Add event")).toBeVisible();
   await expect(button(page, "Copy booking reference K7QX2M")).toBeInViewport();

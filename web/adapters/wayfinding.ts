@@ -2,7 +2,7 @@ import { dismissLooseSheets } from "../../src/ui/sheets/present";
 import type { Wayfinding } from "../../src/ui/surroundings";
 
 // Screens beneath the current one stay in the page, hidden.
-const isShown = (element: Element) => element.getClientRects().length > 0;
+const isShown = (element: Element) => element.checkVisibility({ visibilityProperty: true });
 
 function screenHeading(): HTMLElement | undefined {
   const heading = [...document.querySelectorAll<HTMLElement>("main h1")].find(isShown);

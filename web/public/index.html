@@ -15,6 +15,9 @@
       html, body, #root { height: 100%; margin: 0; overscroll-behavior: none; }
       body { overflow: hidden; background: light-dark(#f2f3f5, #0d0e11); }
       #root { display: flex; }
+      /* The router hides the screens behind. Left without a layout, their lists would add rows of no height without end. */
+      /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style */
+      main [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; content-visibility: hidden; }
       /* Two tones show on any ground, and a ring drawn inwards is never clipped. */
       :focus-visible { outline: 2px solid light-dark(#15171c, #f3f4f6); outline-offset: -2px; }
       :focus-visible:not(input, textarea, [tabindex="-1"]) { box-shadow: inset 0 0 0 4px light-dark(#ffffff, #0d0e11); }

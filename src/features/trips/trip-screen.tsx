@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { StackActions, useNavigationState, useRoute } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import type { TripRecord } from "../../domain/records/library";
 import { Column } from "../../ui/layout";
 import { TabBar } from "../../ui/tab-bar";
@@ -10,11 +11,13 @@ import { TripHeader } from "./trip-header";
 
 const TAB_LABELS: Record<string, string> = { index: "Events", documents: "Documents", costs: "Costs" };
 
-/** A browser would otherwise let the keyboard into the tabs behind. */
+// A browser would otherwise let the keyboard into the tabs behind. Their lists must keep a layout.
+const HIDDEN = Platform.select<object>({ web: { visibility: "hidden" } });
+
 function HiddenBehind({ tabKey, children }: { tabKey: string; children: ReactNode }) {
   const isInFront = useNavigationState(({ routes, index }) => routes[index]?.key === tabKey);
   return (
-    <Column grow style={!isInFront && { display: "none" }}>
+    <Column grow style={!isInFront && HIDDEN}>
       {children}
     </Column>
   );
