@@ -32,6 +32,7 @@ export function snippetOf(text: string, needles: string[]): string | undefined {
     const words = searchable(line);
     const needle = needles.find((candidate) => words.includes(candidate));
     if (!needle) continue;
+    if (line.length <= SNIPPET.length) return line;
     const start = Math.max(
       0,
       Math.max(fold(line).indexOf(needle.trim()), words.indexOf(needle)) - SNIPPET.before,
