@@ -1,20 +1,19 @@
 import { LegendList, type LegendListProps } from "@legendapp/list/react-native";
 import { StyleSheet } from "react-native";
 import { column, space } from "./theme";
-import { useHeldWhileHidden } from "./use-held-while-hidden";
 
 /** Keeps a row of a TabList, or anything above or below the rows, within the column. */
 export const tabItem = { ...column, paddingHorizontal: space.lg, paddingTop: space.sm };
 
 /** A list of any length that fills a tab. Its rows are recycled. */
 export function TabList<Item>({ contentContainerStyle, ...list }: LegendListProps<Item>) {
-  return useHeldWhileHidden(
+  return (
     <LegendList
       {...list}
       recycleItems
       style={styles.list}
       contentContainerStyle={[styles.content, contentContainerStyle]}
-    />,
+    />
   );
 }
 
