@@ -53,7 +53,8 @@ test("a trip and its flight are entered, starred and deleted by keyboard alone",
 
   await activate(button(page, "Trip actions"));
   await activate(button(page, "Delete"));
-  await expect(page.getByRole("dialog", { name: "Delete Lisbon?" })).toBeVisible();
+  // A dialog hears Escape from the moment that it takes the focus.
+  await expect(page.getByRole("dialog", { name: "Delete Lisbon?" }).locator(":focus")).toBeVisible();
   await keyboard.press("Escape");
   await expect(button(page, "Trip actions")).toBeFocused();
   await keyboard.press("Enter");
