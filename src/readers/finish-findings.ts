@@ -3,23 +3,13 @@ import { type Finding, hasDoubt, withDoubt } from "../domain/intake/finding";
 import { withoutBlanks } from "../domain/intake/merge-pair";
 import { airportByCode, airportPlace } from "../domain/places/airports";
 import type { Place } from "../domain/records/event";
+import { EVENT_LINES } from "../domain/records/event";
 import { addDays, DAY_MS, dateOf, daysBetween, hasTime, MINUTE_MS, timeOf } from "../domain/time/dates";
 import { instantOf, stampsOf, zoneCity } from "../domain/time/zones";
 import { fromUtc, UTC_DOUBT } from "./local-time";
 import { zonesOf } from "./place-zones";
 import { asLine } from "./spelling";
 import { isPlausibleFlight } from "./text/legs/flight-time";
-
-const TEXT_FIELDS = [
-  "title",
-  "number",
-  "terminal",
-  "gate",
-  "seat",
-  "locationText",
-  "address",
-  "bookingRef",
-] as const;
 
 function named(place: Place | undefined): Place | undefined {
   const airport = airportByCode(place?.code ?? "");
@@ -120,7 +110,7 @@ function withZoneChecked(finding: Finding): Finding {
 }
 
 function withStorableText(finding: Finding): Finding {
-  const texts = TEXT_FIELDS.map((field) => [field, finding[field] && asLine(finding[field])]);
+  const texts = EVENT_LINES.map((field) => [field, finding[field] && asLine(finding[field])]);
   return { ...finding, ...Object.fromEntries(texts), travelers: finding.travelers?.map(asLine) };
 }
 

@@ -2,27 +2,17 @@ import { type } from "arktype";
 import { filled, formRules, tooLong } from "../form-rules";
 import { MoneyInput, moneyInput, moneyOf, moneyProblem } from "../money/money-input";
 import { airportByCode } from "../places/airports";
-import { EVENT_TYPES, OTHER_KINDS, type Place, type TripEvent } from "../records/event";
+import { EVENT_LINES, EVENT_TYPES, OTHER_KINDS, type Place, type TripEvent } from "../records/event";
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from "../records/fields";
 import { dateOf } from "../time/dates";
 import { MomentInput, momentInput, momentOf, momentProblem } from "../time/moment-input";
 import { defaultTitle, isJourney } from "./category";
 import { endsInOrder, startOf, type Timed } from "./span";
 
-const LINES = [
-  "title",
-  "number",
-  "terminal",
-  "gate",
-  "seat",
-  "locationText",
-  "address",
-  "bookingRef",
-] as const;
-type LineName = (typeof LINES)[number];
+type LineName = (typeof EVENT_LINES)[number];
 
 const eachLine = <Value>(valueOfLine: (name: LineName) => Value) =>
-  Object.fromEntries(LINES.map((name) => [name, valueOfLine(name)])) as Record<LineName, Value>;
+  Object.fromEntries(EVENT_LINES.map((name) => [name, valueOfLine(name)])) as Record<LineName, Value>;
 
 const PlaceInput = type({ name: "string", code: "string" });
 export type PlaceInput = typeof PlaceInput.infer;

@@ -50,3 +50,15 @@ export const TripEvent = type({
   updatedAt: InstantText,
 });
 export type TripEvent = typeof TripEvent.infer;
+
+/** The fields of an event that hold one line of text. */
+export const EVENT_LINES = [
+  "title",
+  "number",
+  "terminal",
+  "gate",
+  "seat",
+  "locationText",
+  "address",
+  "bookingRef",
+] as const;
