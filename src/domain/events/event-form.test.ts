@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { aFlight, anEvent } from "../../../test/support/records";
 import { EventForm, eventDetails, eventForm } from "./event-form";
+import { filledFrom } from "./fill-form";
 import { withAirport, withStart } from "./form-edits";
 
 const formOf = (event) => eventForm(event, { currency: "EUR", decimalMark: "," });
@@ -61,4 +62,11 @@ it("lets a guessed zone follow the date until one is chosen", () => {
     withStart(form, { ...form.start, date: "2027-05-13" }, () => "Asia/Tokyo").start.zone;
   const chosen = { ...guessed, ...withStart(guessed, { ...guessed.start, zone: "Europe/Oslo" }) };
   expect([later(guessed), later(chosen)]).toEqual(["Asia/Tokyo", "Europe/Oslo"]);
+});
+
+it("fills in a same-day arrival, unless another arrival date was typed", () => {
+  const filledWith = (date) =>
+    filledFrom(withEnd(formOf(aFlight()), { date, time: "" }), [formOf(aFlight())]);
+  expect(filledWith("2027-05-10").end.time).toBe("15:25");
+  expect(filledWith("2027-05-11")).toEqual({});
 });

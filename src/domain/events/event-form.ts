@@ -45,7 +45,7 @@ export const formType = ({ type, kind }: EventForm) => ({
 });
 
 /** An end with only a time is on the start's day. */
-const endInput = ({ start, end }: EventForm): MomentInput | undefined =>
+export const endInput = ({ start, end }: Pick<EventForm, "start" | "end">): MomentInput | undefined =>
   end.date || end.time ? { ...end, date: end.date || start.date } : undefined;
 
 /** The form's times, as far as they can be read. */

@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 import { pick } from "es-toolkit/object/pick";
 import { isSameName } from "../intake/same-name";
-import type { EventForm, PlaceInput } from "./event-form";
+import { type EventForm, endInput, type PlaceInput } from "./event-form";
 
 const isEmpty = (value: EventForm[keyof EventForm]): boolean => {
   if (typeof value !== "object" || Array.isArray(value)) return value === "";
@@ -11,6 +11,11 @@ const isEmpty = (value: EventForm[keyof EventForm]): boolean => {
 
 const placeFits = (typed: PlaceInput, booked: PlaceInput) =>
   isEmpty(typed) || (typed.code ? typed.code === booked.code : isSameName(typed.name, booked.name));
+
+function endFits(...forms: Pick<EventForm, "start" | "end">[]): boolean {
+  const [typed, booked] = forms.map((form) => endInput(form)?.date);
+  return !typed || !booked || typed === booked;
+}
 
 /**
  * What a ticket adds to a form: the empty fields, from the first of its bookings that fits what was entered.
@@ -22,7 +27,7 @@ export function filledFrom(form: EventForm, bookings: EventForm[], defaults?: Ev
     ({ type, start, end, origin, destination }) =>
       (isDefault("type") || form.type === type) &&
       (isDefault("start") || form.start.date === start.date) &&
-      (!(form.end.date && end.date) || form.end.date === end.date) &&
+      endFits(form, { start, end }) &&
       placeFits(form.origin, origin) &&
       placeFits(form.destination, destination),
   );
